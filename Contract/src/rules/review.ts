@@ -1,0 +1,66 @@
+import type { CaseSummary } from "../api/cases";
+import type { EntrySummary } from "../api/entries";
+import { refusal, type Refusal } from "./refusal";
+
+type CaseState = Pick<
+  CaseSummary,
+  "status" | "stepCount" | "doneCount" | "toReviewCount"
+>;
+type EntryState = Pick<EntrySummary, "status" | "withdrawn" | "reviewerName">;
+
+export const COVER_DAYS = 14;
+
+export function endedCaseRefusal({
+  status,
+}: Pick<CaseSummary, "status">): Refusal | null {
+  return status === "completed" || status === "closed"
+    ? refusal("case_ended", `This case is ${status}.`, "caseId")
+    : null;
+}
+
+export function completionRefusal(patientCase: CaseState): Refusal | null {
+  const left = patientCase.stepCount - patientCase.doneCount;
+  const ended = endedCaseRefusal(patientCase);
+  if (ended) return ended;
+  if (patientCase.doneCount === 0)
+    return refusal("nothing_done", "No plan step is done yet.");
+  return left > 0
+    ? refusal(
+        "steps_left",
+        `${left} plan ${left === 1 ? "step is" : "steps are"} not done yet.`,
+      )
+    : null;
+}
+
+export function closingRefusal(patientCase: CaseState): Refusal | null {
+  if (patientCase.toReviewCount > 0)
+    return refusal("review_pending", "An entry still awaits review.");
+  return endedCaseRefusal(patientCase);
+}
+
+/** Why an entry is not in one of the states that an action needs. */
+export function entryStateRefusal(
+  entry: EntryState,
+  ...needed: EntrySummary["status"][]
+): Refusal | null {
+  if (entry.withdrawn)
+    return refusal("entry_withdrawn", "This entry was withdrawn.");
+  if (needed.includes(entry.status)) return null;
+  if (entry.status === "submitted")
+    return refusal("awaits_review", "This entry awaits review.");
+  return refusal(
+    "already_decided",
+    `This entry was already ${entry.status} by ${entry.reviewerName ?? "a preceptor"}.`,
+  );
+}
+
+/** Never rounds up to 100 before the requirement is met. */
+export function progressPercent(
+  approvedCount: number,
+  requiredCount: number,
+): number | null {
+  if (requiredCount === 0) return null;
+  return approvedCount >= requiredCount
+    ? 100
+    : Math.min(99, Math.round((100 * approvedCount) / requiredCount));
+}
