@@ -1,0 +1,98 @@
+-- No student, case or chair is in two live bookings at once. tstzrange is half-open.
+ALTER TABLE bookings
+  ADD CONSTRAINT bookings_student_overlap EXCLUDE USING gist (tstzrange(starts_at, ends_at) WITH &&, student_id WITH =)
+    WHERE (status IN ('requested', 'approved')),
+  ADD CONSTRAINT bookings_case_overlap EXCLUDE USING gist (tstzrange(starts_at, ends_at) WITH &&, case_id WITH =)
+    WHERE (status IN ('requested', 'approved')),
+  ADD CONSTRAINT bookings_chair_overlap EXCLUDE USING gist (tstzrange(starts_at, ends_at) WITH &&, clinic_id WITH =, chair_number WITH =)
+    WHERE (status IN ('requested', 'approved'));
+--> statement-breakpoint
+CREATE FUNCTION check_capacity(checked uuid) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  slots integer;
+BEGIN
+  -- The lock comes first, so that the count sees every rival that committed before it.
+  SELECT CASE status WHEN 'scheduled' THEN capacity ELSE 0 END INTO slots FROM sessions WHERE id = checked FOR NO KEY UPDATE;
+  IF (SELECT count(*) FROM bookings WHERE session_id = checked AND status IN ('requested', 'approved')) > slots THEN
+    RAISE check_violation USING CONSTRAINT = 'bookings_capacity', MESSAGE = 'session is over capacity';
+  END IF;
+END $$;
+--> statement-breakpoint
+CREATE FUNCTION guard_booking() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'INSERT' OR OLD.status NOT IN ('requested', 'approved') OR OLD.session_id <> NEW.session_id THEN
+    PERFORM check_capacity(NEW.session_id);
+  END IF;
+  IF (TG_OP = 'INSERT' OR (OLD.chair_number, OLD.clinic_id) <> (NEW.chair_number, NEW.clinic_id))
+    AND NEW.chair_number NOT BETWEEN 1 AND (SELECT chair_count FROM clinics WHERE id = NEW.clinic_id) THEN
+    RAISE check_violation USING CONSTRAINT = 'bookings_chair_exists', MESSAGE = 'the clinic has no such chair';
+  END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER guard AFTER INSERT OR UPDATE ON bookings
+  FOR EACH ROW WHEN (NEW.status IN ('requested', 'approved')) EXECUTE FUNCTION guard_booking();
+--> statement-breakpoint
+CREATE FUNCTION guard_session() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM check_capacity(NEW.id);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER guard AFTER UPDATE ON sessions
+  FOR EACH ROW WHEN (NEW.capacity < OLD.capacity OR NEW.status <> OLD.status) EXECUTE FUNCTION guard_session();
+--> statement-breakpoint
+CREATE FUNCTION raise_version() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.version := OLD.version + 1;
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+-- Records who changed which fields of which record, and never the values. The argument names the id column.
+CREATE FUNCTION audit_change() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  subject jsonb := to_jsonb(coalesce(NEW, OLD));
+  changed text[];
+BEGIN
+  IF TG_OP = 'UPDATE' THEN
+    SELECT array_agg(key ORDER BY key) INTO changed FROM jsonb_each(to_jsonb(OLD)) WHERE key <> 'version' AND value <> subject -> key;
+    IF changed IS NULL THEN RETURN NULL; END IF;
+  END IF;
+  INSERT INTO audit_events (school_id, actor_id, action, record_type, record_id, fields)
+  VALUES (
+    (subject ->> CASE TG_TABLE_NAME WHEN 'schools' THEN 'id' ELSE 'school_id' END)::uuid,
+    nullif(current_setting('chairtime.actor', true), '')::uuid,
+    lower(TG_OP), TG_TABLE_NAME, (subject ->> TG_ARGV[0])::uuid, changed
+  );
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+-- Puts a table on the audit trail and, if it has a version, keeps that. A migration calls it for each new table.
+CREATE PROCEDURE track_table(tracked regclass, id_column text DEFAULT 'id') LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE format('CREATE TRIGGER audit AFTER INSERT OR UPDATE OR DELETE ON %s FOR EACH ROW EXECUTE FUNCTION audit_change(%L)', tracked, id_column);
+  IF EXISTS (SELECT FROM pg_attribute WHERE attrelid = tracked AND attname = 'version') THEN
+    EXECUTE format('CREATE TRIGGER version BEFORE UPDATE ON %s FOR EACH ROW EXECUTE FUNCTION raise_version()', tracked);
+  END IF;
+END $$;
+--> statement-breakpoint
+DO $$
+DECLARE
+  tracked regclass;
+BEGIN
+  FOREACH tracked IN ARRAY ARRAY[
+    'schools', 'terms', 'clinics', 'categories', 'requirements', 'accounts', 'users', 'closures', 'sessions',
+    'rotations', 'bookings', 'waitlist_places', 'time_away', 'cases', 'plan_steps', 'procedure_entries', 'entry_events'
+  ] LOOP
+    CALL track_table(tracked);
+  END LOOP;
+  CALL track_table('session_preceptors', 'session_id');
+  CALL track_table('calendar_feeds', 'user_id');
+END $$;
+--> statement-breakpoint
+CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE insufficient_privilege USING MESSAGE = TG_TABLE_NAME || ' is append-only';
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_events FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();

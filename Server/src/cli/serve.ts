@@ -1,0 +1,43 @@
+import { existsSync } from "node:fs";
+import { readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { openDriver } from "../config/database";
+import { openServices, type Services } from "../config/services";
+import { readSettings } from "../config/settings";
+import { schools } from "../models";
+import {
+  addSample,
+  newSamplePassword,
+  sampleSignIns,
+} from "../sample/addSample";
+import { listen } from "./listen";
+
+export async function openFromEnvironment(): Promise<Services> {
+  const settings = readSettings(process.env);
+  return openServices(settings, await openDriver(settings));
+}
+
+export async function serve(): Promise<void> {
+  await listen(await openFromEnvironment());
+}
+
+/** Gives an empty embedded database the sample school. Its password is kept beside the data, to print on later starts. */
+async function sampleFooter(services: Services): Promise<string | undefined> {
+  const { dataDir, allowsSample } = services.settings;
+  if (!services.driver.embedded || !allowsSample) return undefined;
+  const passwordFile = join(dataDir, "sample-password.txt");
+  if ((await services.db.select().from(schools).limit(1)).length === 0) {
+    console.log("Adding a sample school. This happens once.");
+    const password = newSamplePassword();
+    await writeFile(passwordFile, password, { mode: 0o600 });
+    await addSample(services, password);
+  }
+  return existsSync(passwordFile)
+    ? sampleSignIns(await readFile(passwordFile, "utf8"))
+    : undefined;
+}
+
+export async function start(): Promise<void> {
+  const services = await openFromEnvironment();
+  await listen(services, { footer: await sampleFooter(services) });
+}

@@ -1,0 +1,59 @@
+import { type SQL, sql } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
+import { drizzle, type PgRemoteDatabase } from "drizzle-orm/pg-proxy";
+import { migrate } from "drizzle-orm/pg-proxy/migrator";
+import type { Connection, Driver } from "./driver";
+import { MIGRATIONS_DIR } from "./paths";
+import type { Settings } from "./settings";
+
+const dialect = new PgDialect({ casing: "snake_case" });
+
+/** Drizzle's query builder, plus `rows` for statements written in SQL. */
+export type Db = PgRemoteDatabase & {
+  connection: Connection;
+  rows<Row>(statement: SQL): Promise<Row[]>;
+};
+
+export function dbOn(connection: Connection): Db {
+  const builder = drizzle(
+    async (text, values, method) => ({
+      rows: await connection.query(
+        text,
+        values,
+        method === "all" ? "array" : undefined,
+      ),
+    }),
+    {},
+    () => dialect,
+  );
+  return Object.assign(builder, {
+    connection,
+    rows<Row>(statement: SQL): Promise<Row[]> {
+      const query = dialect.sqlToQuery(statement);
+      return connection.query(query.sql, query.params) as Promise<Row[]>;
+    },
+  });
+}
+
+export async function migrateDatabase(driver: Driver): Promise<void> {
+  await driver.transaction(async (connection) => {
+    const db = dbOn(connection);
+    await db.rows(
+      sql`select pg_advisory_xact_lock(hashtext('chairtime.migrations'))`,
+    );
+    const run = async (statements: string[]): Promise<void> => {
+      for (const statement of statements) await connection.query(statement, []);
+    };
+    await migrate(db, run, { migrationsFolder: MIGRATIONS_DIR });
+  });
+}
+
+export async function openDriver({
+  databaseUrl,
+  dataDir,
+}: Settings): Promise<Driver> {
+  // Loaded on demand, so that a server on PostgreSQL never holds the embedded engine in memory.
+  return databaseUrl
+    ? (await import("./postgresDriver")).openPostgres(databaseUrl)
+    : (await import("./embeddedDriver")).openEmbedded(dataDir);
+}

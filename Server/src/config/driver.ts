@@ -1,0 +1,21 @@
+/** The little that the product needs from either PostgreSQL client. */
+export interface Connection {
+  query(text: string, values: unknown[], rowMode?: "array"): Promise<unknown[]>;
+}
+
+export interface Driver extends Connection {
+  embedded: boolean;
+  /** Runs several statements that take no values. */
+  script(text: string): Promise<unknown[]>;
+  transaction<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+const INT8 = 20;
+const DATE = 1082;
+
+/** Makes both clients agree: counts are numbers, and dates stay text. */
+export const PARSERS: Record<number, (text: string) => unknown> = {
+  [INT8]: Number,
+  [DATE]: String,
+};

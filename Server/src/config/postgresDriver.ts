@@ -1,0 +1,78 @@
+import pg from "pg";
+import { type Connection, type Driver, PARSERS } from "./driver";
+
+const MAX_PREPARED = 1000;
+const MAX_PREPARED_VALUES = 200;
+const statementNames = new Map<string, string>();
+
+/** A named statement is parsed once per connection. Bulk statements differ each time, so they stay unnamed. */
+function nameOf(text: string, values: unknown[]): string | undefined {
+  if (
+    values.length > 0 &&
+    values.length <= MAX_PREPARED_VALUES &&
+    statementNames.size < MAX_PREPARED &&
+    !statementNames.has(text)
+  ) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+function connectionOn(client: pg.Pool | pg.PoolClient): Connection {
+  return {
+    query: async (text, values, rowMode) =>
+      (
+        await client.query({
+          name: nameOf(text, values),
+          text,
+          values,
+          rowMode,
+        } as pg.QueryConfig)
+      ).rows as unknown[],
+  };
+}
+
+export function openPostgres(url: string): Driver {
+  const types = new pg.TypeOverrides();
+  for (const [type, parse] of Object.entries(PARSERS))
+    types.setTypeParser(Number(type), parse);
+  // Compiling to machine code costs more than any of the product's statements takes to run.
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 10,
+    types,
+    connectionTimeoutMillis: 10_000,
+    options: "-c timezone=UTC -c datestyle=ISO -c jit=off",
+  });
+  // A lost connection fails the statement that is using it; without listeners it would also end the process.
+  const ignore = (): void => undefined;
+  pool
+    .on("error", ignore)
+    .on("connect", (client) => client.on("error", ignore));
+
+  return {
+    ...connectionOn(pool),
+    embedded: false,
+    script: async (text) =>
+      [await pool.query(text)]
+        .flat()
+        .flatMap((result) => result.rows as unknown[]),
+    async transaction(work) {
+      const client = await pool.connect();
+      try {
+        await client.query("begin");
+        const result = await work(connectionOn(client));
+        await client.query("commit");
+        client.release();
+        return result;
+      } catch (error) {
+        await client.query("rollback").then(
+          () => client.release(),
+          () => client.release(true),
+        );
+        throw error;
+      }
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,151 @@
+import {
+  DAY_MS,
+  type Input,
+  MINUTE_MS,
+  type School,
+  type SignIn,
+  type User,
+} from "@chairtime/contract";
+import { and, eq, ne, sql } from "drizzle-orm";
+import type { Db } from "../../config/database";
+import type { Services } from "../../config/services";
+import type { Caller } from "../../middleware/authenticate";
+import { inTransaction, stamp } from "../../middleware/transaction";
+import { accounts, signIns } from "../../models";
+import { found, Problem, refused } from "../../utils/problem";
+import {
+  fingerprint,
+  matchesSlowHash,
+  newToken,
+  slowHash,
+} from "../../utils/secrets";
+import { userJson } from "../../views/people";
+import { schoolJson } from "../../views/school";
+import { forgetAttempts, requireAttempt } from "./attempts";
+
+const SIGN_IN_MS = 30 * DAY_MS;
+const RESET_WINDOW_MS = 15 * MINUTE_MS;
+
+function badCredentials(): Problem {
+  return new Problem(
+    401,
+    "bad_credentials",
+    "The e-mail address or password is not right.",
+  );
+}
+
+export async function startSignIn(
+  services: Services,
+  db: Db,
+  accountId: string,
+  proof: "password" | "mailbox",
+): Promise<SignIn> {
+  const now = services.clock().getTime();
+  const { email, user, school, isSample } = found(
+    await db.rows<{
+      email: string;
+      user: User;
+      school: School;
+      isSample: boolean | null;
+    }>(sql`
+      select accounts.email, ${userJson(sql`true`)} as user, ${schoolJson} as school, schools.is_sample as "isSample"
+      from accounts left join users on users.account_id = accounts.id and users.active and users.joined_at is not null
+        left join schools on schools.id = users.school_id
+      where accounts.id = ${accountId}`),
+  );
+  if (isSample && !services.settings.allowsSample) throw badCredentials();
+
+  const token = newToken();
+  await db.insert(signIns).values({
+    tokenHash: fingerprint(token),
+    accountId,
+    userId: user.id,
+    mayResetUntil: proof === "mailbox" ? new Date(now + RESET_WINDOW_MS) : null,
+    expiresAt: new Date(now + SIGN_IN_MS),
+  });
+  await forgetAttempts({ db }, email);
+  return user.id
+    ? {
+        token,
+        user,
+        school,
+        membership: { schoolId: user.schoolId, role: user.role },
+      }
+    : { token, user: null, school: null, membership: null };
+}
+
+export async function login(
+  services: Services,
+  { body }: Input<"login">,
+): Promise<SignIn> {
+  await requireAttempt(services, "password", body.email);
+  const [account] = await services.db
+    .select()
+    .from(accounts)
+    .where(eq(accounts.email, body.email));
+  if (
+    !(await matchesSlowHash(account?.passwordHash, body.password)) ||
+    !account
+  )
+    throw badCredentials();
+  return startSignIn(services, services.db, account.id, "password");
+}
+
+export async function logout(
+  services: Services,
+  caller: Caller,
+): Promise<void> {
+  await services.db
+    .delete(signIns)
+    .where(eq(signIns.tokenHash, caller.tokenHash));
+}
+
+export async function setPassword(
+  services: Services,
+  caller: Caller,
+  { body }: Input<"setPassword">,
+): Promise<void> {
+  const thisSignIn = eq(signIns.tokenHash, caller.tokenHash);
+  const { accounts: account, sign_ins: signIn } = found(
+    await services.db
+      .select()
+      .from(signIns)
+      .innerJoin(accounts, eq(accounts.id, signIns.accountId))
+      .where(thisSignIn),
+  );
+
+  if (!signIn.mayResetUntil || signIn.mayResetUntil <= services.clock()) {
+    if (!body.currentPassword)
+      throw refused(
+        "password_needed",
+        "Enter your current password, or sign in again with an e-mailed link.",
+        "currentPassword",
+      );
+    await requireAttempt(services, "password", account.email);
+    if (!(await matchesSlowHash(account.passwordHash, body.currentPassword)))
+      throw refused(
+        "wrong_password",
+        "This is not your current password.",
+        "currentPassword",
+      );
+  }
+
+  const passwordHash = await slowHash(body.password);
+  await inTransaction(services, async (db) => {
+    await stamp(db, services.clock(), caller.actor?.id);
+    await db
+      .update(accounts)
+      .set({ passwordHash })
+      .where(eq(accounts.id, account.id));
+    await db.update(signIns).set({ mayResetUntil: null }).where(thisSignIn);
+    await db
+      .delete(signIns)
+      .where(
+        and(
+          eq(signIns.accountId, account.id),
+          ne(signIns.tokenHash, caller.tokenHash),
+        ),
+      );
+    await forgetAttempts({ db }, account.email);
+  });
+}

@@ -1,0 +1,99 @@
+import {
+  caseBookingRefusal,
+  changeRefusal,
+  type Input,
+} from "@chairtime/contract";
+import { eq } from "drizzle-orm";
+import type { Write } from "../../context";
+import { bookings } from "../../models";
+import { refused, refuseIf } from "../../utils/problem";
+import { caseSummaryView } from "../../views/cases";
+import { sessionDetailView } from "../../views/sessions";
+import { load } from "../../views/view";
+import { notify } from "../notices/storeNotices";
+import { reshapeSchedule } from "../sessions/scheduleLock";
+import { bookingToActOn, giveUpBooking } from "./decideBooking";
+import { takeChair, vetWish } from "./requestBooking";
+import { requireFreeChair, requireOpenSteps } from "./seat";
+
+/** One transaction, so a refusal of the new slot leaves the old one as it was. */
+export async function moveBooking(
+  write: Write,
+  { id, body }: Input<"moveBooking">,
+): Promise<string> {
+  const old = await giveUpBooking(write, id, { cause: "moved" });
+  if (old.caseId === null)
+    throw refused(
+      "rostered_duty",
+      "A duty cannot be moved. Cancel it and roster the student again.",
+    );
+  if (old.sessionId === body.sessionId)
+    throw refused("same_session", "Choose another session.", "sessionId");
+  const planStepIds = old.plannedSteps.map((step) => step.id);
+  return takeChair(
+    write,
+    await vetWish(write, {
+      sessionId: body.sessionId,
+      caseId: old.caseId,
+      note: old.note,
+      planStepIds,
+    }),
+    body.chairNumber,
+  );
+}
+
+export async function swapBookingCase(
+  write: Write,
+  { id, body }: Input<"swapBookingCase">,
+): Promise<string> {
+  await reshapeSchedule(write);
+  const booking = await bookingToActOn(write, id);
+  const next = await load(write, caseSummaryView, body.caseId);
+  refuseIf(changeRefusal(booking, write.now) ?? caseBookingRefusal(next));
+  if (booking.caseId === null)
+    throw refused("rostered_duty", "A duty has no case to swap.");
+  if (next.studentId !== booking.studentId)
+    throw refused(
+      "other_student",
+      "Choose one of this student's cases.",
+      "caseId",
+    );
+  requireOpenSteps(
+    body.planStepIds,
+    next.openSteps.map((step) => step.id),
+  );
+
+  // The note was about the other patient.
+  const note = next.id === booking.caseId ? booking.note : null;
+  await write.db
+    .update(bookings)
+    .set({ caseId: next.id, planStepIds: body.planStepIds ?? [], note })
+    .where(eq(bookings.id, id));
+  if (next.id !== booking.caseId)
+    notify(write, [...booking.preceptorIds, booking.studentId], {
+      kind: "case_swapped",
+      sessionId: booking.sessionId,
+      caseId: next.id,
+    });
+  return id;
+}
+
+export async function changeChair(
+  write: Write,
+  { id, body }: Input<"changeChair">,
+): Promise<string> {
+  await reshapeSchedule(write);
+  const booking = await bookingToActOn(write, id);
+  refuseIf(changeRefusal(booking, write.now));
+  if (booking.chairNumber === body.chairNumber) return id;
+  requireFreeChair(
+    await load(write, sessionDetailView, booking.sessionId),
+    body.chairNumber,
+  );
+  await write.db.update(bookings).set(body).where(eq(bookings.id, id));
+  notify(write, [booking.studentId], {
+    kind: "chair_changed",
+    sessionId: booking.sessionId,
+  });
+  return id;
+}

@@ -1,0 +1,57 @@
+import type { CancelCause } from "@chairtime/contract";
+import { type SQL, sql } from "drizzle-orm";
+import type { Work } from "../../context";
+import { at, live, uuid } from "../../utils/sql/fragments";
+import type { NoticeKind } from "../notices/noticeKinds";
+import { retireCallsToAct } from "../notices/notices";
+import { notify } from "../notices/storeNotices";
+
+export interface Ending {
+  status?: "declined" | "cancelled";
+  cause?: CancelCause;
+  reason?: string | null;
+  /** What each student is told. */
+  notice?: NoticeKind;
+}
+
+export interface EndedBooking {
+  id: string;
+  sessionId: string;
+  studentId: string;
+  startsAt: Date;
+}
+
+/** Ends the live bookings that match, earliest first. The caller holds the schedule's lock. */
+export async function endBookings(
+  work: Work,
+  which: SQL,
+  { status = "cancelled", cause, reason, notice }: Ending,
+): Promise<EndedBooking[]> {
+  const ended = await work.db.rows<EndedBooking>(sql`
+    with ended as (
+      update bookings set status = ${status}, cancel_cause = ${cause ?? null}, reason = ${reason || null}, decided_by = ${uuid(work.actor?.id)}
+      where bookings.school_id = ${work.school.id} and ${live()} and ${which}
+      returning id, session_id as "sessionId", student_id as "studentId", starts_at as "startsAt")
+    select * from ended order by "startsAt"`);
+  if (ended.length > 0)
+    await retireCallsToAct(
+      work,
+      ended.map(({ id }) => id),
+    );
+  if (notice)
+    for (const { studentId, sessionId } of ended)
+      notify(work, [studentId], { kind: notice, sessionId });
+  return ended;
+}
+
+export function endFutureBookings(
+  work: Work,
+  which: SQL,
+  cause: CancelCause,
+): Promise<EndedBooking[]> {
+  return endBookings(
+    work,
+    sql`${which} and bookings.starts_at > ${at(work.now)}`,
+    { cause, notice: "booking_cancelled" },
+  );
+}

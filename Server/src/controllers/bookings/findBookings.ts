@@ -1,0 +1,79 @@
+import {
+  type Booking,
+  type Input,
+  type Page,
+  seatRefusal,
+  type Session,
+  type Standing,
+} from "@chairtime/contract";
+import { sql } from "drizzle-orm";
+import type { Viewer } from "../../context";
+import { allOf, at, uuid } from "../../utils/sql/fragments";
+import type { JsonText } from "../../utils/sql/json";
+import { bookingView } from "../../views/bookings";
+import { bookedCount, standingJson } from "../../views/seating";
+import { sessionView } from "../../views/sessions";
+import { load, readPage, visibleRows } from "../../views/view";
+
+const OPEN_SLOTS_SHOWN = 20;
+const SESSIONS_PER_LOOK = 60;
+
+export function listBookings(
+  viewer: Viewer,
+  { query }: Input<"listBookings">,
+): Promise<JsonText<Page<Booking>>> {
+  const filters = allOf(
+    query.sessionId && sql`bookings.session_id = ${query.sessionId}`,
+    query.caseId && sql`bookings.case_id = ${query.caseId}`,
+    query.status && sql`bookings.status = ${query.status}`,
+  );
+  return readPage(
+    viewer,
+    bookingView,
+    query,
+    { by: "bookings.starts_at", type: "timestamptz" },
+    filters,
+  );
+}
+
+/** Walks forward through sessions with room, and lets the booking rule itself pick those that fit. */
+export async function listOpenSlots(
+  viewer: Viewer,
+  { query }: Input<"listOpenSlots">,
+): Promise<{ items: Session[] }> {
+  if (query.movingBookingId)
+    await load(viewer, bookingView, query.movingBookingId);
+  const standing = standingJson(
+    uuid(viewer.actor.id),
+    viewer.school.timezone,
+    query.movingBookingId,
+  );
+  const items: Session[] = [];
+
+  for (
+    let last: Session | undefined, more = true;
+    more && items.length < OPEN_SLOTS_SHOWN;
+  ) {
+    const withRoom = allOf(
+      sql`sessions.status = 'scheduled' and sessions.starts_at > ${at(viewer.now)} and ${bookedCount} < sessions.capacity`,
+      query.clinicId && sql`sessions.clinic_id = ${query.clinicId}`,
+      last &&
+        sql`(sessions.starts_at, sessions.id) > (${at(last.start)}, ${uuid(last.id)})`,
+    );
+    const rows: { session: Session; standing: Standing }[] = await viewer.db
+      .rows(sql`
+      select ${sessionView.json(viewer)} as session, ${standing} as standing
+      ${visibleRows(viewer, sessionView, withRoom)} order by sessions.starts_at, sessions.id limit ${SESSIONS_PER_LOOK}`);
+    const refusals = rows.map((row) =>
+      seatRefusal(row.session, row.standing, { ...viewer, role: "student" }),
+    );
+    items.push(
+      ...rows.filter((_, index) => !refusals[index]).map((row) => row.session),
+    );
+    last = rows.at(-1)?.session;
+    more =
+      rows.length === SESSIONS_PER_LOOK &&
+      !refusals.some((refusal) => refusal?.code === "not_open_yet");
+  }
+  return { items: items.slice(0, OPEN_SLOTS_SHOWN) };
+}

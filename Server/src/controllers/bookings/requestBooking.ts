@@ -1,0 +1,101 @@
+import {
+  caseBookingRefusal,
+  type CaseStatus,
+  type Input,
+  seatRefusal,
+} from "@chairtime/contract";
+import { sql } from "drizzle-orm";
+import type { Write } from "../../context";
+import { casePolicy, sessionPolicy } from "../../policies/records";
+import {
+  forbidden,
+  found,
+  refused,
+  refuseIf,
+  slotUnavailable,
+} from "../../utils/problem";
+import { notify } from "../notices/storeNotices";
+import { holdSchedule } from "../sessions/scheduleLock";
+import {
+  nextFreeChair,
+  requireFreeChair,
+  requireOpenSteps,
+  seat,
+  type SeatFacts,
+  seatFacts,
+  type Wish,
+} from "./seat";
+
+type Asked = Omit<Wish, "studentId">;
+
+/** Checks every rule but the one about free chairs. Rivals for the same session, or by the same student, wait their turn here. */
+export async function vetWish(
+  write: Write,
+  asked: Asked,
+): Promise<SeatFacts & { wish: Wish }> {
+  const { actor } = write;
+  const patientCase = found(
+    await write.db.rows<{
+      studentId: string;
+      status: CaseStatus;
+      active: boolean;
+    }>(sql`
+      select cases.student_id as "studentId", cases.status, users.active and users.role = 'student' as active
+      from sessions, cases join users on users.id = cases.student_id
+      where sessions.id = ${asked.sessionId} and ${sessionPolicy.allows(write)} and cases.id = ${asked.caseId} and ${casePolicy.allows(write)}
+      for no key update of sessions, users`),
+  );
+  const wish = { ...asked, studentId: patientCase.studentId };
+  const facts = await seatFacts(write, wish);
+
+  if (actor.role === "preceptor" && !facts.room.preceptorIds.includes(actor.id))
+    throw forbidden();
+  if (!patientCase.active)
+    throw refused(
+      "student_inactive",
+      "This case's student is no longer active. Transfer the case first.",
+      "caseId",
+    );
+  refuseIf(
+    caseBookingRefusal(patientCase) ??
+      seatRefusal(facts.room, facts.standing, { ...write, role: actor.role }),
+  );
+  if (facts.caseBusy)
+    throw refused(
+      "overlap",
+      "This case has another booking at this time.",
+      "caseId",
+    );
+  return { ...facts, wish };
+}
+
+export async function takeChair(
+  write: Write,
+  { room, wish }: SeatFacts & { wish: Wish },
+  chairNumber?: number | null,
+): Promise<string> {
+  if (chairNumber) requireFreeChair(room, chairNumber);
+  const free = nextFreeChair(room);
+  if (free === null) throw slotUnavailable();
+  notify(write, [wish.studentId], {
+    kind: "booked_for_you",
+    sessionId: room.id,
+  });
+  return seat(
+    write,
+    room,
+    wish,
+    chairNumber ?? free,
+    write.actor.role === "student" ? undefined : write.actor.id,
+  );
+}
+
+export async function requestBooking(
+  write: Write,
+  { body }: Input<"requestBooking">,
+): Promise<string> {
+  await holdSchedule(write);
+  const vetted = await vetWish(write, body);
+  requireOpenSteps(body.planStepIds, vetted.openStepIds);
+  return takeChair(write, vetted, body.chairNumber);
+}

@@ -1,0 +1,193 @@
+/**
+ * Every notice. `text` may name {actor}, {session} and {case}; `many` stands in, with {count},
+ * when one action brings a person several of a kind. None may carry a complaint or a note.
+ */
+export const NOTICE_KINDS = {
+  booking_requested: {
+    text: "{actor} requested a chair: {session}",
+    many: "{count} chair requests wait for you",
+    opens: "session",
+  },
+  booking_approved: {
+    text: "{actor} approved your chair: {session}",
+    many: "{actor} approved {count} of your requests",
+    opens: "session",
+  },
+  booking_declined: {
+    text: "{actor} declined your request: {session}",
+    many: "{actor} declined {count} of your requests",
+    opens: "session",
+  },
+  booking_cancelled: {
+    text: "{actor} cancelled your booking: {session}",
+    many: "{actor} cancelled {count} of your bookings",
+    opens: "session",
+    mailSubject: "A booking was cancelled",
+  },
+  booking_given_up: {
+    text: "{actor} gave up a chair: {session}",
+    many: "{actor} gave up {count} chairs",
+    opens: "session",
+  },
+  booking_expired: {
+    text: "Nobody decided your request in time: {session}",
+    many: "Nobody decided {count} of your requests in time",
+    opens: "session",
+  },
+  booked_for_you: {
+    text: "{actor} booked a chair for you: {session}",
+    many: "{actor} booked {count} sessions for you",
+    opens: "session",
+    mailSubject: "A chair was booked for you",
+  },
+  chair_changed: {
+    text: "{actor} moved you to another chair: {session}",
+    many: "{actor} changed {count} of your chairs",
+    opens: "session",
+  },
+  case_swapped: {
+    text: "{actor} put case {case} in a booked chair: {session}",
+    many: "{actor} changed the case of {count} bookings",
+    opens: "session",
+  },
+  requests_waiting: {
+    text: "Chair requests still wait for you: {session}",
+    many: "{count} coming sessions still have requests that wait for you",
+    opens: "session",
+  },
+  waitlist_seated: {
+    text: "A chair opened up and is held for you: {session}",
+    many: "{count} chairs opened up and are held for you",
+    opens: "session",
+    mailSubject: "A chair opened up for you",
+  },
+  waitlist_opening: {
+    text: "A chair is free for the first to take it: {session}",
+    many: "Chairs are free in {count} sessions that you wait for",
+    opens: "session",
+    mailSubject: "A chair is free",
+  },
+  waitlist_removed: {
+    text: "{actor} took you off the waitlist: {session}",
+    many: "{actor} took you off {count} waitlists",
+    opens: "session",
+  },
+  session_cancelled: {
+    text: "Session cancelled: {session}",
+    many: "{count} of your sessions were cancelled, the first being {session}",
+    opens: "session",
+    mailSubject: "A session was cancelled",
+  },
+  session_reopened: {
+    text: "Session reopened: {session}",
+    many: "{count} of your sessions were reopened, the first being {session}",
+    opens: "session",
+    mailSubject: "A session was reopened",
+  },
+  session_moved: {
+    text: "Your session moved to {session}",
+    many: "{count} of your sessions moved, the first to {session}",
+    opens: "session",
+    mailSubject: "A session moved",
+  },
+  session_restaffed: {
+    text: "Your session has a change of preceptor: {session}",
+    many: "{count} of your sessions have a change of preceptor",
+    opens: "session",
+    mailSubject: "A change of preceptor",
+  },
+  session_assigned: {
+    text: "{actor} gave you a session: {session}",
+    many: "{actor} gave you {count} sessions, the first being {session}",
+    opens: "session",
+  },
+  session_unassigned: {
+    text: "{actor} took you off a session: {session}",
+    many: "{actor} took you off {count} sessions",
+    opens: "session",
+  },
+  case_assigned: {
+    text: "{actor} assigned case {case} to you",
+    many: "{actor} assigned {count} cases to you",
+    opens: "case",
+  },
+  case_handed_over: {
+    text: "Case {case} was handed to you. Please confirm the handover",
+    many: "{count} cases were handed to you",
+    opens: "case",
+  },
+  case_handed_on: {
+    text: "Case {case} went to another student",
+    many: "{count} of your cases went to other students",
+    opens: "cases",
+  },
+  case_completed: {
+    text: "{actor} confirmed case {case} as completed",
+    many: "{actor} confirmed {count} cases as completed",
+    opens: "case",
+  },
+  case_closed: {
+    text: "{actor} closed case {case}",
+    many: "{actor} closed {count} cases",
+    opens: "case",
+  },
+  case_reopened: {
+    text: "{actor} reopened case {case}",
+    many: "{actor} reopened {count} cases",
+    opens: "case",
+  },
+  entry_submitted: {
+    text: "{actor} logged a procedure on {case}",
+    many: "{actor} logged {count} procedures",
+    opens: "entry",
+  },
+  entry_approved: {
+    text: "{actor} approved your entry on {case}",
+    many: "{actor} approved {count} of your entries",
+    opens: "entry",
+  },
+  entry_returned: {
+    text: "{actor} returned your entry on {case}",
+    many: "{actor} returned {count} of your entries",
+    opens: "entry",
+  },
+  entry_revoked: {
+    text: "{actor} revoked the approval of your entry on {case}",
+    many: "{actor} revoked {count} approvals",
+    opens: "entry",
+  },
+  entry_withdrawn: {
+    text: "{actor} withdrew your entry on {case}",
+    many: "{actor} withdrew {count} of your entries",
+    opens: "entry",
+  },
+  entry_amended: {
+    text: "{actor} added an addendum to an entry on {case}",
+    many: "{actor} added {count} addenda",
+    opens: "entry",
+  },
+} satisfies Record<string, NoticeWording>;
+
+export interface NoticeWording {
+  text: string;
+  many: string;
+  opens: "session" | "case" | "cases" | "entry";
+  /** Present when the notice also goes out by e-mail. */
+  mailSubject?: string;
+}
+
+export type NoticeKind = keyof typeof NOTICE_KINDS;
+
+export interface NoticeDraft {
+  kind: NoticeKind;
+  userId: string;
+  /** Whom the text names, if not the user who is writing. */
+  actorId?: string;
+  sessionId?: string | null;
+  caseId?: string | null;
+  subjectId?: string;
+}
+
+export function wordingOf(kind: NoticeKind): NoticeWording {
+  return NOTICE_KINDS[kind];
+}

@@ -1,0 +1,149 @@
+import { BOOKING_STATUSES, CANCEL_CAUSES } from "@chairtime/contract";
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { cases } from "./cases";
+import {
+  createdAt,
+  instant,
+  oneOf,
+  primaryId,
+  sameSchool,
+  version,
+} from "./columns";
+import { users } from "./people";
+import { clinics, schoolId } from "./school";
+import { sessions } from "./sessions";
+
+export const rotations = pgTable(
+  "rotations",
+  {
+    id: primaryId(),
+    schoolId: schoolId(),
+    clinicId: uuid().notNull(),
+    name: text().notNull(),
+    firstDate: date().notNull(),
+    lastDate: date().notNull(),
+    createdBy: uuid().notNull(),
+  },
+  (t) => [
+    unique("rotations_in_school").on(t.id, t.schoolId),
+    sameSchool("rotations_clinic_fk", t, t.clinicId, clinics),
+    sameSchool("rotations_author_fk", t, t.createdBy, users),
+  ],
+);
+
+/**
+ * A booking repeats its session's clinic and times, kept in step by a cascading key,
+ * so that the exclusion constraints in the invariants migration can rule out overlaps.
+ */
+export const bookings = pgTable(
+  "bookings",
+  {
+    id: primaryId(),
+    schoolId: uuid().notNull(),
+    sessionId: uuid().notNull(),
+    clinicId: uuid().notNull(),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    studentId: uuid().notNull(),
+    caseId: uuid(),
+    rotationId: uuid(),
+    chairNumber: integer().notNull(),
+    status: text({ enum: BOOKING_STATUSES }).notNull(),
+    note: text(),
+    planStepIds: uuid().array().notNull().default([]),
+    reason: text(),
+    cancelCause: text({ enum: CANCEL_CAUSES }),
+    decidedBy: uuid(),
+    createdAt: createdAt(),
+    version: version(),
+  },
+  (t) => [
+    foreignKey({
+      name: "bookings_session_fk",
+      columns: [t.sessionId, t.schoolId, t.clinicId, t.startsAt, t.endsAt],
+      foreignColumns: [
+        sessions.id,
+        sessions.schoolId,
+        sessions.clinicId,
+        sessions.startsAt,
+        sessions.endsAt,
+      ],
+    }).onUpdate("cascade"),
+    sameSchool("bookings_student_fk", t, t.studentId, users),
+    sameSchool("bookings_case_fk", t, t.caseId, cases),
+    sameSchool("bookings_rotation_fk", t, t.rotationId, rotations),
+    sameSchool("bookings_decider_fk", t, t.decidedBy, users),
+    index("bookings_by_session").on(t.sessionId, t.status),
+    index("bookings_by_student").on(t.studentId, t.startsAt),
+    index("bookings_by_case").on(t.caseId, t.startsAt),
+    index("bookings_by_start").on(t.schoolId, t.startsAt),
+    index("bookings_by_rotation")
+      .on(t.rotationId)
+      .where(sql`${t.rotationId} is not null`),
+    index("bookings_undecided")
+      .on(t.schoolId, t.startsAt)
+      .where(sql`${t.status} = 'requested'`),
+    oneOf("bookings_status", t.status, BOOKING_STATUSES),
+    check(
+      "bookings_case_or_duty",
+      sql`(${t.caseId} is null) <> (${t.rotationId} is null)`,
+    ),
+  ],
+);
+
+export const waitlistPlaces = pgTable(
+  "waitlist_places",
+  {
+    id: primaryId(),
+    sequence: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
+    schoolId: uuid().notNull(),
+    sessionId: uuid().notNull(),
+    studentId: uuid().notNull(),
+    caseId: uuid().notNull(),
+    note: text(),
+    planStepIds: uuid().array().notNull().default([]),
+    /** When the student last heard of a free slot inside the cutoff. */
+    toldAt: instant(),
+    /** Set when the session starts. The row stays, as a count of unmet demand. */
+    lapsedAt: instant(),
+  },
+  (t) => [
+    unique("waitlist_one_place").on(t.sessionId, t.studentId),
+    sameSchool("waitlist_session_fk", t, t.sessionId, sessions),
+    sameSchool("waitlist_student_fk", t, t.studentId, users),
+    sameSchool("waitlist_case_fk", t, t.caseId, cases),
+    index("waitlist_waiting")
+      .on(t.schoolId, t.studentId)
+      .where(sql`${t.lapsedAt} is null`),
+  ],
+);
+
+export const timeAway = pgTable(
+  "time_away",
+  {
+    id: primaryId(),
+    schoolId: uuid().notNull(),
+    studentId: uuid().notNull(),
+    reason: text().notNull(),
+    firstDate: date().notNull(),
+    lastDate: date().notNull(),
+    createdBy: uuid().notNull(),
+  },
+  (t) => [
+    sameSchool("time_away_student_fk", t, t.studentId, users),
+    sameSchool("time_away_author_fk", t, t.createdBy, users),
+    index("time_away_by_student").on(t.studentId, t.lastDate),
+  ],
+);

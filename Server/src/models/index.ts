@@ -1,0 +1,6 @@
+export * from "./bookings";
+export * from "./cases";
+export * from "./people";
+export * from "./school";
+export * from "./sessions";
+export * from "./trail";

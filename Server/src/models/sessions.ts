@@ -1,0 +1,98 @@
+import { SESSION_STATUSES } from "@chairtime/contract";
+import { sql } from "drizzle-orm";
+import {
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { instant, oneOf, primaryId, sameSchool, version } from "./columns";
+import { users } from "./people";
+import { clinics, schoolId, terms } from "./school";
+
+export const closures = pgTable(
+  "closures",
+  {
+    id: primaryId(),
+    schoolId: schoolId(),
+    clinicId: uuid(),
+    name: text().notNull(),
+    firstDate: date().notNull(),
+    lastDate: date().notNull(),
+    version: version(),
+  },
+  (t) => [
+    unique("closures_in_school").on(t.id, t.schoolId),
+    sameSchool("closures_clinic_fk", t, t.clinicId, clinics),
+    index("closures_by_date").on(t.schoolId, t.lastDate),
+  ],
+);
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: primaryId(),
+    schoolId: schoolId(),
+    clinicId: uuid().notNull(),
+    termId: uuid().notNull(),
+    /** Shared by the sessions that one weekly pattern made. */
+    seriesId: uuid(),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    status: text({ enum: SESSION_STATUSES }).notNull().default("scheduled"),
+    /** The closure that cancelled it. */
+    closureId: uuid(),
+    capacity: integer().notNull(),
+    cohortYears: integer().array().notNull().default([]),
+    version: version(),
+  },
+  (t) => [
+    unique("sessions_in_school").on(t.id, t.schoolId),
+    unique("sessions_place_and_time").on(
+      t.id,
+      t.schoolId,
+      t.clinicId,
+      t.startsAt,
+      t.endsAt,
+    ),
+    sameSchool("sessions_clinic_fk", t, t.clinicId, clinics),
+    sameSchool("sessions_term_fk", t, t.termId, terms),
+    sameSchool("sessions_closure_fk", t, t.closureId, closures),
+    index("sessions_by_start").on(t.schoolId, t.startsAt, t.id),
+    index("sessions_by_term").on(t.termId),
+    index("sessions_by_series").on(t.seriesId),
+    oneOf("sessions_status", t.status, SESSION_STATUSES),
+    check(
+      "sessions_length",
+      sql`${t.endsAt} > ${t.startsAt} and ${t.endsAt} - ${t.startsAt} <= interval '16 hours'`,
+    ),
+    check("sessions_capacity", sql`${t.capacity} >= 1`),
+  ],
+);
+
+export const sessionPreceptors = pgTable(
+  "session_preceptors",
+  {
+    sessionId: uuid().notNull(),
+    preceptorId: uuid().notNull(),
+    schoolId: uuid().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.sessionId, t.preceptorId] }),
+    sameSchool("session_preceptors_session_fk", t, t.sessionId, sessions),
+    sameSchool("session_preceptors_user_fk", t, t.preceptorId, users),
+    index("session_preceptors_by_user").on(t.preceptorId, t.sessionId),
+  ],
+);
+
+/** Sessions whose preceptors have had their one reminder of undecided requests. */
+export const sessionReminders = pgTable("session_reminders", {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id),
+});

@@ -1,0 +1,40 @@
+import type { Role } from "@chairtime/contract";
+import { type SQL, sql } from "drizzle-orm";
+import type { Viewer } from "../context";
+
+/** The rows of one table that a viewer may see, as a condition that scopes the list and the single read alike. */
+export interface Policy {
+  table: string;
+  allows(viewer: Viewer): SQL;
+}
+
+type Rule = (viewer: Viewer) => SQL;
+
+export const wholeSchool: Rule = () => sql`true`;
+
+export function inSchool(
+  table: string,
+  { school }: Pick<Viewer, "school">,
+): SQL {
+  return sql`${sql.raw(table)}.school_id = ${school.id}`;
+}
+
+/** A role without a rule sees nothing. */
+export function policy(
+  table: string,
+  rules: Partial<Record<Role, Rule>>,
+): Policy {
+  return {
+    table,
+    allows: (viewer) =>
+      sql`${inSchool(table, viewer)} and (${rules[viewer.actor.role]?.(viewer) ?? sql`false`})`,
+  };
+}
+
+export function everyRole(table: string, rule: Rule = wholeSchool): Policy {
+  return policy(table, { student: rule, preceptor: rule, admin: rule });
+}
+
+export function isViewer(column: string): Rule {
+  return ({ actor }) => sql`${sql.raw(column)} = ${actor.id}`;
+}

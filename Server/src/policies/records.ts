@@ -1,0 +1,55 @@
+import { sql } from "drizzle-orm";
+import { everyRole, isViewer, policy, wholeSchool } from "./policy";
+import { covers, supervises } from "./supervision";
+
+export const termPolicy = everyRole("terms");
+export const clinicPolicy = everyRole("clinics");
+export const categoryPolicy = everyRole("categories");
+export const requirementPolicy = everyRole("requirements");
+export const closurePolicy = everyRole("closures");
+export const sessionPolicy = everyRole("sessions");
+export const noticePolicy = everyRole("notices", isViewer("notices.user_id"));
+
+export const userPolicy = policy("users", {
+  student: ({ actor }) =>
+    sql`users.id = ${actor.id} or users.role = 'preceptor'`,
+  preceptor: wholeSchool,
+  admin: wholeSchool,
+});
+
+export const casePolicy = policy("cases", {
+  student: isViewer("cases.student_id"),
+  preceptor: (viewer) => supervises(viewer, "cases.id"),
+  admin: wholeSchool,
+});
+
+export const entryPolicy = policy("procedure_entries", {
+  student: ({ actor }) => sql`procedure_entries.student_id = ${actor.id}
+    or procedure_entries.case_id in (select own.id from cases own where own.student_id = ${actor.id})`,
+  preceptor: (viewer) =>
+    sql`procedure_entries.reviewer_id = ${viewer.actor.id} or ${supervises(viewer, "procedure_entries.case_id")}`,
+  admin: wholeSchool,
+});
+
+export const bookingPolicy = policy("bookings", {
+  student: isViewer("bookings.student_id"),
+  preceptor: (viewer) =>
+    sql`${covers(viewer.actor.id, "bookings.session_id")} or ${supervises(viewer, "bookings.case_id")}`,
+  admin: wholeSchool,
+});
+
+export const waitlistPolicy = policy("waitlist_places", {
+  student: isViewer("waitlist_places.student_id"),
+  preceptor: ({ actor }) => covers(actor.id, "waitlist_places.session_id"),
+  admin: wholeSchool,
+});
+
+export const rotationPolicy = policy("rotations", {
+  preceptor: isViewer("rotations.created_by"),
+  admin: wholeSchool,
+});
+
+export const timeAwayPolicy = policy("time_away", {
+  student: isViewer("time_away.student_id"),
+  admin: wholeSchool,
+});

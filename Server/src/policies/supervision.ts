@@ -1,0 +1,34 @@
+import { COVER_DAYS, DAY_MS } from "@chairtime/contract";
+import { type SQL, sql } from "drizzle-orm";
+import type { Viewer } from "../context";
+import { endsAfter, live } from "../utils/sql/fragments";
+
+/**
+ * Pairs of a case and a preceptor who supervises it: its own preceptor, those who cover
+ * a recent or coming visit, and those who covered a visit whose entry awaits review.
+ */
+export function supervision(now: Date): SQL {
+  return sql`(
+    select own.id as case_id, own.preceptor_id from cases own
+    union all
+    select visit.case_id, cover.preceptor_id from bookings visit join session_preceptors cover using (session_id)
+    where ${live("visit")} and ${endsAfter("visit", new Date(now.getTime() - COVER_DAYS * DAY_MS))}
+    union all
+    select waiting.case_id, cover.preceptor_id from procedure_entries waiting join session_preceptors cover using (session_id)
+    where waiting.status = 'submitted'
+  ) supervision`;
+}
+
+export function supervises({ actor, now }: Viewer, caseId: string): SQL {
+  return sql`exists (select from ${supervision(now)} where supervision.case_id = ${sql.raw(caseId)} and supervision.preceptor_id = ${actor.id})`;
+}
+
+export function hasActiveSupervisor(now: Date, caseId: string): SQL {
+  return sql`exists (
+    select from ${supervision(now)} join users supervisor on supervisor.id = supervision.preceptor_id
+    where supervision.case_id = ${sql.raw(caseId)} and supervisor.active and supervisor.role = 'preceptor')`;
+}
+
+export function covers(preceptorId: string, sessionId: string): SQL {
+  return sql`exists (select from session_preceptors cover where cover.session_id = ${sql.raw(sessionId)} and cover.preceptor_id = ${preceptorId})`;
+}

@@ -1,0 +1,245 @@
+import { acceptInvitation } from "../controllers/auth/invitation";
+import { sendMagicLink, verifyMagicLink } from "../controllers/auth/magicLink";
+import { login, logout, setPassword } from "../controllers/auth/signIn";
+import {
+  changeChair,
+  moveBooking,
+  swapBookingCase,
+} from "../controllers/bookings/changeBooking";
+import {
+  approveBooking,
+  cancelBooking,
+  declineBooking,
+} from "../controllers/bookings/decideBooking";
+import {
+  listBookings,
+  listOpenSlots,
+} from "../controllers/bookings/findBookings";
+import { requestBooking } from "../controllers/bookings/requestBooking";
+import { joinWaitlist, leaveWaitlist } from "../controllers/bookings/waitlist";
+import {
+  acceptCase,
+  closeCase,
+  completeCase,
+  reopenCase,
+  transferCase,
+} from "../controllers/cases/caseLife";
+import { createCase, editCase, listCases } from "../controllers/cases/cases";
+import { getProgress, listEntries } from "../controllers/entries/findEntries";
+import {
+  logEntry,
+  resubmitEntry,
+  withdrawEntry,
+} from "../controllers/entries/logEntry";
+import {
+  addAddendum,
+  approveEntry,
+  returnEntry,
+  revokeApproval,
+} from "../controllers/entries/reviewEntry";
+import { readAllNotices, readNotice } from "../controllers/notices/notices";
+import {
+  deactivateUser,
+  editMe,
+  inviteUser,
+  listUsers,
+  resendInvitation,
+} from "../controllers/people/members";
+import {
+  buildTerm,
+  createSeries,
+  previewTermPlan,
+  readSeries,
+} from "../controllers/planning/buildTerm";
+import {
+  createClosure,
+  listClosures,
+  previewClosure,
+  removeClosure,
+} from "../controllers/planning/closures";
+import {
+  createRotation,
+  endRotation,
+  listRotations,
+  previewRotation,
+} from "../controllers/planning/rotations";
+import {
+  previewPreceptorSwap,
+  swapPreceptor,
+} from "../controllers/planning/swapPreceptor";
+import { getTermPattern } from "../controllers/planning/termPattern";
+import {
+  addTimeAway,
+  listTimeAway,
+  removeTimeAway,
+} from "../controllers/planning/timeAway";
+import {
+  createCalendarFeed,
+  getCalendarFeed,
+  readCalendar,
+  revokeCalendarFeed,
+} from "../controllers/reports/calendarFeed";
+import { exportChairUse, getChairUse } from "../controllers/reports/chairUse";
+import { getDaySheet } from "../controllers/reports/daySheet";
+import { createClinic, editClinic } from "../controllers/school/clinics";
+import {
+  createRequirement,
+  editRequirement,
+} from "../controllers/school/requirements";
+import { editSchool, readSchool } from "../controllers/school/settings";
+import { createTerm, editTerm } from "../controllers/school/terms";
+import {
+  cancelSession,
+  previewSessionCancel,
+} from "../controllers/sessions/cancelSession";
+import { createSession } from "../controllers/sessions/createSession";
+import {
+  editSession,
+  previewSessionEdit,
+} from "../controllers/sessions/editSession";
+import { listSessions } from "../controllers/sessions/listSessions";
+import { bookingView, waitlistView } from "../views/bookings";
+import { caseView } from "../views/cases";
+import { entryView } from "../views/entries";
+import { readHome } from "../views/home";
+import { noticeView } from "../views/notices";
+import { userView } from "../views/people";
+import { closureView, rotationView, timeAwayView } from "../views/planning";
+import {
+  categoryNameOf,
+  categoryView,
+  clinicView,
+  requirementView,
+  termView,
+} from "../views/school";
+import { sessionDetailView } from "../views/sessions";
+import { readOne } from "../views/view";
+import {
+  forAccount,
+  type Handlers,
+  list,
+  open,
+  read,
+  readById,
+  write,
+  writePlain,
+  writeSecret,
+  writeThen,
+} from "./handlers";
+
+/** The compiler refuses an endpoint of the Contract that is missing here, or whose reply does not fit. */
+export const handlers: Handlers = {
+  login: open(login),
+  sendMagicLink: open(sendMagicLink),
+  verifyMagicLink: open(verifyMagicLink),
+  acceptInvitation: open(acceptInvitation),
+  setPassword: forAccount(setPassword),
+  logout: forAccount(logout),
+
+  getMe: read((viewer) => readOne(viewer, userView, viewer.actor.id)),
+  editMe: write(editMe, userView),
+  listUsers: read(listUsers),
+  getUser: readById(userView),
+  inviteUser: write(inviteUser, userView),
+  resendInvitation: write(resendInvitation, userView),
+  deactivateUser: write(deactivateUser, userView),
+
+  getSchool: read((viewer) => Promise.resolve(viewer.school)),
+  editSchool: writeThen(editSchool, readSchool),
+  listTerms: list(termView, { by: "terms.start_date", type: "date" }),
+  getTerm: readById(termView),
+  createTerm: write(createTerm, termView),
+  editTerm: write(editTerm, termView),
+  listClinics: list(clinicView, { by: "lower(clinics.name)", type: "text" }),
+  getClinic: readById(clinicView),
+  createClinic: write(createClinic, clinicView),
+  editClinic: write(editClinic, clinicView),
+  listCategories: list(categoryView, {
+    by: "lower(categories.name)",
+    type: "text",
+  }),
+  listRequirements: list(requirementView, {
+    by: `lower(${categoryNameOf("requirements.category_id")})`,
+    type: "text",
+  }),
+  getRequirement: readById(requirementView),
+  createRequirement: write(createRequirement, requirementView),
+  editRequirement: write(editRequirement, requirementView),
+
+  listSessions: read(listSessions),
+  listOpenSlots: read(listOpenSlots),
+  getSession: readById(sessionDetailView),
+  createSession: write(createSession, sessionDetailView),
+  editSession: write(editSession, sessionDetailView),
+  previewSessionEdit: read(previewSessionEdit),
+  cancelSession: write(cancelSession, sessionDetailView),
+  previewSessionCancel: read(previewSessionCancel),
+
+  createSeries: writeThen(createSeries, readSeries),
+  buildTerm: writePlain(buildTerm),
+  previewTermPlan: read(previewTermPlan),
+  getTermPattern: read(getTermPattern),
+  listClosures: read(listClosures),
+  createClosure: write(createClosure, closureView),
+  previewClosure: read(previewClosure),
+  removeClosure: writePlain(removeClosure),
+  swapPreceptor: writePlain(swapPreceptor),
+  previewPreceptorSwap: read(previewPreceptorSwap),
+  listRotations: read(listRotations),
+  createRotation: write(createRotation, rotationView),
+  previewRotation: read(previewRotation),
+  endRotation: write(endRotation, rotationView),
+  listTimeAway: read(listTimeAway),
+  addTimeAway: write(addTimeAway, timeAwayView),
+  removeTimeAway: writePlain(removeTimeAway),
+
+  listBookings: read(listBookings),
+  getBooking: readById(bookingView),
+  requestBooking: write(requestBooking, bookingView),
+  approveBooking: write(approveBooking, bookingView),
+  declineBooking: write(declineBooking, bookingView),
+  cancelBooking: write(cancelBooking, bookingView),
+  moveBooking: write(moveBooking, bookingView),
+  swapBookingCase: write(swapBookingCase, bookingView),
+  changeChair: write(changeChair, bookingView),
+  joinWaitlist: write(joinWaitlist, waitlistView),
+  leaveWaitlist: writePlain(leaveWaitlist),
+
+  listCases: read(listCases),
+  getCase: readById(caseView),
+  createCase: write(createCase, caseView),
+  editCase: write(editCase, caseView),
+  completeCase: write(completeCase, caseView),
+  closeCase: write(closeCase, caseView),
+  reopenCase: write(reopenCase, caseView),
+  transferCase: write(transferCase, caseView),
+  acceptCase: write(acceptCase, caseView),
+
+  listEntries: read(listEntries),
+  getEntry: readById(entryView),
+  logEntry: write(logEntry, entryView),
+  approveEntry: write(approveEntry, entryView),
+  returnEntry: write(returnEntry, entryView),
+  resubmitEntry: write(resubmitEntry, entryView),
+  revokeApproval: write(revokeApproval, entryView),
+  withdrawEntry: write(withdrawEntry, entryView),
+  addAddendum: write(addAddendum, entryView),
+  getProgress: read(getProgress),
+
+  getHome: read(readHome),
+  listNotices: list(noticeView, {
+    by: "notices.created_at",
+    type: "timestamptz",
+    descending: true,
+  }),
+  readNotice: write(readNotice, noticeView),
+  readAllNotices: writePlain(readAllNotices),
+
+  getChairUse: read(getChairUse),
+  exportChairUse: read(exportChairUse),
+  getDaySheet: read(getDaySheet),
+  getCalendarFeed: read(getCalendarFeed),
+  createCalendarFeed: writeSecret(createCalendarFeed),
+  revokeCalendarFeed: writePlain(revokeCalendarFeed),
+  readCalendar: open(readCalendar),
+};

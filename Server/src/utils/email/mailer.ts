@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { mkdir, rename, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import Mustache from "mustache";
+import nodemailer from "nodemailer";
+import { MAIL_TEMPLATES_DIR } from "../../config/paths";
+import { isLoopback, type Settings } from "../../config/settings";
+import type { Letter } from "./composeMail";
+
+export function mailFolder({ dataDir }: Settings): string {
+  return join(dataDir, "mail");
+}
+
+async function saveToFolder(folder: string, message: Buffer): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const name = join(
+    folder,
+    `${new Date().toISOString().replaceAll(":", "-")}-${randomUUID().slice(0, 8)}`,
+  );
+  // Renamed once whole, so that nothing watching the folder reads half a message.
+  await writeFile(name, message, { mode: 0o600 });
+  await rename(name, `${name}.eml`);
+}
+
+/** Sends through SMTP_URL, or else writes files. */
+export function createMailer(
+  settings: Settings,
+): (letter: Letter) => Promise<void> {
+  const [html = "", text = ""] = ["letter.html", "letter.txt"].map((file) =>
+    readFileSync(join(MAIL_TEMPLATES_DIR, file), "utf8"),
+  );
+  const { smtpUrl } = settings;
+  // Sign-in links must not cross a network in the clear.
+  const transport = smtpUrl
+    ? nodemailer.createTransport({
+        url: smtpUrl,
+        requireTLS: !isLoopback(new URL(smtpUrl).hostname),
+      })
+    : nodemailer.createTransport({
+        streamTransport: true,
+        buffer: true,
+        newline: "windows",
+      });
+
+  return async (letter) => {
+    const sent = await transport.sendMail({
+      from: settings.mailFrom,
+      to: letter.to,
+      subject: letter.subject,
+      html: Mustache.render(html, letter),
+      text: Mustache.render(text, letter),
+    });
+    if (!smtpUrl)
+      await saveToFolder(
+        mailFolder(settings),
+        (sent as { message: Buffer }).message,
+      );
+  };
+}

@@ -1,0 +1,56 @@
+import type { Notice } from "@chairtime/contract";
+import { type SQL, sql } from "drizzle-orm";
+import {
+  NOTICE_KINDS,
+  type NoticeWording,
+} from "../controllers/notices/noticeKinds";
+import { noticePolicy } from "../policies/records";
+import { clinicNameOf, nameOf } from "../utils/sql/fragments";
+import { jsonObject } from "../utils/sql/json";
+import { caseCodeOf } from "./bookings";
+import type { View } from "./view";
+
+const PLACEHOLDERS = ["actor", "session", "case", "count"];
+
+const LINKS: Record<NoticeWording["opens"], string> = {
+  session: "'/sessions/' || notices.session_id",
+  case: "'/cases/' || notices.case_id",
+  cases: "'/cases'",
+  entry: "'/entries/' || notices.subject_id",
+};
+
+function byKind(choose: (wording: NoticeWording) => string): string {
+  const branches = Object.entries<NoticeWording>(NOTICE_KINDS).map(
+    ([kind, wording]) => `when '${kind}' then ${choose(wording)}`,
+  );
+  return `case notices.kind ${branches.join(" ")} end`;
+}
+
+/** A wording as a literal for PostgreSQL's format(). */
+function pattern(text: string): string {
+  return `'${text.replaceAll("'", "''").replace(/\{(\w+)\}/g, (_, name: string) => `%${PLACEHOLDERS.indexOf(name) + 1}$s`)}'`;
+}
+
+const PATTERN = sql.raw(
+  `case notices.count when 1 then ${byKind(({ text }) => pattern(text))} else ${byKind(({ many }) => pattern(many))} end`,
+);
+const LINK = byKind(({ opens }) => LINKS[opens]);
+
+export function noticeJson(zone: SQL): SQL {
+  const session = sql`(
+    select ${sql.raw(clinicNameOf("about.clinic_id"))} || to_char(about.starts_at at time zone ${zone}, ', Dy, Mon FMDD, FMHH12:MI AM')
+    from sessions about where about.id = notices.session_id)`;
+  return jsonObject<Notice>({
+    id: "notices.id",
+    userId: "notices.user_id",
+    text: sql`format(${PATTERN}, ${sql.raw(nameOf("notices.actor_id"))}, ${session}, ${sql.raw(caseCodeOf("notices.case_id"))}, notices.count)`,
+    link: LINK,
+    read: "notices.read",
+    createdAt: "notices.created_at",
+  });
+}
+
+export const noticeView: View<Notice> = {
+  policy: noticePolicy,
+  json: ({ school }) => noticeJson(sql`${school.timezone}`),
+};
