@@ -69,7 +69,11 @@ export interface Validated<Body, Query> {
 }
 
 /** A request as a client writes it. */
-export type Call<Name extends EndpointName> =
+export type Call<Name extends EndpointName> = Name extends unknown
+  ? CallOf<Name>
+  : never;
+
+type CallOf<Name extends EndpointName> =
   (Endpoints[Name]["route"] extends `${string}:id${string}`
     ? { id: string }
     : { id?: undefined }) &

@@ -1,0 +1,44 @@
+import type { ExpoConfig } from "expo/config";
+import manifest from "../package.json";
+import palette from "./src/provider/palette.json";
+
+const config: ExpoConfig = {
+  name: "Chairtime",
+  slug: "chairtime",
+  scheme: "chairtime",
+  version: manifest.version,
+  orientation: "default",
+  userInterfaceStyle: "automatic",
+  icon: "./public/logo/icon.png",
+  ios: { bundleIdentifier: "org.chairtime.app", supportsTablet: true },
+  android: {
+    package: "org.chairtime.app",
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./public/logo/icon.png",
+      backgroundColor: palette.light.action,
+    },
+  },
+  web: {
+    favicon: "./public/logo/icon.png",
+    output: "single",
+    themeColor: palette.light.page,
+  },
+  experiments: { baseUrl: "/app" },
+  plugins: [
+    "expo-font",
+    "expo-secure-store",
+    [
+      "expo-image-picker",
+      {
+        photosPermission:
+          "Chairtime adds the photos that you choose to a case.",
+        cameraPermission:
+          "Chairtime takes photos of radiographs and models for a case.",
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,29 @@
+import type { Booking } from "@chairtime/contract";
+import type { ReactElement } from "react";
+import { useViewer } from "../../provider/viewer";
+import { dots, whenOf } from "../../services/wording";
+import { t } from "../../translations/i18n";
+import LinkRow from "../cards/LinkRow";
+import StatusChip from "../cards/StatusChip";
+
+/** A booking away from its session, which it opens. */
+export default function BookingRow({
+  booking,
+}: {
+  booking: Booking;
+}): ReactElement {
+  const { user, zone } = useViewer();
+  return (
+    <LinkRow
+      title={whenOf(booking, zone)}
+      subtitle={dots(
+        booking.studentId !== user.id && booking.studentName,
+        booking.clinicName,
+        t("chair {{chair}}", { chair: booking.chairNumber }),
+        booking.caseCode ?? t("on duty"),
+      )}
+      trailing={<StatusChip status={booking.status} />}
+      to={{ name: "Session", params: { id: booking.sessionId } }}
+    />
+  );
+}

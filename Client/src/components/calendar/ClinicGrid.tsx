@@ -1,0 +1,53 @@
+import type { Clinic } from "@chairtime/contract";
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { t } from "../../translations/i18n";
+import Words from "../text/Words";
+import DayHeadings from "./DayHeadings";
+import SessionTile from "./SessionTile";
+import type { WeekDay } from "./week";
+
+const GUTTER = 100;
+
+/** A row per clinic and a column per day. */
+export default function ClinicGrid({
+  days,
+  clinics,
+}: {
+  days: WeekDay[];
+  clinics: Clinic[];
+}): ReactElement {
+  const shown = clinics.filter(
+    ({ id, active }) =>
+      active ||
+      days.some(({ sessions }) =>
+        sessions.some(({ clinicId }) => clinicId === id),
+      ),
+  );
+  return (
+    <View className="flex-1">
+      <DayHeadings days={days} gutter={GUTTER} />
+      <ScrollView>
+        {shown.map((clinic) => (
+          <View key={clinic.id} className="flex-row border-b border-line py-2">
+            <View className="pr-1" style={{ width: GUTTER }}>
+              <Words size="strong">{clinic.name}</Words>
+              <Words size="small" tone="muted">
+                {t("chairs", { count: clinic.chairCount })}
+              </Words>
+            </View>
+            {days.map(({ day, sessions }) => (
+              <View key={day} className="flex-1 gap-1.5 px-1">
+                {sessions
+                  .filter(({ clinicId }) => clinicId === clinic.id)
+                  .map((session) => (
+                    <SessionTile key={session.id} session={session} />
+                  ))}
+              </View>
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

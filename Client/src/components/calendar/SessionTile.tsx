@@ -1,0 +1,94 @@
+import type { Session } from "@chairtime/contract";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { SHADOW } from "../../provider/theme";
+import { useOccasion, useViewer } from "../../provider/viewer";
+import { usePanes } from "../../routes/panes";
+import type { Destination } from "../../routes/screenMap";
+import { dots, shortHoursOf, whenOf } from "../../services/wording";
+import Words from "../text/Words";
+import { lookOf } from "./sessionLook";
+
+/** `tall` is for the hour calendar, where the tile fills its time and names its clinic. `narrow` is that on a phone. */
+export default function SessionTile({
+  session,
+  tall,
+  narrow,
+}: {
+  session: Session;
+  tall?: boolean;
+  narrow?: boolean;
+}): ReactElement {
+  const [{ zone }, { role, now }, { open, isOpen }] = [
+    useViewer(),
+    useOccasion(),
+    usePanes(),
+  ];
+  const { ground, label, past, fill } = lookOf(session, role, now);
+  const to: Destination = { name: "Session", params: { id: session.id } };
+  return (
+    <View className={tall ? "flex-1" : ""}>
+      <Pressable
+        role="button"
+        aria-label={dots(session.clinicName, whenOf(session, zone), label)}
+        onPress={() => open(to)}
+        className="grow active:opacity-70"
+      >
+        <View
+          className={`grow overflow-hidden rounded-small py-1.5 ${ground} ${tall ? `basis-0 ${narrow ? "px-[3px]" : "px-2"}` : "min-h-14 px-2"}`}
+          style={SHADOW}
+        >
+          {past && ground !== "bg-tilePast" && (
+            <View className="absolute inset-0 bg-tileFull opacity-50" />
+          )}
+          {tall &&
+            (narrow
+              ? session.clinicName.split(/ (?=\S{3})/, 3)
+              : [session.clinicName]
+            ).map((line, index) => (
+              <Words
+                key={index}
+                size="tinyStrong"
+                tone="white"
+                numberOfLines={narrow ? 1 : 2}
+              >
+                {line}
+              </Words>
+            ))}
+          <Words
+            size={narrow ? "micro" : tall ? "tiny" : "tinyStrong"}
+            tone="white"
+            className={session.status === "cancelled" ? "line-through" : ""}
+          >
+            {shortHoursOf(session, zone)}
+          </Words>
+          {(narrow ? label.split(" · ") : [label]).map((line) => (
+            <Words
+              key={line}
+              size={narrow ? "micro" : "tiny"}
+              tone="white"
+              numberOfLines={narrow ? 1 : undefined}
+            >
+              {line}
+            </Words>
+          ))}
+          {fill !== undefined && (
+            <View className="mt-auto pt-1">
+              <View className="absolute inset-x-0 bottom-0 h-1 rounded-full bg-white opacity-30" />
+              <View
+                className="h-1 rounded-full bg-white"
+                style={{ width: `${100 * fill}%` }}
+              />
+            </View>
+          )}
+        </View>
+      </Pressable>
+      {isOpen(to) && (
+        <View
+          className="absolute -inset-1 rounded-medium border-[3px] border-accent"
+          style={{ pointerEvents: "none" }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { PagedReading } from "../../services/api/reads";
+import Loaded from "../states/Loaded";
+import RowDivider from "./RowDivider";
+
+interface Props<Item> {
+  reading: PagedReading<Item>;
+  row(item: Item): ReactElement;
+  empty: ReactElement;
+}
+
+/** A card of rows that draws only those in view, and loads more as the end comes near. */
+export default function PagedRows<Item extends { id: string }>({
+  reading,
+  row,
+  empty,
+}: Props<Item>): ReactElement {
+  return (
+    <Loaded reading={reading}>
+      {(items) =>
+        items.length === 0 ? (
+          empty
+        ) : (
+          <View className="flex-1 overflow-hidden rounded-medium">
+            <FlashList
+              data={items}
+              keyExtractor={(item) => item.id}
+              renderItem={({ item, index }) => (
+                <View
+                  className={
+                    index === items.length - 1
+                      ? "overflow-hidden rounded-b-medium"
+                      : ""
+                  }
+                >
+                  {row(item)}
+                </View>
+              )}
+              ItemSeparatorComponent={RowDivider}
+              onEndReached={reading.loadMore}
+              onEndReachedThreshold={1}
+              maintainVisibleContentPosition={{ disabled: true }}
+              keyboardShouldPersistTaps="handled"
+            />
+          </View>
+        )
+      }
+    </Loaded>
+  );
+}

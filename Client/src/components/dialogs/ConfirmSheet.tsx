@@ -1,0 +1,76 @@
+import type { Call, EndpointName } from "@chairtime/contract";
+import type { ReactElement } from "react";
+import { announce } from "../../services/announcements";
+import { t } from "../../translations/i18n";
+import ActionButton from "../buttons/ActionButton";
+import SubmitBar from "../forms/SubmitBar";
+import TextField from "../forms/TextField";
+import { useApiForm } from "../forms/useApiForm";
+import Words from "../text/Words";
+import Sheet from "./Sheet";
+
+interface Props<Name extends EndpointName> {
+  title: string;
+  text: string;
+  confirm: string;
+  done: string;
+  endpoint: Name;
+  call(typed: string): Call<Name>;
+  /** The label of a text field, where the action takes a reason or a note. */
+  asks?: string;
+  onClose(): void;
+}
+
+/** Asks before a write that is hard to undo. */
+export default function ConfirmSheet<Name extends EndpointName>({
+  title,
+  text,
+  confirm,
+  done,
+  endpoint,
+  call,
+  asks,
+  onClose,
+}: Props<Name>): ReactElement {
+  const form = useApiForm({
+    endpoint,
+    defaults: { typed: "" },
+    toCall: ({ typed }) => call(typed),
+    fieldFor: () => "typed",
+    onSaved() {
+      announce(done);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <SubmitBar
+          form={form}
+          label={confirm}
+          beside={
+            <ActionButton
+              grow
+              kind="outline"
+              label={t("Go back")}
+              onPress={onClose}
+            />
+          }
+        />
+      }
+    >
+      <Words>{text}</Words>
+      {asks ? (
+        <TextField
+          control={form.control}
+          name="typed"
+          label={asks}
+          clinical
+          multiline
+        />
+      ) : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { View } from "react-native";
+import ToggleChip from "../buttons/ToggleChip";
+import type { Option } from "../dialogs/OptionSheet";
+import FieldFrame, { type FieldProps } from "./FieldFrame";
+
+/** Any number of a few short options. */
+export default function ChipsField<
+  Values extends FieldValues,
+  Value extends string | number,
+>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+}: FieldProps<Values, Value[]> & { options: Option<Value>[] }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const chosen: Value[] = field.value;
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+      <View
+        role="group"
+        aria-label={label}
+        className="flex-row flex-wrap gap-2"
+      >
+        {options.map(({ value, label: text }) => (
+          <ToggleChip
+            key={value}
+            label={text}
+            on={chosen.includes(value)}
+            onPress={() =>
+              field.onChange(
+                chosen.includes(value)
+                  ? chosen.filter((each) => each !== value)
+                  : [...chosen, value],
+              )
+            }
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import Row from "../cards/Row";
+import RowGroup from "../cards/RowGroup";
+import type { Option } from "../dialogs/OptionSheet";
+import FieldFrame, { type FieldProps } from "./FieldFrame";
+
+/** A choice with all its options in view. */
+export default function RadioField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+  onChosen,
+}: FieldProps<Values, string> & {
+  options: Option[];
+  onChosen?(value: string): void;
+}): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+      <RowGroup>
+        {options.map(({ value, ...option }) => (
+          <Row
+            key={value}
+            title={option.label}
+            subtitle={option.detail}
+            disabled={option.disabled}
+            choice={{ role: "radio", checked: value === field.value }}
+            onPress={() => {
+              field.onChange(value);
+              onChosen?.(value);
+            }}
+          />
+        ))}
+      </RowGroup>
+    </FieldFrame>
+  );
+}

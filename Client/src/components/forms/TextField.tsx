@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { t } from "../../translations/i18n";
+import FieldFrame, { type FieldProps } from "./FieldFrame";
+import InputBox, { type InputBoxProps } from "./InputBox";
+
+export interface TextFieldProps<Values extends FieldValues>
+  extends FieldProps<Values, string>, Omit<InputBoxProps, "value" | "ref"> {
+  /** It is about a case, so it carries the privacy reminder. */
+  clinical?: boolean;
+  /** Rewrites the text in its usual form when the user leaves the field. */
+  tidy?(typed: string): string;
+}
+
+export default function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  clinical,
+  tidy,
+  ...input
+}: TextFieldProps<Values>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const tidyUp = (): void => {
+    const tidied = tidy?.(value) ?? value;
+    if (tidied !== value) onChange(tidied);
+  };
+  return (
+    <FieldFrame
+      label={label}
+      error={error?.message}
+      hint={clinical ? t("Never write the patient's name here.") : hint}
+    >
+      <InputBox
+        ref={ref}
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        onBlur={tidyUp}
+        invalid={Boolean(error)}
+        {...input}
+      />
+    </FieldFrame>
+  );
+}

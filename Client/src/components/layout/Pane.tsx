@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { usePanes } from "../../routes/panes";
+import { t } from "../../translations/i18n";
+import IconAction from "../buttons/IconAction";
+import Words from "../text/Words";
+
+interface Props {
+  title: string;
+  chip?: ReactNode;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Stays in reach below what scrolls. */
+  footer?: ReactNode;
+  fixed?: boolean;
+  children: ReactNode;
+}
+
+/** A detail screen: beside its list on a tablet, pushed over it on a phone. */
+export default function Pane({
+  title,
+  chip,
+  subtitle,
+  actions,
+  footer,
+  fixed,
+  children,
+}: Props): ReactElement {
+  const { split, depth, back } = usePanes();
+  const goesBack = !split || depth > 1;
+  return (
+    <View className={`flex-1 ${split ? "bg-pane" : "bg-page"}`}>
+      <View
+        className={`min-h-16 flex-row items-start py-2 pr-1 ${goesBack ? "pl-1" : "pl-4"}`}
+      >
+        {goesBack && (
+          <IconAction icon="arrowLeft" label={t("Back")} onPress={back} />
+        )}
+        <View className="flex-1 pr-2 pt-2.5">
+          <View className="flex-row flex-wrap items-center gap-x-2.5">
+            <Words
+              size="title"
+              role="heading"
+              aria-level={split ? 2 : 1}
+              className="max-w-full shrink"
+            >
+              {title}
+            </Words>
+            {chip}
+          </View>
+          {subtitle ? (
+            <Words size="small" tone="muted">
+              {subtitle}
+            </Words>
+          ) : null}
+        </View>
+        {actions}
+        {!goesBack && (
+          <IconAction icon="close" label={t("Close")} onPress={back} />
+        )}
+      </View>
+      {fixed ? (
+        <View className="flex-1 gap-3 px-4 pb-4">{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow gap-4 px-4 pb-4"
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? (
+        <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import Words from "../text/Words";
+
+export default function Section({
+  title,
+  aside,
+  children,
+}: {
+  title?: string;
+  aside?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View className="gap-2">
+      {title ? (
+        <View className="flex-row items-baseline justify-between gap-3">
+          <Words
+            size="heading"
+            role="heading"
+            aria-level={2}
+            className="shrink"
+          >
+            {title}
+          </Words>
+          {aside ? (
+            <Words size="small" tone="muted">
+              {aside}
+            </Words>
+          ) : null}
+        </View>
+      ) : null}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { SHADOW } from "../../provider/theme";
+
+interface Props {
+  split: boolean;
+  list: ReactNode;
+  /** Which side gets the room. A wide list has the whole screen until a detail opens. */
+  roomy: "list" | "detail";
+  detailOpen: boolean;
+  /** The stack of screens. It keeps its place in the tree at every size, so turning a tablet loses nothing typed. */
+  children: ReactNode;
+}
+
+export default function SplitView({
+  split,
+  list,
+  roomy,
+  detailOpen,
+  children,
+}: Props): ReactElement {
+  const narrowSide = useWindowDimensions().width >= 1100 ? 400 : 340;
+  const hidden = roomy === "list" && !detailOpen;
+  const detail = roomy === "list" ? { width: narrowSide + 20 } : { flex: 1 };
+  return (
+    <SafeAreaView edges={["top", "left", "right"]} style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1, flexDirection: "row" }}
+      >
+        {split && (
+          <Animated.View
+            entering={FadeIn.duration(120)}
+            style={roomy === "list" ? { flex: 1 } : { width: narrowSide }}
+          >
+            {list}
+          </Animated.View>
+        )}
+        <View
+          style={
+            split
+              ? [
+                  detail,
+                  SHADOW,
+                  {
+                    display: hidden ? "none" : "flex",
+                    margin: 12,
+                    marginLeft: 0,
+                    borderRadius: 14,
+                    overflow: "hidden",
+                  },
+                ]
+              : { flex: 1 }
+          }
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,116 @@
+import type { Call, EndpointName, Impact, ReplyOf } from "@chairtime/contract";
+import { type ReactElement, useState } from "react";
+import type { FieldValues } from "react-hook-form";
+import { t } from "../../translations/i18n";
+import ActionButton from "../buttons/ActionButton";
+import Sheet from "../dialogs/Sheet";
+import SubmitBar from "../forms/SubmitBar";
+import {
+  type ApiForm,
+  type ApiFormOptions,
+  useApiForm,
+} from "../forms/useApiForm";
+import Words from "../text/Words";
+import ImpactSummary, { type ImpactLabels } from "./ImpactSummary";
+
+type PreviewName = {
+  [Name in EndpointName]: ReplyOf<Name> extends Impact ? Name : never;
+}[EndpointName];
+
+interface Options<
+  Name extends EndpointName,
+  Values extends FieldValues,
+> extends ApiFormOptions<Name, Values> {
+  /** Takes the same request as `endpoint`, and stores nothing. */
+  preview: PreviewName;
+  labels: ImpactLabels;
+  confirm: string;
+}
+
+interface SheetProps<Name extends EndpointName> extends Pick<
+  Options<Name, FieldValues>,
+  "endpoint" | "labels" | "confirm" | "onSaved"
+> {
+  impact: Impact;
+  call: Call<Name>;
+  onClose(): void;
+}
+
+function PreviewSheet<Name extends EndpointName>({
+  impact,
+  call,
+  endpoint,
+  labels,
+  confirm,
+  onSaved,
+  onClose,
+}: SheetProps<Name>): ReactElement {
+  const save = useApiForm({
+    endpoint,
+    defaults: {},
+    toCall: () => call,
+    onSaved,
+  });
+  const blocked = impact.clashes.count > 0;
+  const footer = (
+    <>
+      {blocked && (
+        <Words size="small" tone="muted">
+          {t("Nothing is saved until the clashes are resolved.")}
+        </Words>
+      )}
+      <SubmitBar
+        form={save}
+        label={confirm}
+        disabled={blocked}
+        beside={
+          <ActionButton
+            grow
+            kind="outline"
+            label={t("Go back")}
+            onPress={onClose}
+          />
+        }
+      />
+    </>
+  );
+  return (
+    <Sheet title={t("Before you save")} onClose={onClose} footer={footer}>
+      <ImpactSummary impact={impact} labels={labels} />
+    </Sheet>
+  );
+}
+
+/** A form whose submit shows what the change would do, and saves on a second tap. Render `sheet` inside it. */
+export function usePreviewedForm<
+  Name extends EndpointName,
+  Values extends FieldValues,
+>(
+  options: Options<Name, Values>,
+): { form: ApiForm<Values>; sheet: ReactElement | undefined } {
+  const [previewed, setPreviewed] = useState<{
+    impact: Impact;
+    call: Call<Name>;
+  }>();
+  const form = useApiForm({
+    ...options,
+    endpoint: options.preview as Name,
+    onSaved: (impact, call) => setPreviewed({ impact: impact as Impact, call }),
+  });
+  const close = (): void => setPreviewed(undefined);
+  const onSaved: typeof options.onSaved = (reply, call) => {
+    close();
+    return options.onSaved(reply, call);
+  };
+  return {
+    form,
+    sheet: previewed && (
+      <PreviewSheet
+        {...options}
+        {...previewed}
+        onSaved={onSaved}
+        onClose={close}
+      />
+    ),
+  };
+}

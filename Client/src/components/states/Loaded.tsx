@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { useColors } from "../../provider/theme";
+import type { Reading } from "../../services/api/reads";
+import { t } from "../../translations/i18n";
+import NotAvailable from "./NotAvailable";
+import Placeholder from "./Placeholder";
+
+interface Props<Data> {
+  reading: Reading<Data>;
+  children(data: Data): ReactNode;
+  /** Goes around the loading and error states, for a screen whose own frame needs the data. */
+  frame?(state: ReactElement): ReactElement;
+}
+
+/** Shows the data, or else the right one of loading, "Not available" and an error with a retry. */
+export default function Loaded<Data>({
+  reading: { data, error, isFetching, refetch },
+  children,
+  frame = (state) => state,
+}: Props<Data>): ReactElement {
+  const { accent } = useColors();
+  if (error?.notAvailable) return frame(<NotAvailable />);
+  if (data !== undefined) return <>{children(data)}</>;
+  if (error && !isFetching)
+    return frame(
+      <Placeholder
+        icon="wifiOff"
+        title={t("This could not be loaded")}
+        text={error.message}
+        action={{ label: t("Try again"), onPress: () => void refetch() }}
+      />,
+    );
+  return frame(
+    <View className="grow items-center justify-center p-8">
+      <ActivityIndicator color={accent} aria-label={t("Loading")} />
+    </View>,
+  );
+}

@@ -1,0 +1,6 @@
+import "./translations/intlPolyfills";
+import "../global.css";
+import { registerRootComponent } from "expo";
+import App from "./App";
+
+registerRootComponent(App);

@@ -1,0 +1,88 @@
+import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
+import { Platform, useColorScheme } from "react-native";
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+} from "react-native-paper";
+import { usePreferences } from "../services/preferences";
+import palette from "./palette.json";
+
+export type Scheme = keyof typeof palette;
+export type Colors = typeof palette.light;
+export type ColorName = keyof Colors;
+
+export const SHADOW = { boxShadow: "0 1px 3px rgba(11, 11, 16, 0.2)" };
+
+const family = (name: string): string =>
+  Platform.OS === "web" ? `${name}, system-ui, sans-serif` : name;
+export const FONTS = {
+  body: family("RobotoRegular"),
+  strong: family("RobotoMedium"),
+  heavy: family("RobotoBold"),
+};
+
+export function useScheme(): Scheme {
+  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const chosen = usePreferences((state) => state.appearance);
+  return chosen === "system" ? system : chosen;
+}
+
+export function useColors(): Colors {
+  return palette[useScheme()];
+}
+
+export function paperTheme(scheme: Scheme): MD3Theme {
+  const [base, colors] = [
+    scheme === "dark" ? MD3DarkTheme : MD3LightTheme,
+    palette[scheme],
+  ];
+  return {
+    ...base,
+    roundness: 2,
+    fonts: configureFonts({
+      config: { fontFamily: FONTS.body, fontWeight: "normal" },
+    }),
+    colors: {
+      ...base.colors,
+      primary: colors.action,
+      onPrimary: "#FFFFFF",
+      primaryContainer: colors.card,
+      onPrimaryContainer: colors.ink,
+      background: colors.page,
+      surface: colors.pane,
+      surfaceVariant: colors.line,
+      onSurface: colors.ink,
+      onSurfaceVariant: colors.muted,
+      surfaceDisabled: colors.line,
+      onSurfaceDisabled: colors.muted,
+      outline: colors.outline,
+      error: colors.accent,
+      elevation: {
+        ...base.colors.elevation,
+        level1: colors.pane,
+        level2: colors.pane,
+        level3: colors.pane,
+      },
+    },
+  };
+}
+
+export function navigationTheme(scheme: Scheme): Theme {
+  const [base, colors] = [
+    scheme === "dark" ? DarkTheme : DefaultTheme,
+    palette[scheme],
+  ];
+  return {
+    ...base,
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.page,
+      text: colors.ink,
+      border: colors.line,
+      notification: colors.action,
+    },
+  };
+}

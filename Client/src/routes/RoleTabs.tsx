@@ -1,0 +1,124 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { NavigationContainer } from "@react-navigation/native";
+import { type ReactElement, useMemo } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Icon, { type IconName } from "../components/icons/Icon";
+import Placeholder from "../components/states/Placeholder";
+import Words from "../components/text/Words";
+import { navigationTheme, useColors, useScheme } from "../provider/theme";
+import { useViewer } from "../provider/viewer";
+import CaseList from "../screens/cases/CaseList";
+import Home from "../screens/home/Home";
+import More from "../screens/more/More";
+import Planning from "../screens/planning/Planning";
+import OwnProgress from "../screens/progress/OwnProgress";
+import StudentList from "../screens/progress/StudentList";
+import Schedule from "../screens/schedule/Schedule";
+import { t } from "../translations/i18n";
+import { linkingFor } from "./links";
+import { type TabName, tabsFor } from "./screenMap";
+import TabStack, { type TabStackProps } from "./TabStack";
+
+const Tabs = createBottomTabNavigator();
+const TAB_WIDTH = 150;
+
+function idle(icon: IconName, title: string): () => ReactElement {
+  return function Idle() {
+    return <Placeholder icon={icon} title={title} />;
+  };
+}
+
+const CONTENTS: Record<
+  TabName,
+  TabStackProps & { icons: [IconName, IconName] }
+> = {
+  Home: { List: Home, icons: ["homeOutline", "home"] },
+  Schedule: { List: Schedule, icons: ["calendarOutline", "calendar"] },
+  Cases: {
+    List: CaseList,
+    Idle: idle("toothOutline", t("Choose a case")),
+    icons: ["toothOutline", "tooth"],
+  },
+  Progress: { List: OwnProgress, icons: ["chartBoxOutline", "chartBox"] },
+  Students: {
+    List: StudentList,
+    Idle: idle("accountGroupOutline", t("Choose a student")),
+    icons: ["accountGroupOutline", "accountGroup"],
+  },
+  Planning: {
+    List: Planning,
+    Idle: idle("calendarEditOutline", t("Choose a task")),
+    icons: ["calendarEditOutline", "calendarEdit"],
+  },
+  More: {
+    List: More,
+    Idle: idle(
+      "dotsHorizontalCircleOutline",
+      t("Choose something to see it here"),
+    ),
+    icons: ["dotsHorizontalCircleOutline", "dotsHorizontalCircle"],
+  },
+};
+
+export default function RoleTabs(): ReactElement {
+  const { role } = useViewer();
+  const [scheme, { accent }, { bottom }, { width }] = [
+    useScheme(),
+    useColors(),
+    useSafeAreaInsets(),
+    useWindowDimensions(),
+  ];
+  const theme = useMemo(() => navigationTheme(scheme), [scheme]);
+  const linking = useMemo(() => linkingFor(role), [role]);
+  const tabs = tabsFor(role);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => "Chairtime" }}
+    >
+      <Tabs.Navigator
+        backBehavior="history"
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          tabBarHideOnKeyboard: true,
+          tabBarLabelPosition: "below-icon",
+          tabBarAccessibilityLabel: t(route.name),
+          tabBarStyle: {
+            height: 60 + bottom,
+            paddingTop: 2,
+            paddingHorizontal: Math.max(
+              0,
+              (width - tabs.length * TAB_WIDTH) / 2,
+            ),
+          },
+          tabBarIcon: ({ focused }) => (
+            <Icon
+              name={CONTENTS[route.name as TabName].icons[focused ? 1 : 0]}
+              size={24}
+              color={accent}
+            />
+          ),
+          tabBarLabel: ({ focused }) => (
+            <Words
+              size={focused ? "tinyStrong" : "tiny"}
+              tone="accent"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {t(route.name)}
+            </Words>
+          ),
+        })}
+      >
+        {tabs.map((tab) => (
+          <Tabs.Screen key={tab} name={tab}>
+            {() => <TabStack {...CONTENTS[tab]} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

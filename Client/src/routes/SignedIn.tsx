@@ -1,0 +1,55 @@
+import { NOT_LINKED } from "@chairtime/contract";
+import { type ReactElement, useMemo } from "react";
+import ActionButton from "../components/buttons/ActionButton";
+import Doorway from "../components/layout/Doorway";
+import Loaded from "../components/states/Loaded";
+import { ViewerContext } from "../provider/viewer";
+import OfferPassword from "../screens/signIn/OfferPassword";
+import { bothOf, useRead } from "../services/api/reads";
+import { useSignIn } from "../services/signIn";
+import { signOut } from "../services/signOut";
+import { t } from "../translations/i18n";
+import RoleTabs from "./RoleTabs";
+
+export default function SignedIn(): ReactElement {
+  const { data: user, ...me } = useRead("getMe", {});
+  const { data: school, ...ownSchool } = useRead(
+    "getSchool",
+    {},
+    { polled: true },
+  );
+  const viewer = useMemo(
+    () =>
+      user && school
+        ? { user, role: user.role, school, zone: school.timezone }
+        : undefined,
+    [user, school],
+  );
+  const offerPassword = useSignIn((state) => state.offerPassword);
+
+  if (me.error?.code === "no_membership") {
+    return (
+      <Doorway title={t("Chairtime")} text={NOT_LINKED}>
+        <ActionButton kind="outline" label={t("Sign out")} onPress={signOut} />
+      </Doorway>
+    );
+  }
+  return (
+    <Loaded
+      reading={{
+        ...bothOf(
+          { ...me, data: user },
+          { ...ownSchool, data: school },
+          () => null,
+        ),
+        data: viewer,
+      }}
+    >
+      {(loaded) => (
+        <ViewerContext value={loaded}>
+          {offerPassword ? <OfferPassword /> : <RoleTabs key={loaded.role} />}
+        </ViewerContext>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,115 @@
+import { useIsFocused } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import {
+  type ComponentType,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from "react";
+import { View } from "react-native";
+import Pane from "../components/layout/Pane";
+import SplitView from "../components/layout/SplitView";
+import NotAvailable from "../components/states/NotAvailable";
+import { useViewer } from "../provider/viewer";
+import { OnScreenContext } from "../services/api/reads";
+import { DETAIL_SCREENS } from "./detailScreens";
+import { type Panes, PanesContext, panesOf, useSplit } from "./panes";
+import { type DetailName, DETAILS, type StackParams } from "./screenMap";
+
+const Stack = createStackNavigator<StackParams>();
+const ListPanesContext = createContext<Panes | null>(null);
+
+export interface TabStackProps {
+  List: ComponentType;
+  /** Fills a tablet's right side while no detail is open. Without it, the list takes the room. */
+  Idle?: ComponentType;
+}
+
+function WhileFocused({ children }: { children: ReactNode }): ReactElement {
+  return <OnScreenContext value={useIsFocused()}>{children}</OnScreenContext>;
+}
+
+function ListSide({ List }: TabStackProps): ReactElement {
+  return (
+    <PanesContext value={useContext(ListPanesContext)}>
+      <WhileFocused>
+        <List />
+      </WhileFocused>
+    </PanesContext>
+  );
+}
+
+function Detail({
+  route,
+}: {
+  route: { name: string; params?: object };
+}): ReactElement {
+  const name = route.name as DetailName;
+  const Screen = DETAIL_SCREENS[name] as ComponentType<{
+    params?: object;
+  }> | null;
+  const allowed = DETAILS[name].roles.includes(useViewer().role);
+  return (
+    <WhileFocused>
+      {allowed && Screen ? (
+        <Screen params={route.params} />
+      ) : (
+        <Pane title="">
+          <NotAvailable />
+        </Pane>
+      )}
+    </WhileFocused>
+  );
+}
+
+/** One stack per tab. On a phone the list is its first screen; on a tablet the list stands beside it. */
+export default function TabStack({ List, Idle }: TabStackProps): ReactElement {
+  const split = useSplit();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        cardStyle: { flex: 1 },
+        ...(split && { animation: "none" }),
+      }}
+      layout={({ state, navigation, children }) => (
+        <ListPanesContext
+          value={panesOf(state, navigation.dispatch, split, "list")}
+        >
+          <PanesContext
+            value={panesOf(state, navigation.dispatch, split, "detail")}
+          >
+            <SplitView
+              split={split}
+              roomy={Idle ? "detail" : "list"}
+              detailOpen={state.index > 0}
+              list={<ListSide List={List} />}
+            >
+              {children}
+            </SplitView>
+          </PanesContext>
+        </ListPanesContext>
+      )}
+    >
+      <Stack.Screen name="List">
+        {() =>
+          split ? (
+            <View className="flex-1 bg-pane">
+              {Idle && (
+                <WhileFocused>
+                  <Idle />
+                </WhileFocused>
+              )}
+            </View>
+          ) : (
+            <ListSide List={List} />
+          )
+        }
+      </Stack.Screen>
+      {(Object.keys(DETAILS) as DetailName[]).map((name) => (
+        <Stack.Screen key={name} name={name} component={Detail} />
+      ))}
+    </Stack.Navigator>
+  );
+}

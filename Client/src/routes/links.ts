@@ -1,0 +1,54 @@
+import type { Role } from "@chairtime/contract";
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from "@react-navigation/native";
+import { currentLink } from "../services/links/incomingLink";
+import { parseMailedLink } from "../services/links/mailedLink";
+import { type Destination, DETAILS, TABS, tabsFor } from "./screenMap";
+
+export const APP_SCHEME = "chairtime://";
+
+export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
+  const screens = tabsFor(role).map((tab) => {
+    const details = Object.entries(DETAILS).map(([name, detail]) => [
+      name,
+      detail.tab === tab ? detail.path : `${tab.toLowerCase()}/${detail.path}`,
+    ]);
+    return [
+      tab,
+      {
+        initialRouteName: "List",
+        screens: { List: TABS[tab].path, ...Object.fromEntries(details) },
+      },
+    ];
+  });
+  return {
+    prefixes: [APP_SCHEME],
+    config: { path: "app", screens: Object.fromEntries(screens) },
+    // A link that came before sign-in still counts once the user is in.
+    getInitialURL: currentLink,
+    filter: (url) => !parseMailedLink(url),
+    getStateFromPath: (path, config) =>
+      getStateFromPath(path, config) ??
+      getStateFromPath(`/app/${DETAILS.Missing.path}`, config),
+  };
+}
+
+const RECORD_SCREENS = {
+  sessions: "Session",
+  cases: "Case",
+  entries: "Entry",
+} as const;
+
+/** The screen for a notice's link, if it names a record. */
+export function destinationOf(link: string): Destination | undefined {
+  const [, kind = "", id] = link.split("/");
+  return id && kind in RECORD_SCREENS
+    ? {
+        name: RECORD_SCREENS[kind as keyof typeof RECORD_SCREENS],
+        params: { id },
+      }
+    : undefined;
+}

@@ -1,0 +1,115 @@
+import { ADMIN, type Role, ROLES, STAFF, STUDENT } from "@chairtime/contract";
+import type { ScheduleFilters } from "../services/preferences";
+
+export const TABS = {
+  Home: { path: "", roles: ROLES },
+  Schedule: { path: "schedule", roles: ROLES },
+  Cases: { path: "cases", roles: ROLES },
+  Progress: { path: "progress", roles: STUDENT },
+  Students: { path: "students", roles: ["preceptor"] },
+  Planning: { path: "planning", roles: ADMIN },
+  More: { path: "more", roles: ROLES },
+} satisfies Record<string, { path: string; roles: readonly Role[] }>;
+
+export type TabName = keyof typeof TABS;
+
+interface ById {
+  id: string;
+}
+
+/** Every detail screen can open in every tab's stack, so going back always returns to where the user was. */
+export type StackParams = {
+  List: ScheduleFilters | undefined;
+  Session: ById & { caseId?: string };
+  NewSession: { date?: string; clinicId?: string } | undefined;
+  EditSession: ById;
+  OpenSlots: { caseId?: string; moving?: string } | undefined;
+  Requests: undefined;
+  Case: ById;
+  NewCase: undefined;
+  EditCase: ById;
+  Entry: ById;
+  NewEntry: { caseId: string; stepId?: string; sessionId?: string };
+  EditEntry: ById;
+  EntriesToReview: undefined;
+  FindStudent: undefined;
+  StudentProgress: ById;
+  Notices: undefined;
+  Password: undefined;
+  Appearance: undefined;
+  CalendarFeed: undefined;
+  Terms: undefined;
+  NewTerm: undefined;
+  EditTerm: ById;
+  BuildTerm: { termId?: string } | undefined;
+  Closures: undefined;
+  NewClosure: { date?: string } | undefined;
+  SwapPreceptor: undefined;
+  Rotations: undefined;
+  NewRotation: undefined;
+  TimeAway: undefined;
+  NewTimeAway: undefined;
+  ChairUse: undefined;
+  DaySheet: undefined;
+  SchoolSettings: undefined;
+  Missing: undefined;
+};
+
+export type DetailName = Exclude<keyof StackParams, "List">;
+export type Destination = {
+  [Name in DetailName]: undefined extends StackParams[Name]
+    ? { name: Name; params?: StackParams[Name] }
+    : { name: Name; params: StackParams[Name] };
+}[DetailName];
+
+export interface ScreenProps<Name extends DetailName> {
+  params: StackParams[Name];
+}
+
+const STUDENT_OR_ADMIN = ["student", "admin"] as const;
+
+/** `tab` is where a bare link to the screen opens it. In any other tab its path starts with that tab's name. */
+export const DETAILS: Record<
+  DetailName,
+  { path: string; tab: TabName; roles: readonly Role[] }
+> = {
+  Session: { path: "sessions/:id", tab: "Schedule", roles: ROLES },
+  NewSession: { path: "sessions/new", tab: "Schedule", roles: ADMIN },
+  EditSession: { path: "sessions/:id/edit", tab: "Schedule", roles: ADMIN },
+  OpenSlots: { path: "open-slots", tab: "Schedule", roles: STUDENT },
+  Requests: { path: "requests", tab: "Home", roles: ROLES },
+  Case: { path: "cases/:id", tab: "Cases", roles: ROLES },
+  NewCase: { path: "cases/new", tab: "Cases", roles: ADMIN },
+  EditCase: { path: "cases/:id/edit", tab: "Cases", roles: ADMIN },
+  Entry: { path: "entries/:id", tab: "Cases", roles: ROLES },
+  NewEntry: { path: "cases/:caseId/log", tab: "Cases", roles: STUDENT },
+  EditEntry: { path: "entries/:id/edit", tab: "Cases", roles: STUDENT },
+  EntriesToReview: { path: "to-review", tab: "Home", roles: STAFF },
+  FindStudent: { path: "find-student", tab: "More", roles: STAFF },
+  StudentProgress: { path: "progress/:id", tab: "More", roles: STAFF },
+  Notices: { path: "notices", tab: "More", roles: ROLES },
+  Password: { path: "password", tab: "More", roles: ROLES },
+  Appearance: { path: "appearance", tab: "More", roles: ROLES },
+  CalendarFeed: { path: "calendar", tab: "More", roles: ROLES },
+  Terms: { path: "terms", tab: "Planning", roles: ADMIN },
+  NewTerm: { path: "terms/new", tab: "Planning", roles: ADMIN },
+  EditTerm: { path: "terms/:id", tab: "Planning", roles: ADMIN },
+  BuildTerm: { path: "weekly-sessions", tab: "Planning", roles: ADMIN },
+  Closures: { path: "closures", tab: "Planning", roles: ADMIN },
+  NewClosure: { path: "closures/new", tab: "Planning", roles: ADMIN },
+  SwapPreceptor: { path: "swap-preceptor", tab: "Planning", roles: ADMIN },
+  Rotations: { path: "rotations", tab: "More", roles: STAFF },
+  NewRotation: { path: "rotations/new", tab: "More", roles: STAFF },
+  TimeAway: { path: "time-away", tab: "More", roles: STUDENT_OR_ADMIN },
+  NewTimeAway: { path: "time-away/new", tab: "More", roles: STUDENT_OR_ADMIN },
+  ChairUse: { path: "chair-use", tab: "Planning", roles: ADMIN },
+  DaySheet: { path: "day-sheet", tab: "More", roles: STAFF },
+  SchoolSettings: { path: "school", tab: "Planning", roles: ADMIN },
+  Missing: { path: "not-available", tab: "Home", roles: ROLES },
+};
+
+export function tabsFor(role: Role): TabName[] {
+  return (Object.keys(TABS) as TabName[]).filter((tab) =>
+    (TABS[tab].roles as readonly Role[]).includes(role),
+  );
+}

@@ -1,0 +1,55 @@
+import type { Category } from "@chairtime/contract";
+import { type ReactElement, useState } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { View } from "react-native";
+import IconAction from "../../components/buttons/IconAction";
+import OptionSheet from "../../components/dialogs/OptionSheet";
+import type { FieldProps } from "../../components/forms/FieldFrame";
+import TextField from "../../components/forms/TextField";
+import { t } from "../../translations/i18n";
+
+/** One of the school's categories, or a new one, which is pointed out so that a slip does not split a count. */
+export default function CategoryField<Values extends FieldValues>({
+  categories,
+  ...props
+}: FieldProps<Values, string> & { categories: Category[] }): ReactElement {
+  const { field } = useController(props);
+  const [open, setOpen] = useState(false);
+  const typed: string = field.value;
+  const known = categories.find(
+    ({ name }) => name.toLowerCase() === typed.trim().toLowerCase(),
+  )?.name;
+  return (
+    <>
+      <TextField
+        {...props}
+        hint={
+          typed.trim() && !known
+            ? t("This adds a new category to the school's list.")
+            : undefined
+        }
+        tidy={() => known ?? typed}
+        after={
+          categories.length > 0 && (
+            <View className="-my-0.5">
+              <IconAction
+                icon="menuDown"
+                label={t("Choose from the list")}
+                onPress={() => setOpen(true)}
+              />
+            </View>
+          )
+        }
+      />
+      {open && (
+        <OptionSheet
+          title={props.label}
+          options={categories.map(({ name }) => ({ value: name, label: name }))}
+          value={known}
+          onChoose={field.onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import Constants from "expo-constants";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import LinkRow from "../../components/cards/LinkRow";
+import Row from "../../components/cards/Row";
+import RowGroup from "../../components/cards/RowGroup";
+import Icon from "../../components/icons/Icon";
+import Page from "../../components/layout/Page";
+import Words from "../../components/text/Words";
+import { useViewer } from "../../provider/viewer";
+import { signOut } from "../../services/signOut";
+import { personDetail } from "../../services/wording";
+import { t } from "../../translations/i18n";
+
+export default function More(): ReactElement {
+  const { user, role, school } = useViewer();
+  return (
+    <Page title={t("More")}>
+      <RowGroup>
+        <View className="flex-row items-center gap-3 p-4">
+          <Icon name="accountCircle" size={56} />
+          <View className="flex-1">
+            <Words size="heading">{user.fullName}</Words>
+            <Words size="small" tone="mutedOnCard">
+              {personDetail(user)}
+            </Words>
+            <Words size="small" tone="mutedOnCard">
+              {school.name}
+            </Words>
+          </View>
+        </View>
+      </RowGroup>
+      <RowGroup title={t("School")}>
+        <LinkRow
+          icon="bellOutline"
+          title={t("Notices")}
+          to={{ name: "Notices" }}
+        />
+        {role === "student" && (
+          <LinkRow
+            icon="airplane"
+            title={t("Time away")}
+            to={{ name: "TimeAway" }}
+          />
+        )}
+        {role === "preceptor" && (
+          <LinkRow
+            icon="sync"
+            title={t("Rotations")}
+            to={{ name: "Rotations" }}
+          />
+        )}
+        {role === "preceptor" && (
+          <LinkRow
+            icon="printerOutline"
+            title={t("Day sheet")}
+            to={{ name: "DaySheet" }}
+          />
+        )}
+        {role === "admin" && (
+          <LinkRow
+            icon="chartBoxOutline"
+            title={t("Student progress")}
+            to={{ name: "FindStudent" }}
+          />
+        )}
+        <LinkRow
+          icon="calendarExportOutline"
+          title={t("Add to my calendar")}
+          to={{ name: "CalendarFeed" }}
+        />
+      </RowGroup>
+      <RowGroup title={t("App")}>
+        <LinkRow
+          icon="themeLightDark"
+          title={t("Appearance")}
+          to={{ name: "Appearance" }}
+        />
+        <LinkRow
+          icon="lockOutline"
+          title={t("Change password")}
+          to={{ name: "Password" }}
+        />
+        <Row icon="logout" title={t("Sign out")} onPress={signOut} />
+      </RowGroup>
+      <Words size="small" tone="muted" className="text-center">
+        {t("Chairtime {{version}}", {
+          version: Constants.expoConfig?.version ?? "",
+        })}
+      </Words>
+    </Page>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  type Booking,
+  changeRefusal,
+  type SessionDetail,
+} from "@chairtime/contract";
+import { type ReactElement, useState } from "react";
+import ChairMap from "../../components/booking/ChairMap";
+import ActionMenu from "../../components/buttons/ActionMenu";
+import Row from "../../components/cards/Row";
+import StatusChip from "../../components/cards/StatusChip";
+import Sheet from "../../components/dialogs/Sheet";
+import { usePanes } from "../../routes/panes";
+import { useAction } from "../../services/api/useAction";
+import { useNow } from "../../services/clock";
+import { dots } from "../../services/wording";
+import { t } from "../../translations/i18n";
+import CancelBookingSheet from "./CancelBookingSheet";
+import SwapCaseSheet from "./SwapCaseSheet";
+
+export default function SeatedRow({
+  session,
+  booking,
+  inCharge,
+}: {
+  session: SessionDetail;
+  booking: Booking;
+  inCharge: boolean;
+}): ReactElement {
+  const { id, caseId, studentName } = booking;
+  const { open } = usePanes();
+  const [sheet, setSheet] = useState<"chair" | "swap" | "cancel">();
+  const close = (): void => setSheet(undefined);
+  const changeChair = useAction("changeChair", t("Chair changed"));
+  const reason = changeRefusal(booking, useNow())?.detail;
+
+  const menu = inCharge && (
+    <ActionMenu
+      title={t("Booking of {{studentName}}", { studentName })}
+      items={[
+        {
+          icon: "seatReclineExtra",
+          label: t("Move to another chair"),
+          reason,
+          onPress: () => setSheet("chair"),
+        },
+        caseId !== null && {
+          icon: "swapHorizontal",
+          label: t("Swap the case"),
+          reason,
+          onPress: () => setSheet("swap"),
+        },
+        {
+          icon: "close",
+          label: t("Cancel booking"),
+          reason,
+          onPress: () => setSheet("cancel"),
+        },
+      ]}
+    />
+  );
+  const moveTo = (chairNumber: number): void => {
+    changeChair.run({ id, body: { chairNumber } });
+    close();
+  };
+
+  return (
+    <>
+      <Row
+        title={studentName}
+        subtitle={dots(
+          t("Chair {{chair}}", { chair: booking.chairNumber }),
+          booking.caseCode ?? t("on duty"),
+        )}
+        trailing={<StatusChip status={booking.status} />}
+        accessory={menu}
+        onPress={
+          caseId
+            ? () => open({ name: "Case", params: { id: caseId } })
+            : undefined
+        }
+      />
+      {sheet === "cancel" && (
+        <CancelBookingSheet booking={booking} onClose={close} />
+      )}
+      {sheet === "swap" && <SwapCaseSheet booking={booking} onClose={close} />}
+      {sheet === "chair" && (
+        <Sheet title={t("Move to another chair")} onClose={close}>
+          <ChairMap
+            chairCount={session.chairCount}
+            taken={session.takenChairs}
+            chosen={booking.chairNumber}
+            onPick={moveTo}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import ActionButton from "../../components/buttons/ActionButton";
+import OwnDeviceField from "../../components/forms/OwnDeviceField";
+import SubmitBar from "../../components/forms/SubmitBar";
+import TextField from "../../components/forms/TextField";
+import { useApiForm } from "../../components/forms/useApiForm";
+import Doorway from "../../components/layout/Doorway";
+import Callout from "../../components/states/Callout";
+import { beginSignIn, useSignIn } from "../../services/signIn";
+import { OWN_DEVICE_BY_DEFAULT } from "../../services/storage/tokenVault";
+import { t } from "../../translations/i18n";
+import TypeCode from "./TypeCode";
+
+export default function SignIn(): ReactElement {
+  const expired = useSignIn((state) => state.expired);
+  const [step, setStep] = useState<"password" | "askForLink" | "code">(
+    "password",
+  );
+  const byPassword = step === "password";
+  const form = useApiForm({
+    endpoint: byPassword ? "login" : "sendMagicLink",
+    defaults: { email: "", password: "", ownDevice: OWN_DEVICE_BY_DEFAULT },
+    toCall: ({ email, password }) => ({
+      body: byPassword ? { email, password } : { email },
+    }),
+    onSaved: (signIn): Promise<void> | void =>
+      signIn ? beginSignIn(signIn, form.getValues()) : setStep("code"),
+  });
+  const goTo = (next: typeof step): void => {
+    form.clearFailures();
+    setStep(next);
+  };
+
+  if (step === "code")
+    return <TypeCode {...form.getValues()} onBack={() => goTo("askForLink")} />;
+  return (
+    <Doorway
+      title={t("Chairtime")}
+      text={
+        byPassword
+          ? t("Sign in with your school e-mail address.")
+          : t(
+              "We will e-mail you a link and a code. You can then set a new password.",
+            )
+      }
+    >
+      {expired && (
+        <Callout text={t("You were signed out. Please sign in again.")} />
+      )}
+      <TextField
+        control={form.control}
+        name="email"
+        label={t("E-mail")}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={() =>
+          byPassword ? form.setFocus("password") : form.submit()
+        }
+      />
+      {byPassword && (
+        <TextField
+          control={form.control}
+          name="password"
+          label={t("Password")}
+          secureTextEntry
+          autoComplete="current-password"
+          autoCapitalize="none"
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+      )}
+      <OwnDeviceField control={form.control} />
+      <SubmitBar
+        form={form}
+        label={byPassword ? t("Sign in") : t("Send the e-mail")}
+      />
+      <View>
+        <ActionButton
+          kind="link"
+          label={
+            byPassword ? t("E-mail me a sign-in link") : t("Use my password")
+          }
+          onPress={() => goTo(byPassword ? "askForLink" : "password")}
+        />
+        {byPassword && (
+          <ActionButton
+            kind="link"
+            label={t("Forgot your password?")}
+            onPress={() => goTo("askForLink")}
+          />
+        )}
+      </View>
+    </Doorway>
+  );
+}

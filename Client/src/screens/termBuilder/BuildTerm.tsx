@@ -1,0 +1,207 @@
+import type { Term } from "@chairtime/contract";
+import { type ReactElement, useState } from "react";
+import { useFieldArray } from "react-hook-form";
+import ActionButton from "../../components/buttons/ActionButton";
+import OptionSheet from "../../components/dialogs/OptionSheet";
+import DateRangeFields, {
+  type DayRange,
+  readRange,
+  showRange,
+} from "../../components/forms/DateRangeFields";
+import EditorPane from "../../components/forms/EditorPane";
+import SelectField from "../../components/forms/SelectField";
+import Columns from "../../components/layout/Columns";
+import LoadedPane from "../../components/layout/LoadedPane";
+import Pane from "../../components/layout/Pane";
+import Section from "../../components/layout/Section";
+import { termOptions } from "../../components/planning/options";
+import {
+  type CalendarBasics,
+  useCalendarBasics,
+} from "../../components/planning/useCalendarBasics";
+import { usePreviewedForm } from "../../components/planning/usePreviewedForm";
+import Placeholder from "../../components/states/Placeholder";
+import Words from "../../components/text/Words";
+import { useToday } from "../../provider/viewer";
+import { usePanes } from "../../routes/panes";
+import type { ScreenProps } from "../../routes/screenMap";
+import { announce, announceFailure } from "../../services/announcements";
+import { readOnce } from "../../services/api/reads";
+import { t } from "../../translations/i18n";
+import AddPatternsSheet from "./AddPatternsSheet";
+import PatternCard from "./PatternCard";
+import { type PlanValues, readPattern, showPattern } from "./planValues";
+
+function restOf({ startDate, endDate }: Term, today: string): DayRange {
+  return showRange(
+    startDate < today && today <= endDate ? today : startDate,
+    endDate,
+  );
+}
+
+function Form({
+  basics: { clinics, terms },
+  term,
+}: {
+  basics: CalendarBasics;
+  term: Term;
+}): ReactElement {
+  const [today, { finish }] = [useToday(), usePanes()];
+  const [dialog, setDialog] = useState<"add" | "copy">();
+  const close = (): void => setDialog(undefined);
+  const { form, sheet } = usePreviewedForm<"buildTerm", PlanValues>({
+    endpoint: "buildTerm",
+    preview: "previewTermPlan",
+    labels: { sessions: "sessionsMade" },
+    confirm: t("Add sessions"),
+    defaults: { termId: term.id, ...restOf(term, today), patterns: [] },
+    toCall: (values) => ({
+      body: {
+        termId: values.termId,
+        ...readRange(values),
+        patterns: values.patterns.map(readPattern),
+      },
+    }),
+    fieldFor: (field) => (field === "patterns" ? "" : undefined),
+    onSaved({ sessionCount }) {
+      announce(t("sessionsAdded", { count: sessionCount }));
+      finish();
+    },
+  });
+  const {
+    fields: patterns,
+    append,
+    insert,
+    remove,
+  } = useFieldArray({ control: form.control, name: "patterns" });
+  const sources = terms.filter(({ sessionCount }) => sessionCount > 0);
+
+  function followTerm(termId: string): void {
+    const { firstDate, lastDate } = restOf(
+      terms.find(({ id }) => id === termId) ?? term,
+      today,
+    );
+    form.setValue("firstDate", firstDate);
+    form.setValue("lastDate", lastDate);
+  }
+
+  function copyFrom(id: string): void {
+    readOnce("getTermPattern", { id }).then(({ items }) => {
+      if (items.length === 0)
+        announce(t("That term has no weekly pattern to copy."), "failure");
+      append(items.map(showPattern), { shouldFocus: false });
+    }, announceFailure);
+  }
+
+  return (
+    <EditorPane
+      title={t("Add weekly sessions")}
+      subtitle={t("Closed days are skipped.")}
+      form={form}
+      submitLabel={t("Preview")}
+    >
+      <SelectField
+        control={form.control}
+        name="termId"
+        label={t("Term")}
+        options={termOptions(terms)}
+        onChosen={followTerm}
+      />
+      <DateRangeFields control={form.control} />
+      <Section title={t("The week")}>
+        {patterns.length === 0 && (
+          <Words tone="muted">
+            {t(
+              "Choose clinics and half days, or start from another term's week.",
+            )}
+          </Words>
+        )}
+        {patterns.map((pattern, index) => (
+          <PatternCard
+            key={pattern.id}
+            control={form.control}
+            index={index}
+            clinicName={
+              clinics.find(({ id }) => id === pattern.clinicId)?.name ?? ""
+            }
+            onRemove={() => remove(index)}
+            onSplit={() => {
+              const values = form.getValues(`patterns.${index}`);
+              remove(index);
+              insert(
+                index,
+                [...values.weekdays]
+                  .sort()
+                  .map((weekday) => ({ ...values, weekdays: [weekday] })),
+                { shouldFocus: false },
+              );
+            }}
+          />
+        ))}
+        <Columns least={230}>
+          <ActionButton
+            kind="outline"
+            icon="plus"
+            label={t("Clinics and half days")}
+            onPress={() => setDialog("add")}
+          />
+          {sources.length > 0 && (
+            <ActionButton
+              kind="outline"
+              icon="contentCopy"
+              label={t("Copy a term's week")}
+              onPress={() => setDialog("copy")}
+            />
+          )}
+        </Columns>
+      </Section>
+      {dialog === "add" && (
+        <AddPatternsSheet
+          clinics={clinics}
+          onAdd={(added) => append(added, { shouldFocus: false })}
+          onClose={close}
+        />
+      )}
+      {dialog === "copy" && (
+        <OptionSheet
+          title={t("Copy a term's week")}
+          options={termOptions(sources)}
+          value={undefined}
+          onChoose={copyFrom}
+          onClose={close}
+        />
+      )}
+      {sheet}
+    </EditorPane>
+  );
+}
+
+export default function BuildTerm({
+  params,
+}: ScreenProps<"BuildTerm">): ReactElement {
+  const [today, { finish }] = [useToday(), usePanes()];
+  return (
+    <LoadedPane title={t("Add weekly sessions")} reading={useCalendarBasics()}>
+      {(basics) => {
+        const term =
+          basics.terms.find(({ id, endDate }) =>
+            params?.termId ? id === params.termId : endDate >= today,
+          ) ?? basics.terms.at(-1);
+        if (term) return <Form key={term.id} basics={basics} term={term} />;
+        return (
+          <Pane title={t("Add weekly sessions")}>
+            <Placeholder
+              icon="calendarRangeOutline"
+              title={t("No terms yet")}
+              text={t("Every session belongs to a term, so start with one.")}
+              action={{
+                label: t("New term"),
+                onPress: () => finish({ name: "NewTerm" }),
+              }}
+            />
+          </Pane>
+        );
+      }}
+    </LoadedPane>
+  );
+}

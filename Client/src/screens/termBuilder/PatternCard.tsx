@@ -1,0 +1,135 @@
+import { staffingWarning } from "@chairtime/contract";
+import { type ReactElement, useState } from "react";
+import { type Control, useFormState, useWatch } from "react-hook-form";
+import { View } from "react-native";
+import ActionButton from "../../components/buttons/ActionButton";
+import IconAction from "../../components/buttons/IconAction";
+import Panel from "../../components/cards/Panel";
+import ChipsField from "../../components/forms/ChipsField";
+import PeopleField from "../../components/forms/PeopleField";
+import TextField from "../../components/forms/TextField";
+import TimeField from "../../components/forms/TimeField";
+import Columns from "../../components/layout/Columns";
+import {
+  classOptions,
+  WEEKDAY_OPTIONS,
+} from "../../components/planning/options";
+import Words from "../../components/text/Words";
+import { useViewer } from "../../provider/viewer";
+import { dots, weekdayName } from "../../services/wording";
+import { t } from "../../translations/i18n";
+import type { PlanValues } from "./planValues";
+
+interface Props {
+  control: Control<PlanValues>;
+  index: number;
+  clinicName: string;
+  onRemove(): void;
+  onSplit(): void;
+}
+
+/** One weekly series. Who teaches and how many chairs are in view; its days and times unfold. */
+export default function PatternCard({
+  control,
+  index,
+  clinicName,
+  onRemove,
+  onSplit,
+}: Props): ReactElement {
+  const at = `patterns.${index}` as const;
+  const { school } = useViewer();
+  const [unfolded, setUnfolded] = useState(false);
+  const { weekdays, startTime, endTime, capacity, preceptorIds, cohortYears } =
+    useWatch({ control, name: at });
+  const errors = useFormState({ control, name: at }).errors.patterns?.[index];
+  const open =
+    unfolded ||
+    Boolean(errors?.weekdays ?? errors?.startTime ?? errors?.endTime);
+  const summary = dots(
+    [...weekdays].sort().map(weekdayName).join(", "),
+    `${startTime}–${endTime}`,
+    cohortYears.join(", "),
+  );
+
+  return (
+    <View role="group" aria-label={dots(clinicName, summary)}>
+      <Panel>
+        <View className="-my-1 -mr-2 flex-row items-center">
+          <View className="flex-1">
+            <Words size="strong">{clinicName}</Words>
+            <Words size="small" tone="muted">
+              {summary}
+            </Words>
+          </View>
+          <IconAction
+            icon="pencilOutline"
+            label={t("Days, times and classes")}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+          <IconAction
+            icon="trashCanOutline"
+            label={t("Remove")}
+            onPress={onRemove}
+          />
+        </View>
+        <Columns least={200}>
+          <PeopleField
+            control={control}
+            name={`${at}.preceptorIds`}
+            label={t("Preceptors")}
+            role="preceptor"
+            multiple
+          />
+          <TextField
+            control={control}
+            name={`${at}.capacity`}
+            label={t("Capacity")}
+            inputMode="numeric"
+            hint={
+              staffingWarning(
+                Number(capacity) || 0,
+                preceptorIds.length,
+                school.chairsPerPreceptor,
+              ) ?? undefined
+            }
+          />
+        </Columns>
+        {open && (
+          <>
+            <ChipsField
+              control={control}
+              name={`${at}.weekdays`}
+              label={t("Days")}
+              options={WEEKDAY_OPTIONS}
+            />
+            <Columns>
+              <TimeField
+                control={control}
+                name={`${at}.startTime`}
+                label={t("Start")}
+              />
+              <TimeField
+                control={control}
+                name={`${at}.endTime`}
+                label={t("End")}
+              />
+            </Columns>
+            <ChipsField
+              control={control}
+              name={`${at}.cohortYears`}
+              label={t("Only for these classes")}
+              options={classOptions(cohortYears)}
+            />
+            {weekdays.length > 1 && (
+              <ActionButton
+                kind="link"
+                label={t("Staff each day separately")}
+                onPress={onSplit}
+              />
+            )}
+          </>
+        )}
+      </Panel>
+    </View>
+  );
+}

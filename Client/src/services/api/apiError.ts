@@ -1,0 +1,48 @@
+import { problem } from "@chairtime/contract";
+import { isAxiosError } from "axios";
+import { t } from "../../translations/i18n";
+
+/** A refusal from the server, or status 0 where no answer came. Its message is fit to show. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly errors: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+
+  get notAvailable(): boolean {
+    return this.status === 403 || this.status === 404;
+  }
+
+  /** The server may or may not have acted, so the same request is worth sending again. */
+  get inconclusive(): boolean {
+    return this.status === 0 || this.status >= 500;
+  }
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (!isAxiosError(error)) throw error;
+  const { response } = error;
+  if (!response) {
+    const slow = error.code === "ECONNABORTED" || error.code === "ETIMEDOUT";
+    return new ApiError(
+      0,
+      slow ? "timeout" : "unreachable",
+      slow
+        ? t("The server took too long to answer. Try again.")
+        : t(
+            "The server cannot be reached. Check your connection and try again.",
+          ),
+    );
+  }
+  const { data } = problem.safeParse(response.data);
+  return new ApiError(
+    response.status,
+    data?.code ?? "unknown",
+    data?.detail ?? t("The server gave an unexpected answer. Try again."),
+    data?.errors,
+  );
+}

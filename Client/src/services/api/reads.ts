@@ -1,0 +1,187 @@
+import type { Call, EndpointName, Page, ReplyOf } from "@chairtime/contract";
+import {
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  useQuery,
+} from "@tanstack/react-query";
+import { createContext, useContext } from "react";
+import type { ApiError } from "./apiError";
+import { queryClient } from "./queryClient";
+import { request } from "./request";
+
+/** False under a screen that is covered or in another tab. Its reads rest, and catch up when it shows again. */
+export const OnScreenContext = createContext(true);
+
+const POLL_MS = 20_000;
+const PAGE_ROWS = 50;
+
+export interface Reading<Data> {
+  data: Data | undefined;
+  error: ApiError | null;
+  isFetching: boolean;
+  isPlaceholderData: boolean;
+  refetch(): unknown;
+}
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Others change it while it is open. */
+  polled?: boolean;
+  /** Show the last result while a changed filter loads. */
+  keepPrevious?: boolean;
+}
+
+type ListName = {
+  [Name in EndpointName]: ReplyOf<Name> extends Page<unknown> ? Name : never;
+}[EndpointName];
+export type ItemOf<Name extends ListName> =
+  ReplyOf<Name> extends Page<infer Item> ? Item : never;
+type Filters<Name extends ListName> =
+  (Call<Name>["query"] & object) | undefined;
+
+function useSharedOptions({
+  enabled = true,
+  polled,
+  keepPrevious,
+}: ReadOptions): {
+  enabled: boolean;
+  subscribed: boolean;
+  refetchInterval: number | false;
+  placeholderData?: typeof keepPreviousData;
+} {
+  return {
+    enabled,
+    subscribed: useContext(OnScreenContext),
+    refetchInterval: polled ? POLL_MS : false,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
+}
+
+export function useRead<Name extends EndpointName>(
+  name: Name,
+  call: Call<Name>,
+  options: ReadOptions = {},
+): Reading<ReplyOf<Name>> {
+  return useQuery({
+    queryKey: [name, call],
+    queryFn: ({ signal }) => request(name, call, { signal }),
+    ...(useSharedOptions(options) as object),
+  });
+}
+
+function readPage<Name extends ListName>(
+  name: Name,
+  query: object,
+  signal: AbortSignal,
+): Promise<Page<ItemOf<Name>>> {
+  return request(name, { query } as Call<Name>, { signal }) as Promise<
+    Page<ItemOf<Name>>
+  >;
+}
+
+function wholeList<Name extends ListName>(
+  name: Name,
+  query: Filters<Name>,
+): {
+  queryKey: QueryKey;
+  queryFn: (context: { signal: AbortSignal }) => Promise<ItemOf<Name>[]>;
+} {
+  return {
+    queryKey: [name, "whole", query],
+    async queryFn({ signal }) {
+      const items: ItemOf<Name>[] = [];
+      let cursor: string | null = null;
+      do {
+        const page: Page<ItemOf<Name>> = await readPage(
+          name,
+          { ...query, cursor },
+          signal,
+        );
+        items.push(...page.items);
+        cursor = page.nextCursor;
+      } while (cursor);
+      return items;
+    },
+  };
+}
+
+/** Every page of a list that stays short, such as clinics or one week's sessions. */
+export function useWholeList<Name extends ListName>(
+  name: Name,
+  query?: Filters<Name>,
+  options: ReadOptions = {},
+): Reading<ItemOf<Name>[]> {
+  return useQuery({ ...wholeList(name, query), ...useSharedOptions(options) });
+}
+
+export function prefetchWholeList<Name extends ListName>(
+  name: Name,
+  query: Filters<Name>,
+): void {
+  void queryClient.prefetchQuery({
+    ...wholeList(name, query),
+    staleTime: POLL_MS,
+  });
+}
+
+export type PagedReading<Item> = Reading<Item[]> & { loadMore(): void };
+
+/** A long list, a page at a time. */
+export function usePagedList<Name extends ListName>(
+  name: Name,
+  query?: Filters<Name>,
+): PagedReading<ItemOf<Name>> {
+  const pages = useInfiniteQuery({
+    queryKey: [name, "paged", query],
+    queryFn: ({ pageParam, signal }) =>
+      readPage(name, { ...query, limit: PAGE_ROWS, cursor: pageParam }, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.items),
+    ...useSharedOptions({ keepPrevious: true }),
+  });
+  const {
+    data,
+    error,
+    isFetching,
+    isPlaceholderData,
+    refetch,
+    hasNextPage,
+    fetchNextPage,
+  } = pages;
+  return {
+    data,
+    error,
+    isFetching,
+    isPlaceholderData,
+    refetch,
+    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+  };
+}
+
+/** Two readings as one, which has data once both have. */
+export function bothOf<One, Other, Both>(
+  one: Reading<One>,
+  other: Reading<Other>,
+  join: (one: One, other: Other) => Both,
+): Reading<Both> {
+  return {
+    data:
+      one.data === undefined || other.data === undefined
+        ? undefined
+        : join(one.data, other.data),
+    error: one.error ?? other.error,
+    isFetching: one.isFetching || other.isFetching,
+    isPlaceholderData: one.isPlaceholderData || other.isPlaceholderData,
+    refetch: () => [one.refetch(), other.refetch()],
+  };
+}
+
+/** For something wanted at a tap, such as a pattern to copy or a file to save. */
+export function readOnce<Name extends EndpointName>(
+  name: Name,
+  call: Call<Name>,
+): Promise<ReplyOf<Name>> {
+  return request(name, call);
+}

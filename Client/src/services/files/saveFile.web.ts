@@ -1,0 +1,9 @@
+export async function saveFile(
+  name: string,
+  text: string,
+  mimeType: string,
+): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}

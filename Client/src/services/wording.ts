@@ -1,0 +1,86 @@
+import {
+  type Closure,
+  formatClockRange,
+  formatDay,
+  type Moment,
+  type Person,
+  type PlanStep,
+  schoolClock,
+  schoolDay,
+  type Span,
+  type User,
+} from "@chairtime/contract";
+import { t } from "../translations/i18n";
+
+export function dayOf(moment: Moment, zone: string): string {
+  return formatDay(schoolDay(moment, zone));
+}
+
+/** "9:00–11:45 AM" */
+export function hoursOf({ start, end }: Span, zone: string): string {
+  return formatClockRange(schoolClock(start, zone), schoolClock(end, zone));
+}
+
+/** "9:00–11:45", where room is short. */
+export function shortHoursOf(span: Span, zone: string): string {
+  return hoursOf(span, zone).replace(/ [AP]M/g, "");
+}
+
+export function whenOf(span: Span, zone: string): string {
+  return dots(dayOf(span.start, zone), hoursOf(span, zone));
+}
+
+/** "Mar 8 – 12, 2027" */
+export function daysOf(first: string, last: string): string {
+  if (first === last) return formatDay(first, "EEE, MMM d, yyyy");
+  const sameYear = first.slice(0, 4) === last.slice(0, 4);
+  return `${formatDay(first, sameYear ? "MMM d" : "MMM d, yyyy")} – ${formatDay(last, first.slice(0, 7) === last.slice(0, 7) ? "d, yyyy" : "MMM d, yyyy")}`;
+}
+
+/** Monday is 1, as 1 January 2024 was. */
+export function weekdayName(weekday: number): string {
+  return formatDay(`2024-01-0${weekday}`, "EEE");
+}
+
+export function namesOf(people: Person[]): string {
+  return people.map((person) => person.fullName).join(", ");
+}
+
+export function stepName({
+  procedureCode,
+  description,
+}: Pick<PlanStep, "procedureCode" | "description">): string {
+  return `${procedureCode} ${description}`;
+}
+
+export function dots(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+export function personDetail({
+  role,
+  cohortYear,
+}: Pick<User, "role" | "cohortYear">): string {
+  return dots(
+    t(`role.${role}`),
+    cohortYear !== null && t("class of {{year}}", { year: cohortYear }),
+  );
+}
+
+export function closureName({ name, clinicName }: Closure): string {
+  return clinicName
+    ? t("{{clinicName}} closed: {{name}}", { clinicName, name })
+    : t("Closed: {{name}}", { name });
+}
+
+/** "New York time" */
+export function zoneName(zone: string): string {
+  return t("{{place}} time", {
+    place: (zone.split("/").at(-1) ?? zone).replaceAll("_", " "),
+  });
+}
+
+/** Keeps a short phrase on one line. */
+export function unbroken(phrase: string): string {
+  return phrase.replaceAll(" ", "\u00A0");
+}

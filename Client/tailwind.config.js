@@ -1,0 +1,32 @@
+const palette = require("./src/provider/palette.json");
+
+// A browser needs a fallback for letters that the bundled subset lacks.
+const isWeb = (process.env.NATIVEWIND_OS ?? "web") === "web";
+const family = (name) => (isWeb ? [name, "system-ui", "sans-serif"] : [name]);
+
+module.exports = {
+  content: ["./src/**/*.{ts,tsx}"],
+  darkMode: "class",
+  presets: [require("nativewind/preset")],
+  theme: {
+    colors: {
+      transparent: "transparent",
+      white: "#FFFFFF",
+      ...Object.fromEntries(
+        Object.keys(palette.light).map((name) => [name, `var(--${name})`]),
+      ),
+    },
+    borderRadius: {
+      none: "0px",
+      small: "7px",
+      medium: "10px",
+      large: "14px",
+      full: "999px",
+    },
+    fontFamily: {
+      body: family("RobotoRegular"),
+      strong: family("RobotoMedium"),
+      heavy: family("RobotoBold"),
+    },
+  },
+};
