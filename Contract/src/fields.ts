@@ -12,8 +12,8 @@ export const LIMITS = {
   dutiesPerRotation: 10_000,
 } as const;
 
-// Tabs and line breaks are the only control characters that people type.
-const NO_CONTROLS = /^[\P{Cc}\t\r\n]*$/u;
+// Tabs and line breaks are the only control characters that people type. Half a surrogate pair cannot be stored.
+const NO_CONTROLS = /^(?:[^\p{Cc}\p{Cs}]|[\t\r\n])*$/u;
 
 export function optionalText(
   max: number,
@@ -63,7 +63,11 @@ export const version = z
   .max(2 ** 31 - 1);
 export const instant = z.iso
   .datetime({ offset: true, error: "Enter a date and time." })
-  .refine(inThisCentury, YEAR_MESSAGE);
+  // Replies are in UTC, and an offset can carry an instant over the century's edge.
+  .refine(
+    (value) => inThisCentury(String(new Date(value).getUTCFullYear())),
+    YEAR_MESSAGE,
+  );
 export const day = z.iso
   .date("Enter a date.")
   .refine(inThisCentury, YEAR_MESSAGE);

@@ -9,8 +9,10 @@ import {
   issueInvitation,
 } from "../controllers/auth/invitation";
 import { createSchool } from "../controllers/school/createSchool";
+import { requireKnownZone } from "../controllers/school/settings";
 import { inTransaction } from "../middleware/transaction";
 import { OperatorError } from "../utils/operatorError";
+import { Problem } from "../utils/problem";
 import { openFromEnvironment } from "./serve";
 
 const options = schoolSettings
@@ -31,6 +33,13 @@ export async function createSchoolCommand(given: unknown): Promise<void> {
 
   const services = await openFromEnvironment();
   try {
+    await requireKnownZone(services, parsed.data.timezone).catch(
+      (error: unknown) => {
+        throw error instanceof Problem
+          ? new OperatorError(`--timezone: ${error.message}`)
+          : error;
+      },
+    );
     const link = await inTransaction(services, async (db) =>
       issueInvitation(
         services,

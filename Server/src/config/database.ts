@@ -35,6 +35,20 @@ export function dbOn(connection: Connection): Db {
   });
 }
 
+/** Runs `setUp` in one process at a time, for work that takes its own connections. The embedded database has only one process. */
+export function oneAtATime<T>(
+  driver: Driver,
+  setUp: () => Promise<T>,
+): Promise<T> {
+  if (driver.embedded) return setUp();
+  return driver.transaction(async (connection) => {
+    await dbOn(connection).rows(
+      sql`select pg_advisory_xact_lock(hashtext('chairtime.setup'))`,
+    );
+    return setUp();
+  });
+}
+
 export async function migrateDatabase(driver: Driver): Promise<void> {
   await driver.transaction(async (connection) => {
     const db = dbOn(connection);

@@ -1,7 +1,7 @@
 import type PgBoss from "pg-boss";
 import { type Logger, pino } from "pino";
 import { openJobQueue } from "../utils/scheduler/jobQueue";
-import { type Db, dbOn, migrateDatabase } from "./database";
+import { type Db, dbOn, migrateDatabase, oneAtATime } from "./database";
 import type { Driver } from "./driver";
 import type { Settings } from "./settings";
 
@@ -24,7 +24,7 @@ export async function openServices(
   const log = pino({ level: "warn" });
   try {
     await migrateDatabase(driver);
-    const jobs = await openJobQueue(driver, log);
+    const jobs = await oneAtATime(driver, () => openJobQueue(driver, log));
     const close = async (): Promise<void> => {
       await jobs.stop({ timeout: 5000 });
       await driver.close();

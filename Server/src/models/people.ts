@@ -10,7 +10,14 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { createdAt, instant, oneOf, primaryId, version } from "./columns";
+import {
+  createdAt,
+  instant,
+  oneOf,
+  primaryId,
+  sameSchool,
+  version,
+} from "./columns";
 import { schoolId } from "./school";
 
 export const accounts = pgTable("accounts", {
@@ -87,11 +94,13 @@ export const attemptCounts = pgTable("attempt_counts", {
   lastAt: instant().notNull(),
 });
 
-export const calendarFeeds = pgTable("calendar_feeds", {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id),
-  schoolId: schoolId(),
-  tokenHash: text().notNull().unique("calendar_feeds_token"),
-  createdAt: createdAt(),
-});
+export const calendarFeeds = pgTable(
+  "calendar_feeds",
+  {
+    userId: uuid().primaryKey(),
+    schoolId: schoolId(),
+    tokenHash: text().notNull().unique("calendar_feeds_token"),
+    createdAt: createdAt(),
+  },
+  (t) => [sameSchool("calendar_feeds_user_fk", t, t.userId, users)],
+);

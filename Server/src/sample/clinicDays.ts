@@ -186,7 +186,8 @@ export async function liveClinicDays(
     for (let chair = 0; chair < wanted; chair++) {
       const isStar = chair === 0 && starring;
       // The first student keeps two steps of each case in hand, to leave a new user something to log.
-      const spare = isStar && past && session !== starReturned ? 2 : 0;
+      const staged = session === starReturned || session === starToday;
+      const spare = isStar && past && !staged ? 2 : 0;
       const free = bookable.filter(
         (each) =>
           each.steps.length > spare &&
@@ -211,7 +212,7 @@ export async function liveClinicDays(
       if (isStar && session === starReturned)
         await treat(stage, visit, "returned");
       else if (past && !(isStar && session === starToday))
-        await treat(stage, visit, unsigned ? "waiting" : "approved");
+        await treat(stage, visit, unsigned && !isStar ? "waiting" : "approved");
     }
 
     const hopeful =

@@ -34,13 +34,13 @@ export async function readJson<Value>(
   );
 }
 
-/** One record for a reply. One that is hidden and one that does not exist both answer 404. */
-export async function readOne<Value>(
+async function show<Value>(
   viewer: Viewer,
   view: View<Value>,
   id: string,
+  condition: SQL,
 ): Promise<JsonText<Value>> {
-  const row = rowWithId(view.policy, id, view.policy.allows(viewer));
+  const row = rowWithId(view.policy, id, condition);
   if (!view.audited) return readJson(viewer, view.json(viewer), row);
   const rows = await viewer.db.rows<{ json: string }>(sql`
     with seen as (select ${view.json(viewer)}::text as json ${row}),
@@ -51,17 +51,22 @@ export async function readOne<Value>(
   return new JsonText(found(rows).json);
 }
 
+/** One record for a reply. One that is hidden and one that does not exist both answer 404. */
+export function readOne<Value>(
+  viewer: Viewer,
+  view: View<Value>,
+  id: string,
+): Promise<JsonText<Value>> {
+  return show(viewer, view, id, view.policy.allows(viewer));
+}
+
 /** The reply to a write, which may itself have ended its author's access, as when a covering preceptor closes a case. */
 export function readWritten<Value>(
   viewer: Viewer,
   view: View<Value>,
   id: string,
 ): Promise<JsonText<Value>> {
-  return readJson(
-    viewer,
-    view.json(viewer),
-    rowWithId(view.policy, id, inSchool(view.policy.table, viewer)),
-  );
+  return show(viewer, view, id, inSchool(view.policy.table, viewer));
 }
 
 /** One record for a controller to work with. */
@@ -113,7 +118,8 @@ export function nestedList<Value>(
 const SORT_VALUES = {
   text: fields.optionalText(400),
   date: fields.day,
-  timestamptz: fields.instant,
+  // The database writes positions in UTC, and refuses some offsets that ISO 8601 allows.
+  timestamptz: fields.instant.endsWith("+00:00"),
 };
 
 export interface Order {

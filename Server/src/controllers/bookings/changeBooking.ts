@@ -6,6 +6,7 @@ import {
 import { eq } from "drizzle-orm";
 import type { Write } from "../../context";
 import { bookings } from "../../models";
+import { inSchool } from "../../policies/policy";
 import { refused, refuseIf } from "../../utils/problem";
 import { caseSummaryView } from "../../views/cases";
 import { sessionDetailView } from "../../views/sessions";
@@ -30,16 +31,20 @@ export async function moveBooking(
   if (old.sessionId === body.sessionId)
     throw refused("same_session", "Choose another session.", "sessionId");
   const planStepIds = old.plannedSteps.map((step) => step.id);
-  return takeChair(
-    write,
-    await vetWish(write, {
-      sessionId: body.sessionId,
-      caseId: old.caseId,
-      note: old.note,
-      planStepIds,
-    }),
-    body.chairNumber,
-  );
+  const asked = {
+    sessionId: body.sessionId,
+    caseId: old.caseId,
+    note: old.note,
+    planStepIds,
+  };
+  // The old booking vouches for the case, since a preceptor's cover of it has just ended with that booking.
+  const vetted = await vetWish(write, asked, inSchool("cases", write));
+  if (vetted.wish.studentId !== old.studentId)
+    throw refused(
+      "case_transferred",
+      "This case went to another student. Cancel the booking instead.",
+    );
+  return takeChair(write, vetted, body.chairNumber);
 }
 
 export async function swapBookingCase(

@@ -4,7 +4,7 @@ import {
   type Input,
   seatRefusal,
 } from "@chairtime/contract";
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { casePolicy, sessionPolicy } from "../../policies/records";
 import {
@@ -14,6 +14,7 @@ import {
   refuseIf,
   slotUnavailable,
 } from "../../utils/problem";
+import { overlapping } from "../../utils/sql/fragments";
 import { notify } from "../notices/storeNotices";
 import { holdSchedule } from "../sessions/scheduleLock";
 import {
@@ -28,12 +29,25 @@ import {
 
 type Asked = Omit<Wish, "studentId">;
 
-/** Checks every rule but the one about free chairs. Rivals for the same session, or by the same student, wait their turn here. */
+/** Sessions that overlap in one clinic draw on the same chairs, so all are locked, in a fixed order. */
+async function lockChairs(write: Write, sessionId: string): Promise<void> {
+  found(
+    await write.db.rows(sql`
+      select beside.id from sessions join sessions beside
+        on beside.school_id = sessions.school_id and beside.clinic_id = sessions.clinic_id and ${overlapping("beside", "sessions")}
+      where sessions.id = ${sessionId} and ${sessionPolicy.allows(write)}
+      order by beside.id for no key update of beside`),
+  );
+}
+
+/** Checks every rule but the one about free chairs. Rivals for the same chairs, or by the same student, wait their turn here. */
 export async function vetWish(
   write: Write,
   asked: Asked,
+  caseAllowed: SQL = casePolicy.allows(write),
 ): Promise<SeatFacts & { wish: Wish }> {
   const { actor } = write;
+  await lockChairs(write, asked.sessionId);
   const patientCase = found(
     await write.db.rows<{
       studentId: string;
@@ -41,9 +55,9 @@ export async function vetWish(
       active: boolean;
     }>(sql`
       select cases.student_id as "studentId", cases.status, users.active and users.role = 'student' as active
-      from sessions, cases join users on users.id = cases.student_id
-      where sessions.id = ${asked.sessionId} and ${sessionPolicy.allows(write)} and cases.id = ${asked.caseId} and ${casePolicy.allows(write)}
-      for no key update of sessions, users`),
+      from cases join users on users.id = cases.student_id
+      where cases.id = ${asked.caseId} and ${caseAllowed}
+      for no key update of users`),
   );
   const wish = { ...asked, studentId: patientCase.studentId };
   const facts = await seatFacts(write, wish);

@@ -31,15 +31,13 @@ export async function recordRound(
   kind: EntryEvent["kind"],
   text?: string | null,
 ): Promise<string> {
-  await write.db
-    .insert(entryEvents)
-    .values({
-      schoolId: write.school.id,
-      entryId,
-      kind,
-      actorId: write.actor.id,
-      text: text || null,
-    });
+  await write.db.insert(entryEvents).values({
+    schoolId: write.school.id,
+    entryId,
+    kind,
+    actorId: write.actor.id,
+    text: text || null,
+  });
   await retireCallsToAct(write, [entryId]);
   return entryId;
 }

@@ -19,6 +19,22 @@ export async function readSchool(
   ).school;
 }
 
+/** Intl accepts retired names that PostgreSQL lacks or reads as something else, and both tell school time. */
+export async function requireKnownZone(
+  { db }: Pick<Viewer, "db">,
+  zone: string,
+): Promise<void> {
+  const known = await db.rows(
+    sql`select from pg_timezone_names where name = ${zone}`,
+  );
+  if (known.length === 0)
+    throw refused(
+      "invalid",
+      "Enter a time zone by its current name, such as America/New_York.",
+      "timezone",
+    );
+}
+
 export async function editSchool(
   write: Write,
   { body }: Input<"editSchool">,
@@ -26,6 +42,7 @@ export async function editSchool(
   await reshapeSchedule(write);
   const current = await readSchool(write, write.school.id);
   if (body.timezone && body.timezone !== current.timezone) {
+    await requireKnownZone(write, body.timezone);
     const coming = await write.db.rows(
       sql`select from sessions where school_id = ${current.id} and status = 'scheduled' and ${endsAfter("sessions", write.now)} limit 1`,
     );

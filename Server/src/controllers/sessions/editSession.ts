@@ -14,6 +14,7 @@ import {
 import { sql } from "drizzle-orm";
 import type { Viewer, Write } from "../../context";
 import { refused, requireVersion } from "../../utils/problem";
+import { uuids } from "../../utils/sql/fragments";
 import { sessionView } from "../../views/sessions";
 import { load } from "../../views/view";
 import { requirePeople } from "../people/requirePeople";
@@ -140,6 +141,11 @@ export async function saveRevision(
     update sessions set (clinic_id, term_id, starts_at, ends_at, capacity, cohort_years) =
       (given.clinic_id, given.term_id, given.starts_at, given.ends_at, given.capacity, given.cohort_years)
     from ${placementRows(revised)} where sessions.id = given.id`);
+  // A session that is put off after it began has a waitlist again.
+  const putOff = moved.filter(({ start }) => millis(start) > millis(write.now));
+  await write.db.rows(sql`
+    update waitlist_places set lapsed_at = null, told_at = null
+    where session_id = any(${uuids(putOff.map(({ id }) => id))}) and lapsed_at is not null`);
   await staffSessions(write, revised);
   await tellEveryone(write, moved, "session_moved");
   await tellBooked(write, restaffed, "session_restaffed");

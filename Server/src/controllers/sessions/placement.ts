@@ -120,6 +120,14 @@ export async function placeSessions<P extends Placement>(
     sql`sessions.status = 'scheduled' and ${endsAfter("sessions", first)} and sessions.starts_at < ${at(last)}`,
   );
   stored.filter(({ id }) => !changing.has(id)).forEach(file);
+  // A closure spares a session that is under way, which can then still be changed where it stands.
+  const spared = ({ id, clinicId, start }: Placement): boolean =>
+    stored.some(
+      (held) =>
+        held.id === id &&
+        held.clinicId === clinicId &&
+        millis(held.start) === millis(start),
+    );
 
   return placements.flatMap((each) => {
     const clinic = clinics.find(({ id }) => id === each.clinicId);
@@ -143,7 +151,7 @@ export async function placeSessions<P extends Placement>(
     const clash =
       capacityRefusal(placement.capacity, clinic) ??
       timingRefusal(placement, term, timezone) ??
-      (closure
+      (closure && !spared(placement)
         ? refusal("closed", `Closed on that day: ${closure.name}.`, "start")
         : null) ??
       crowdingRefusal(placement, beside, clinic);

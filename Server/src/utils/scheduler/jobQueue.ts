@@ -5,6 +5,34 @@ import { loggable } from "../loggable";
 
 export const MAIL_QUEUE = "send-mail";
 
+export const SCHEDULED_QUEUES = [
+  "tend-bookings",
+  "forget-expired",
+  "tidy-embedded",
+] as const;
+
+/** Making a queue alters the job table, which can deadlock with a worker, so it happens before any runs. */
+async function createQueues(db: PgBoss.Db): Promise<void> {
+  const idle = await new PgBoss({
+    db,
+    supervise: false,
+    schedule: false,
+  }).start();
+  try {
+    // Twelve doubling delays ride out a mail outage of more than a day.
+    await idle.createQueue(MAIL_QUEUE, {
+      name: MAIL_QUEUE,
+      retryLimit: 12,
+      retryDelay: 15,
+      retryBackoff: true,
+    });
+    for (const name of SCHEDULED_QUEUES)
+      await idle.createQueue(name, { name, policy: "stately", retryLimit: 0 });
+  } finally {
+    await idle.stop({ graceful: false });
+  }
+}
+
 export async function openJobQueue(
   driver: Driver,
   log: Logger,
@@ -17,15 +45,8 @@ export async function openJobQueue(
       ? driver.query(text, values)
       : driver.script(text)),
   });
+  await createQueues({ executeSql });
   const jobs = new PgBoss({ db: { executeSql }, deleteAfterDays: 1 });
   jobs.on("error", (error) => log.error(loggable(error), "background jobs"));
-  await jobs.start();
-  // Twelve doubling delays ride out a mail outage of more than a day.
-  await jobs.createQueue(MAIL_QUEUE, {
-    name: MAIL_QUEUE,
-    retryLimit: 12,
-    retryDelay: 15,
-    retryBackoff: true,
-  });
-  return jobs;
+  return jobs.start();
 }

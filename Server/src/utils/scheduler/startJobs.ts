@@ -7,7 +7,7 @@ import { createMailer } from "../email/mailer";
 import type { MailJob } from "../email/mailJob";
 import { loggable } from "../loggable";
 import { at } from "../sql/fragments";
-import { MAIL_QUEUE } from "./jobQueue";
+import { MAIL_QUEUE, type SCHEDULED_QUEUES } from "./jobQueue";
 
 async function forgetExpired({ db, clock }: Services): Promise<void> {
   const now = clock();
@@ -36,7 +36,7 @@ export const SCHEDULED_JOBS = {
   "tend-bookings": { cron: "* * * * *", run: tendAllBookings },
   "forget-expired": { cron: "10 * * * *", run: forgetExpired },
   "tidy-embedded": { cron: "20 * * * *", run: tidyEmbedded },
-};
+} satisfies Record<(typeof SCHEDULED_QUEUES)[number], unknown>;
 
 export async function startMailWorker(services: Services): Promise<void> {
   const { jobs, log } = services;
@@ -68,7 +68,6 @@ export async function startMailWorker(services: Services): Promise<void> {
 export async function startScheduledJobs(services: Services): Promise<void> {
   const { jobs, log } = services;
   for (const [name, { cron, run }] of Object.entries(SCHEDULED_JOBS)) {
-    await jobs.createQueue(name, { name, policy: "stately", retryLimit: 0 });
     await jobs.schedule(name, cron);
     await jobs.work(name, { pollingIntervalSeconds: 10 }, () =>
       run(services).catch((error: unknown) =>
