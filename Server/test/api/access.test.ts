@@ -1,0 +1,242 @@
+import { randomUUID } from "node:crypto";
+import { endpoints, fields } from "@chairtime/contract";
+import { addBusySchool, placesIn, undone } from "../support/busySchool";
+import { expect, refusalOf, test as base } from "../support/harness";
+
+const CALLERS = [
+  "owner",
+  "classmate",
+  "supervisor",
+  "unrelated",
+  "admin",
+  "foreign student",
+  "foreign preceptor",
+  "foreign admin",
+  "no token",
+];
+
+// What each caller gets for the input in busySchool.ts. The owner and the classmate are students;
+// the supervisor and the unrelated one are preceptors; the foreign three are of another school.
+const EXPECTED = `
+                       own cla sup unr adm fSt fPr fAd none
+  login                401 401 401 401 401 401 401 401 401
+  sendMagicLink        ok  ok  ok  ok  ok  ok  ok  ok  ok
+  verifyMagicLink      401 401 401 401 401 401 401 401 401
+  acceptInvitation     401 401 401 401 401 401 401 401 401
+  setPassword          ok  ok  ok  ok  ok  ok  ok  ok  401
+  logout               ok  ok  ok  ok  ok  ok  ok  ok  401
+  getMe                ok  ok  ok  ok  ok  ok  ok  ok  401
+  editMe               ok  ok  ok  ok  ok  ok  ok  ok  401
+  listUsers            ok  ok  ok  ok  ok  ok  ok  ok  401
+  getUser              ok  404 ok  ok  ok  404 404 404 401
+  inviteUser           403 403 403 403 ok  403 403 ok  401
+  resendInvitation     403 403 403 403 ok  403 403 404 401
+  deactivateUser       403 403 403 403 ok  403 403 404 401
+  getSchool            ok  ok  ok  ok  ok  ok  ok  ok  401
+  editSchool           403 403 403 403 ok  403 403 ok  401
+  listTerms            ok  ok  ok  ok  ok  ok  ok  ok  401
+  getTerm              ok  ok  ok  ok  ok  404 404 404 401
+  createTerm           403 403 403 403 ok  403 403 ok  401
+  editTerm             403 403 403 403 ok  403 403 404 401
+  listClinics          ok  ok  ok  ok  ok  ok  ok  ok  401
+  getClinic            ok  ok  ok  ok  ok  404 404 404 401
+  createClinic         403 403 403 403 ok  403 403 ok  401
+  editClinic           403 403 403 403 ok  403 403 404 401
+  listCategories       ok  ok  ok  ok  ok  ok  ok  ok  401
+  listRequirements     ok  ok  ok  ok  ok  ok  ok  ok  401
+  getRequirement       ok  ok  ok  ok  ok  404 404 404 401
+  createRequirement    403 403 403 403 ok  403 403 ok  401
+  editRequirement      403 403 403 403 ok  403 403 404 401
+  listSessions         ok  404 ok  ok  ok  404 404 404 401
+  listOpenSlots        ok  404 403 403 403 404 403 403 401
+  getSession           ok  ok  ok  ok  ok  404 404 404 401
+  createSession        403 403 403 403 ok  403 403 422 401
+  editSession          403 403 403 403 ok  403 403 404 401
+  previewSessionEdit   403 403 403 403 ok  403 403 404 401
+  cancelSession        403 403 403 403 ok  403 403 404 401
+  previewSessionCancel 403 403 403 403 ok  403 403 404 401
+  createSeries         403 403 403 403 ok  403 403 404 401
+  buildTerm            403 403 403 403 ok  403 403 404 401
+  previewTermPlan      403 403 403 403 ok  403 403 404 401
+  getTermPattern       403 403 403 403 ok  403 403 404 401
+  listClosures         ok  ok  ok  ok  ok  ok  ok  ok  401
+  createClosure        403 403 403 403 ok  403 403 404 401
+  previewClosure       403 403 403 403 ok  403 403 404 401
+  removeClosure        403 403 403 403 ok  403 403 404 401
+  swapPreceptor        403 403 403 403 ok  403 403 404 401
+  previewPreceptorSwap 403 403 403 403 ok  403 403 404 401
+  listRotations        403 403 ok  ok  ok  403 ok  ok  401
+  createRotation       403 403 ok  422 ok  403 422 422 401
+  previewRotation      403 403 ok  ok  ok  403 422 422 401
+  endRotation          403 403 ok  404 ok  403 404 404 401
+  listTimeAway         ok  ok  403 403 ok  ok  403 ok  401
+  addTimeAway          ok  422 403 403 ok  422 403 422 401
+  removeTimeAway       ok  404 403 403 ok  404 403 404 401
+  listBookings         ok  ok  ok  ok  ok  ok  ok  ok  401
+  getBooking           ok  404 ok  404 ok  404 404 404 401
+  requestBooking       ok  404 ok  404 ok  404 404 404 401
+  approveBooking       403 403 ok  404 ok  403 404 404 401
+  declineBooking       403 403 ok  404 ok  403 404 404 401
+  cancelBooking        ok  404 ok  404 ok  404 404 404 401
+  moveBooking          ok  404 ok  404 ok  404 404 404 401
+  swapBookingCase      ok  404 ok  404 ok  404 404 404 401
+  changeChair          403 403 ok  404 ok  403 404 404 401
+  joinWaitlist         ok  404 403 403 403 404 403 403 401
+  leaveWaitlist        ok  404 ok  404 ok  404 404 404 401
+  listCases            ok  ok  ok  ok  ok  ok  ok  ok  401
+  getCase              ok  404 ok  404 ok  404 404 404 401
+  createCase           403 403 403 403 ok  403 403 422 401
+  editCase             403 403 403 403 ok  403 403 404 401
+  completeCase         403 403 ok  404 ok  403 404 404 401
+  closeCase            403 403 ok  404 ok  403 404 404 401
+  reopenCase           403 403 ok  404 ok  403 404 404 401
+  transferCase         403 403 403 403 ok  403 403 404 401
+  acceptCase           ok  404 403 403 ok  404 403 404 401
+  listEntries          ok  ok  ok  ok  ok  ok  ok  ok  401
+  getEntry             ok  404 ok  404 ok  404 404 404 401
+  logEntry             ok  404 403 403 403 404 403 403 401
+  approveEntry         403 403 ok  404 403 403 404 403 401
+  returnEntry          403 403 ok  404 403 403 404 403 401
+  resubmitEntry        ok  404 403 403 403 404 403 403 401
+  revokeApproval       403 403 ok  404 403 403 404 403 401
+  withdrawEntry        ok  404 403 403 ok  404 403 404 401
+  addAddendum          ok  404 ok  404 403 404 404 403 401
+  getProgress          ok  404 ok  ok  ok  404 404 404 401
+  getHome              ok  ok  ok  ok  ok  ok  ok  ok  401
+  listNotices          ok  ok  ok  ok  ok  ok  ok  ok  401
+  readNotice           ok  404 404 404 404 404 404 404 401
+  readAllNotices       ok  ok  ok  ok  ok  ok  ok  ok  401
+  getChairUse          403 403 403 403 ok  403 403 ok  401
+  exportChairUse       403 403 403 403 ok  403 403 ok  401
+  getDaySheet          403 403 ok  ok  ok  403 ok  ok  401
+  getCalendarFeed      ok  ok  ok  ok  ok  ok  ok  ok  401
+  createCalendarFeed   ok  ok  ok  ok  ok  ok  ok  ok  401
+  revokeCalendarFeed   ok  ok  ok  ok  ok  ok  ok  ok  401
+  readCalendar         404 404 404 404 404 404 404 404 404
+`;
+
+const expected = Object.fromEntries(
+  EXPECTED.trim()
+    .split("\n")
+    .slice(1)
+    .map((line) => {
+      const [name, ...answers] = line.trim().split(/ +/);
+      return [
+        name,
+        Object.fromEntries(
+          CALLERS.map((caller, index) => [caller, answers[index]]),
+        ),
+      ];
+    }),
+);
+
+const test = base.extend({
+  world: [
+    async ({ server }, provide) => {
+      server.clock.set("2027-03-01 08:00");
+      const [home, foreign] = [
+        await addBusySchool(server),
+        await addBusySchool(server),
+      ];
+      const callers = {
+        ...home.people,
+        "foreign student": foreign.people.owner,
+        "foreign preceptor": foreign.people.supervisor,
+        "foreign admin": foreign.people.admin,
+        "no token": server.guest,
+      };
+      const answer = (caller, name, input) =>
+        undone(server, () =>
+          callers[caller][name](input).then(
+            (reply) => ({ status: "ok", text: JSON.stringify(reply) ?? "" }),
+            async (error) => ({
+              status: String(error.status),
+              text: JSON.stringify(await refusalOf(Promise.reject(error))),
+            }),
+          ),
+        );
+      await provide({ home, foreign, answer });
+    },
+    { scope: "file" },
+  ],
+});
+
+const idsIn = (input = {}) =>
+  [...placesIn(input)].filter(
+    ({ value }) => fields.id.safeParse(value).success,
+  );
+
+test("the table names exactly the Contract's endpoints", () => {
+  expect(Object.keys(expected).sort()).toEqual(Object.keys(endpoints).sort());
+});
+
+test.for(Object.keys(endpoints))(
+  "%s answers each caller as stated, and shows outsiders nothing",
+  async (name, { world }) => {
+    const { home, answer } = world;
+    const homeIds = new RegExp(
+      [home.school.id, ...idsIn(home.inputs).map(({ value }) => value)].join(
+        "|",
+      ),
+    );
+    const clinicalIds = new RegExp(
+      [
+        home.people.owner.case.id,
+        ...[
+          "getCase",
+          "getBooking",
+          "getEntry",
+          "leaveWaitlist",
+          "removeTimeAway",
+        ].map((read) => home.inputs[read].id),
+      ].join("|"),
+    );
+    const statuses = {};
+    for (const caller of CALLERS) {
+      const { status, text } = await answer(caller, name, home.inputs[name]);
+      statuses[caller] = status;
+      if (caller.startsWith("foreign"))
+        expect(text, caller).not.toMatch(homeIds);
+      // Any preceptor may look up a student's week, with the state and chair of each booking.
+      if (
+        caller === "classmate" ||
+        (caller === "unrelated" && name !== "listSessions")
+      )
+        expect(text, caller).not.toMatch(clinicalIds);
+      if (caller === "classmate")
+        expect(text, caller).not.toContain(home.people.owner.id);
+    }
+    expect(statuses).toEqual(expected[name]);
+  },
+);
+
+test("any id of another school, in a path, query or body, answers exactly as one that does not exist", async ({
+  world,
+}) => {
+  const { home, foreign, answer } = world;
+  for (const [name, input] of Object.entries(home.inputs)) {
+    const caller = CALLERS.find((each) => expected[name][each] === "ok");
+    const foreignIds = idsIn(foreign.inputs[name]);
+    for (const [index, { path, put }] of idsIn(input).entries()) {
+      const hidden = await answer(caller, name, put(foreignIds[index].value));
+      expect(hidden, `${name} ${path}`).toEqual(
+        await answer(caller, name, put(randomUUID())),
+      );
+      if (!endpoints[name].route.startsWith("GET"))
+        expect(hidden.status, `${name} ${path}`).toMatch(/404|422/);
+    }
+  }
+});
+
+test("a record hidden within the school answers exactly as one that does not exist", async ({
+  world,
+}) => {
+  const { home, answer } = world;
+  for (const [name, input] of Object.entries(home.inputs))
+    for (const caller of ["classmate", "unrelated"].filter(
+      (each) => input.id && expected[name][each] === "404",
+    ))
+      expect(await answer(caller, name, input), `${name} as ${caller}`).toEqual(
+        await answer(caller, name, { ...input, id: randomUUID() }),
+      );
+});

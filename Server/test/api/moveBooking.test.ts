@@ -1,0 +1,111 @@
+import { expect, test } from "../support/harness";
+
+test("a move trades the old booking for a new request with the same case, steps and note", async ({
+  school,
+  ana,
+  session,
+}) => {
+  const old = await ana.book(session, {
+    note: "Bring shade guide",
+    planStepIds: [ana.case.planSteps[0].id],
+  });
+  const overlapping = await school.addSession({ from: "11:00", to: "14:00" });
+  expect(
+    await ana.moveBooking({ id: old.id, sessionId: overlapping.id }),
+  ).toMatchObject({
+    sessionId: overlapping.id,
+    status: "requested",
+    caseId: old.caseId,
+    note: old.note,
+    plannedSteps: old.plannedSteps,
+  });
+  expect(await ana.getBooking({ id: old.id })).toMatchObject({
+    status: "cancelled",
+    cancelCause: "moved",
+  });
+});
+
+test("a refused move keeps the old slot", async ({
+  school,
+  ana,
+  ben,
+  session,
+}) => {
+  const old = await ana.book(session);
+  const full = await school.addSession({ day: "2027-03-11", capacity: 1 });
+  await ben.book(full);
+  await expect(ana.moveBooking({ id: old.id, sessionId: full.id })).toBeRefused(
+    "slot_unavailable",
+  );
+  await expect(
+    ana.moveBooking({ id: old.id, sessionId: session.id }),
+  ).toBeRefused("same_session");
+  expect(await ana.getBooking({ id: old.id })).toEqual(old);
+});
+
+test("inside the cutoff only staff move a booking", async ({
+  school,
+  admin,
+  ana,
+  clock,
+  session,
+}) => {
+  const move = {
+    id: (await ana.book(session)).id,
+    sessionId: (await school.addSession({ day: "2027-03-17" })).id,
+  };
+  clock.set("2027-03-09 23:00");
+  await expect(ana.moveBooking(move)).toBeRefused("inside_cutoff");
+  expect(await admin.moveBooking(move)).toMatchObject({
+    studentId: ana.id,
+    status: "approved",
+  });
+});
+
+test("a preceptor moves a booking of a case that they only cover", async ({
+  school,
+  preceptor,
+  ana,
+  session,
+}) => {
+  const { id } = await ana.book(session);
+  const next = await school.addSession({ day: "2027-03-17" });
+  expect(await preceptor.moveBooking({ id, sessionId: next.id })).toMatchObject(
+    { sessionId: next.id, status: "approved" },
+  );
+});
+
+test("a booking cannot be moved onto the student who took over its case", async ({
+  school,
+  admin,
+  ana,
+  ben,
+  clock,
+  session,
+}) => {
+  const { id, caseId } = await ana.book(session);
+  const next = await school.addSession({ day: "2027-03-17" });
+  clock.set("2027-03-10 10:00");
+  await admin.transferCase({ id: caseId, studentId: ben.id });
+  await ben.acceptCase({ id: caseId });
+  await expect(admin.moveBooking({ id, sessionId: next.id })).toBeRefused(
+    "case_transferred",
+  );
+});
+
+test("a preceptor cannot move a booking into another's session", async ({
+  school,
+  preceptor,
+  otherPreceptor,
+  ana,
+  session,
+}) => {
+  const { id } = await ana.book(session);
+  const others = await school.addSession({
+    day: "2027-03-17",
+    preceptorIds: [otherPreceptor.id],
+  });
+  await expect(preceptor.moveBooking({ id, sessionId: others.id })).toBeRefused(
+    "forbidden",
+  );
+});

@@ -1,0 +1,74 @@
+import { expect, idsOf, test } from "../support/harness";
+
+const DAYS = { firstDate: "2027-03-17", lastDate: "2027-03-31" };
+
+test("a swap hands over the sessions in its range, with their requests, and tells everyone", async ({
+  school,
+  admin,
+  preceptor,
+  otherPreceptor,
+  ana,
+}) => {
+  const sessions = await school.addSeries();
+  const booking = await ana.book(sessions[1]);
+  expect(
+    await admin.swapPreceptor({
+      fromId: preceptor.id,
+      toId: otherPreceptor.id,
+      ...DAYS,
+    }),
+  ).toEqual({ sessionCount: 2 });
+  expect(
+    idsOf(await admin.listSessions({ personId: otherPreceptor.id })),
+  ).toEqual(idsOf(sessions.slice(1)));
+  expect(idsOf((await otherPreceptor.getHome()).requests)).toEqual([
+    booking.id,
+  ]);
+  await expect(preceptor.approveBooking({ id: booking.id })).toBeRefused(
+    "not_found",
+  );
+  expect((await preceptor.notices())[0]).toBe(
+    "Joan Admin took you off 2 sessions",
+  );
+  expect(await ana.mail()).toMatchObject([
+    { subject: "A change of preceptor" },
+  ]);
+});
+
+test("the preview warns of a preceptor in two places", async ({
+  school,
+  admin,
+  preceptor,
+  otherPreceptor,
+}) => {
+  await school.addSeries();
+  await school.addSession({
+    day: "2027-03-17",
+    clinicId: (await school.addClinic({ name: "Surgery" })).id,
+    preceptorIds: [otherPreceptor.id],
+  });
+  const { warnings } = await admin.previewPreceptorSwap({
+    fromId: preceptor.id,
+    toId: otherPreceptor.id,
+    ...DAYS,
+  });
+  expect(warnings.items).toMatchObject([
+    { detail: "Dr. Zhou is also in Surgery then." },
+  ]);
+});
+
+test("a deactivated preceptor's sessions can be handed over, once", async ({
+  school,
+  admin,
+  preceptor,
+  otherPreceptor,
+}) => {
+  await school.addSeries({ preceptorIds: [preceptor.id, otherPreceptor.id] });
+  await admin.deactivateUser({ id: preceptor.id });
+  const swap = { fromId: preceptor.id, toId: otherPreceptor.id, ...DAYS };
+  await admin.swapPreceptor(swap);
+  expect((await admin.listSessions()).items.at(-1).preceptorIds).toEqual([
+    otherPreceptor.id,
+  ]);
+  await expect(admin.swapPreceptor(swap)).toBeRefused("no_sessions", "fromId");
+});

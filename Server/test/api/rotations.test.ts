@@ -1,0 +1,123 @@
+import { expect, idsOf, test } from "../support/harness";
+
+function rosterOf(school, students, fields) {
+  return {
+    name: "Surgery block",
+    clinicId: school.clinic.id,
+    studentIds: idsOf(students),
+    weekdays: [3],
+    firstDate: "2027-03-08",
+    lastDate: "2027-03-26",
+    ...fields,
+  };
+}
+
+test("each duty is an approved booking with no case that holds a chair", async ({
+  school,
+  admin,
+  ana,
+  ben,
+  cy,
+}) => {
+  const [first] = await school.addSeries({ capacity: 2 });
+  await school.addSession({ from: "13:00", to: "16:00" });
+  expect(
+    await admin.createRotation(
+      rosterOf(school, [ana, ben], { partOfDay: "morning" }),
+    ),
+  ).toMatchObject({ dutyCount: 6 });
+  expect((await admin.getSession({ id: first.id })).bookings).toMatchObject(
+    [1, 2].map((chairNumber) => ({
+      chairNumber,
+      caseId: null,
+      status: "approved",
+    })),
+  );
+  await expect(cy.book(first)).toBeRefused("slot_unavailable");
+  expect((await ana.notices())[0]).toBe("Joan Admin booked 3 sessions for you");
+});
+
+test("clashes are previewed by name, and refuse the roster unless skipped", async ({
+  school,
+  admin,
+  ana,
+  ben,
+}) => {
+  const [first] = await school.addSeries();
+  await ana.book(first);
+  const roster = rosterOf(school, [ana, ben]);
+  expect((await admin.previewRotation(roster)).clashes.items).toMatchObject([
+    { detail: "Ana Moreno already has a booking in this session." },
+  ]);
+  await expect(admin.createRotation(roster)).toBeRefused("already_booked");
+  expect(
+    await admin.createRotation({ ...roster, skipClashes: true }),
+  ).toMatchObject({ dutyCount: 5 });
+});
+
+test("a roster never overfills a session or puts a student in two at once", async ({
+  school,
+  admin,
+  ana,
+  ben,
+}) => {
+  await school.addSession({ capacity: 1 });
+  await school.addSession({ from: "11:00", to: "14:00" });
+  await admin.createRotation(
+    rosterOf(school, [ana, ben], { skipClashes: true }),
+  );
+  expect((await admin.listBookings()).items).toMatchObject([
+    { studentId: ana.id, chairNumber: 1 },
+    { studentId: ben.id, chairNumber: 2 },
+  ]);
+});
+
+test("a preceptor rosters only into their own sessions", async ({
+  school,
+  preceptor,
+  otherPreceptor,
+  ana,
+}) => {
+  await school.addSession();
+  await school.addSession({
+    day: "2027-03-17",
+    preceptorIds: [otherPreceptor.id],
+  });
+  expect(await preceptor.createRotation(rosterOf(school, [ana]))).toMatchObject(
+    { dutyCount: 1 },
+  );
+});
+
+test("a student cannot leave a duty, and a duty takes no case", async ({
+  school,
+  admin,
+  ana,
+}) => {
+  const [, second] = await school.addSeries();
+  await admin.createRotation(
+    rosterOf(school, [ana], { lastDate: "2027-03-10" }),
+  );
+  const [id] = idsOf(await ana.listBookings());
+  await expect(ana.cancelBooking({ id })).toBeRefused("rostered_duty");
+  await expect(ana.swapBookingCase({ id, caseId: ana.case.id })).toBeRefused(
+    "rostered_duty",
+  );
+  await expect(admin.moveBooking({ id, sessionId: second.id })).toBeRefused(
+    "rostered_duty",
+  );
+});
+
+test("ending a rotation cancels only its coming duties", async ({
+  school,
+  admin,
+  ana,
+  clock,
+}) => {
+  await school.addSeries();
+  const { id } = await admin.createRotation(rosterOf(school, [ana]));
+  clock.set("2027-03-11 08:00");
+  expect(await admin.endRotation({ id })).toMatchObject({
+    dutyCount: 1,
+    comingDutyCount: 0,
+  });
+});

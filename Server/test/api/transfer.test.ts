@@ -1,0 +1,102 @@
+import { expect, idsOf, NOTES, ref, test } from "../support/harness";
+
+test("a transfer takes effect at once, cancels future visits and lists them in the note", async ({
+  admin,
+  ana,
+  ben,
+  session,
+}) => {
+  const { id } = ana.case;
+  const booking = await ana.book(session);
+  await admin.transferCase({ id, studentId: ben.id, note: "Prefers mornings" });
+  expect(await ben.getCase({ id })).toMatchObject({
+    status: "transferred",
+    statusNote:
+      "Prefers mornings\n\nVisits to book again: Wed, Mar 10, 9:00 AM.",
+  });
+  await expect(ana.getCase({ id })).toBeRefused("not_found");
+  expect(await ana.getBooking({ id: booking.id })).toMatchObject({
+    cancelCause: "case_transferred",
+  });
+  await expect(ben.book(session, { caseId: id })).toBeRefused(
+    "handover_pending",
+    "caseId",
+  );
+  expect(await ben.acceptCase({ id })).toMatchObject({ status: "open" });
+  await expect(ben.acceptCase({ id })).toBeRefused("no_handover");
+});
+
+test("an administrator confirms for the student, and the case returns to treatment; credit stays", async ({
+  school,
+  admin,
+  preceptor,
+  ana,
+  ben,
+}) => {
+  const { id } = await school.supervise(ana.case);
+  await preceptor.approveEntry(ref(await ana.log()));
+  await expect(admin.transferCase({ id, studentId: ana.id })).toBeRefused(
+    "same_student",
+    "studentId",
+  );
+  await admin.transferCase({ id, studentId: ben.id });
+  expect(await admin.acceptCase({ id })).toMatchObject({
+    status: "in_treatment",
+  });
+  expect((await admin.getProgress({ id: ana.id })).items).toMatchObject([
+    { approvedCount: 1 },
+  ]);
+  expect((await admin.getProgress({ id: ben.id })).items).toEqual([]);
+});
+
+test("the former student keeps their own entries, which can be resubmitted and signed, and sees nothing newer", async ({
+  school,
+  admin,
+  preceptor,
+  ana,
+  ben,
+}) => {
+  const { id } = await school.supervise(ana.case);
+  const own = await preceptor.returnEntry({
+    ...ref(await ana.log()),
+    reviewComment: "More detail",
+  });
+  await admin.transferCase({ id, studentId: ben.id });
+  await ben.acceptCase({ id });
+  const newer = await ben.log({ of: ana.case, step: 1 });
+  expect(idsOf(await ana.listEntries())).toEqual([own.id]);
+  await expect(ana.getEntry({ id: newer.id })).toBeRefused("not_found");
+  await expect(ben.resubmitEntry({ ...ref(own), notes: NOTES })).toBeRefused(
+    "forbidden",
+  );
+  await expect(ben.withdrawEntry({ id: own.id })).toBeRefused("forbidden");
+  const again = await ana.resubmitEntry({ ...ref(own), notes: NOTES });
+  expect(again.caseAvailable).toBe(false);
+  expect(await preceptor.approveEntry(ref(again))).toMatchObject({
+    status: "approved",
+    studentId: ana.id,
+  });
+});
+
+test("a case that is in a chair with its former student cannot be in a second one", async ({
+  school,
+  admin,
+  ana,
+  ben,
+  clock,
+  session,
+}) => {
+  const { id } = ana.case;
+  await ana.book(session);
+  const later = await school.addSession({ from: "11:00", to: "14:00" });
+  clock.set("2027-03-10 10:00");
+  await admin.transferCase({ id, studentId: ben.id });
+  await ben.acceptCase({ id });
+  await expect(ben.book(later, { caseId: id })).toBeRefused(
+    "overlap",
+    "caseId",
+  );
+  await expect(
+    ben.swapBookingCase({ id: (await ben.book(later)).id, caseId: id }),
+  ).toBeRefused("overlap", "caseId");
+});
