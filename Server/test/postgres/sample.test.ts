@@ -3,7 +3,7 @@ import { addSampleAt, expectWorkForEveryone } from "../support/sample";
 import { openServer } from "../support/server";
 
 // Making the school is several times quicker here than on the embedded database, where the commands' tests make it for today.
-test.concurrent.for([
+test.for([
   ["a Monday just after midnight", "2027-03-01 00:05"],
   ["a Tuesday during the morning session", "2027-06-15 10:00"],
   ["a Wednesday at lunch", "2027-09-08 12:15"],

@@ -4,7 +4,6 @@ import { SAMPLE_PASSWORD, signInToSample } from "../support/sample";
 
 const test = base.extend({
   standIn: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const running = await startCommand(
         ["stand-in", "--password", SAMPLE_PASSWORD],

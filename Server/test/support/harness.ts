@@ -10,7 +10,6 @@ export * from "./server";
 /** Each file has its own server. Each test has its own school, and starts on Monday, March 1, 2027, at 8:00 in New York. */
 export const test = base.extend({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await openServer();
       await provide(server);
