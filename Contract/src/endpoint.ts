@@ -18,6 +18,8 @@ export interface Endpoint {
   access: Access;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The request is multipart: the body's fields, and a `file`. */
+  upload?: true;
   /** The schema of a JSON reply, or the media type of any other. Absent when the reply is empty. */
   reply?: z.ZodType | string;
   status?: 201 | 202 | 204;

@@ -9,6 +9,11 @@ import { planningEndpoints } from "./api/planning";
 import { reportEndpoints } from "./api/reports";
 import { schoolEndpoints } from "./api/school";
 import { sessionEndpoints } from "./api/sessions";
+import { attachmentEndpoints } from "./api/attachments";
+import { checkEndpoints } from "./api/checks";
+import { importEndpoints } from "./api/imports";
+import { planEndpoints } from "./api/plans";
+import { progressEndpoints } from "./api/progress";
 
 export const endpointGroups = {
   "Sign-in": authEndpoints,
@@ -18,7 +23,12 @@ export const endpointGroups = {
   Planning: planningEndpoints,
   Bookings: bookingEndpoints,
   Cases: caseEndpoints,
+  Plans: planEndpoints,
+  Photos: attachmentEndpoints,
   "Procedure entries": entryEndpoints,
+  Checks: checkEndpoints,
+  Progress: progressEndpoints,
+  Imports: importEndpoints,
   Home: homeEndpoints,
   Reports: reportEndpoints,
 };
@@ -51,10 +61,17 @@ type Unparsed<Name extends EndpointName, Key extends Part> =
 export type BodyOf<Name extends EndpointName> = Parsed<Name, "body">;
 export type QueryOf<Name extends EndpointName> = Parsed<Name, "query">;
 export type ReplyOf<Name extends EndpointName> = Endpoints[Name] extends {
-  reply: string;
+  reply: `${infer Kind}/${string}`;
 }
-  ? string
+  ? Kind extends "image"
+    ? Picture
+    : string
   : Parsed<Name, "reply">;
+
+export interface Picture {
+  mime: string;
+  bytes: Uint8Array;
+}
 
 /** A request as the server's controllers get it, after validation. */
 export type Input<Name extends EndpointName> = Validated<
@@ -66,6 +83,8 @@ export interface Validated<Body, Query> {
   id: string;
   body: Body;
   query: Query;
+  /** Empty unless the endpoint takes an upload. */
+  file: Uint8Array;
 }
 
 /** A request as a client writes it. */

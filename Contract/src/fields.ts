@@ -10,6 +10,11 @@ export const LIMITS = {
   rangeDays: 400,
   sessionsPerPlan: 10_000,
   dutiesPerRotation: 10_000,
+  uploadBytes: 10 * 1024 * 1024,
+  picturePixels: 64_000_000,
+  importRows: 20_000,
+  unpackedSheetBytes: 100 * 1024 * 1024,
+  savedComments: 50,
 } as const;
 
 // Tabs and line breaks are the only control characters that people type. Half a surrogate pair cannot be stored.

@@ -9,6 +9,7 @@ import { registerApi } from "./routes/api";
 import { openApiDocument } from "./routes/openApi";
 import { registerWebApp } from "./routes/webApp";
 import { Problem } from "./utils/problem";
+import { registerLive } from "./routes/live";
 
 /** `extend` adds to the app before its routes do, as the stand-in's switches need. */
 export async function buildApp(
@@ -33,6 +34,7 @@ export async function buildApp(
     contentSecurityPolicy: {
       directives: {
         fontSrc: ["'self'"],
+        connectSrc: ["'self'", "blob:"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "data:", "blob:"],
         upgradeInsecureRequests: secure ? [] : null,
@@ -60,7 +62,8 @@ export async function buildApp(
   });
   let document: object | undefined;
   app.get("/openapi.json", () => (document ??= openApiDocument()));
-  registerApi(app, services);
+  await registerLive(app, services);
+  await registerApi(app, services);
   await registerWebApp(app);
   return app;
 }

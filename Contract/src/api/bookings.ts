@@ -17,6 +17,7 @@ import {
   optionalText,
   version,
 } from "../fields";
+import { namedStep } from "./steps";
 
 export const BOOKING_STATUSES = [
   "requested",
@@ -37,6 +38,14 @@ export const CANCEL_CAUSES = [
 ] as const;
 export type CancelCause = (typeof CANCEL_CAUSES)[number];
 
+export const VISIT_OUTCOMES = [
+  "seen",
+  "patient_no_show",
+  "patient_cancelled",
+  "student_absent",
+] as const;
+export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
+
 export const booking = z.object({
   id,
   sessionId: id,
@@ -47,14 +56,13 @@ export const booking = z.object({
   chairNumber: z.int(),
   status: z.enum(BOOKING_STATUSES),
   note: z.string().nullable(),
-  plannedSteps: z.array(
-    z.object({ id, procedureCode: z.string(), description: z.string() }),
-  ),
+  plannedSteps: z.array(namedStep),
   reason: z
     .string()
     .nullable()
     .describe("What the person who declined or cancelled wrote"),
   cancelCause: z.enum(CANCEL_CAUSES).nullable(),
+  outcome: z.enum(VISIT_OUTCOMES).nullable(),
   decidedByName: z.string().nullable(),
   clinicName: z.string(),
   start: instant,
@@ -121,6 +129,22 @@ export const bookingEndpoints = defineEndpoints({
     access: STAFF,
     body: withReason,
     reply: booking,
+  },
+  approveBookings: {
+    route: "POST /booking-approvals",
+    summary: "Approve many requests, with a result for each",
+    access: STAFF,
+    body: z.object({
+      ids: idList(LIMITS.chairs, "Choose at least one request."),
+    }),
+    reply: z.object({
+      items: z.array(
+        z.object({
+          id,
+          refusal: z.string().nullable().describe("Null where it was approved"),
+        }),
+      ),
+    }),
   },
   declineBooking: {
     route: "POST /bookings/:id/decline",

@@ -6,6 +6,7 @@ import {
   paging,
   ROLES,
   STAFF,
+  STUDENT,
 } from "../endpoint";
 import {
   id,
@@ -17,9 +18,10 @@ import {
   singleLine,
   version,
 } from "../fields";
+import { attachment } from "./attachments";
 import { booking } from "./bookings";
 import { procedureEntry } from "./entries";
-import { categoryName } from "./school";
+import { namedStep, planStep, stepFields } from "./steps";
 
 export const CASE_STATUSES = [
   "open",
@@ -30,16 +32,14 @@ export const CASE_STATUSES = [
 ] as const;
 export type CaseStatus = (typeof CASE_STATUSES)[number];
 
-export const planStep = z.object({
-  id,
-  caseId: id,
-  procedureCode: z.string(),
-  description: z.string(),
-  category: z.string(),
-  order: z.int(),
-  done: z.boolean(),
-});
-export type PlanStep = z.infer<typeof planStep>;
+export const ATTENTIONS = [
+  "to_review",
+  "to_confirm",
+  "no_visit",
+  "idle",
+] as const;
+export type Attention = (typeof ATTENTIONS)[number];
+export const IDLE_DAYS = 60;
 
 export const caseSummary = z.object({
   id,
@@ -51,17 +51,28 @@ export const caseSummary = z.object({
   preceptorName: z.string().nullable(),
   discipline: z.string(),
   status: z.enum(CASE_STATUSES),
-  stepCount: z.int(),
+  stepCount: z
+    .int()
+    .describe("Leaves out proposed, returned and withdrawn steps"),
   doneCount: z.int(),
+  proposedCount: z.int(),
   toReviewCount: z.int(),
-  openSteps: z.array(
-    planStep.pick({ id: true, procedureCode: true, description: true }),
-  ),
+  openSteps: z.array(namedStep),
   nextVisit: instant.nullable(),
   createdAt: instant,
   version,
 });
 export type CaseSummary = z.infer<typeof caseSummary>;
+
+export const progressNote = z.object({
+  id,
+  planStepId: id.nullable(),
+  sessionId: id.nullable(),
+  studentName: z.string(),
+  performedAt: instant,
+  notes: z.string(),
+});
+export type ProgressNote = z.infer<typeof progressNote>;
 
 export const caseDetail = caseSummary.extend({
   chiefComplaint: z.string(),
@@ -71,38 +82,90 @@ export const caseDetail = caseSummary.extend({
     .describe("Why the case was closed, or the handover note of a transfer"),
   planSteps: z.array(planStep),
   procedureEntries: z.array(procedureEntry),
+  progressNotes: z.array(progressNote),
   visits: z
     .array(booking)
     .describe("The live bookings that the caller may see"),
-  attachments: z.array(z.never()),
+  attachments: z.array(attachment),
 });
 export type CaseDetail = z.infer<typeof caseDetail>;
 
-const CODE_MESSAGE = "Enter D and four digits, such as D2391.";
-export const procedureCode = z
-  .string(CODE_MESSAGE)
-  .trim()
-  .toUpperCase()
-  .regex(/^D\d{4}$/, CODE_MESSAGE);
+export const CASE_EVENTS = [
+  "opened",
+  "edited",
+  "completed",
+  "closed",
+  "reopened",
+  "transferred",
+  "accepted",
+  "step_added",
+  "step_proposed",
+  "step_changed",
+  "step_removed",
+  "step_accepted",
+  "step_returned",
+  "step_withdrawn",
+  "photo_added",
+  "photo_removed",
+  "visit_ended",
+  "case_swapped",
+] as const;
 
-const stepFields = z.object({
-  id: id.optional().describe("Names an existing step when a plan is edited"),
-  procedureCode,
-  description: singleLine(200, "Describe the step."),
-  category: categoryName,
+export const timelineItem = z.object({
+  kind: z
+    .string()
+    .describe(
+      "A case event; or entry_, booking_ or check_ and a state; or progress_note; or viewed, for administrators",
+    ),
+  at: instant,
+  actorName: z.string().nullable(),
+  subject: z
+    .string()
+    .nullable()
+    .describe("The step, visit, check or student that it concerns"),
+  text: z.string().nullable(),
 });
-export type StepFields = z.infer<typeof stepFields>;
+export type TimelineItem = z.infer<typeof timelineItem>;
 
 const studentId = idOf("Choose a student.");
-const caseFields = z.object({
+export const plannedStep = stepFields.extend({
+  id: id.optional().describe("Names an existing step when a plan is edited"),
+});
+export type PlannedStep = z.infer<typeof plannedStep>;
+const plan = z
+  .array(plannedStep)
+  .max(LIMITS.planSteps, `A plan has at most ${LIMITS.planSteps} steps.`);
+
+export const caseFields = z.object({
   caseCode: singleLine(40, "Enter the patient's code."),
   preceptorId: id.nullish(),
   discipline: singleLine(60, "Enter a discipline."),
   chiefComplaint: requiredText(2000, "Enter the chief complaint."),
-  planSteps: z
-    .array(stepFields)
-    .max(LIMITS.planSteps, `A plan has at most ${LIMITS.planSteps} steps.`),
+  planSteps: plan,
 });
+const newCase = caseFields.extend({ planSteps: plan.default([]) });
+const transfer = z.object({ studentId, note: optionalText(2000).nullish() });
+
+const caseFilters = z.object({
+  q: optionalText(40).optional(),
+  status: z.enum([...CASE_STATUSES, "active"]).optional(),
+  discipline: optionalText(60).optional(),
+  studentId: id.optional(),
+  preceptorId: id.optional(),
+  attention: z.enum(ATTENTIONS).optional(),
+});
+export type CaseFilters = z.infer<typeof caseFilters>;
+
+export const suggestion = z.object({
+  id,
+  fullName: z.string(),
+  cohortYear: z.int().nullable(),
+  caseLoad: z.int().describe("Active cases"),
+  needs: z
+    .array(z.object({ category: z.string(), lacking: z.int() }))
+    .describe("What is required beyond the work approved and planned"),
+});
+export type Suggestion = z.infer<typeof suggestion>;
 
 export const caseEndpoints = defineEndpoints({
   listCases: {
@@ -110,33 +173,53 @@ export const caseEndpoints = defineEndpoints({
     summary:
       "List cases by code, without their clinical text; the status `active` means not completed or closed",
     access: ROLES,
-    query: paging.extend({
-      q: optionalText(40).optional(),
-      status: z.enum([...CASE_STATUSES, "active"]).optional(),
-      studentId: id.optional(),
-    }),
+    query: paging.extend(caseFilters.shape),
     reply: pageOf(caseSummary),
+  },
+  exportCases: {
+    route: "GET /cases.csv",
+    summary: "The filtered list as a spreadsheet",
+    access: ROLES,
+    query: caseFilters,
+    reply: "text/csv",
+  },
+  listDisciplines: {
+    route: "GET /disciplines",
+    summary: "The disciplines of the cases that the caller may see",
+    access: ROLES,
+    reply: z.object({ items: z.array(z.string()) }),
   },
   getCase: {
     route: "GET /cases/:id",
-    summary: "Read a case with its plan, entries and visits",
+    summary: "Read a case with its plan, entries, notes, photos and visits",
     access: ROLES,
     reply: caseDetail,
+  },
+  getTimeline: {
+    route: "GET /cases/:id/timeline",
+    summary: "Everything that happened to a case, latest first",
+    access: ROLES,
+    reply: z.object({ items: z.array(timelineItem) }),
   },
   createCase: {
     route: "POST /cases",
     summary: "Open a case for a student",
     access: ADMIN,
-    body: caseFields.extend({
-      studentId,
-      planSteps: caseFields.shape.planSteps.default([]),
-    }),
+    body: newCase.extend({ studentId }),
+    reply: caseDetail,
+    status: 201,
+  },
+  openWalkIn: {
+    route: "POST /bookings/:id/walk-in",
+    summary: "Open a case for the student on this duty",
+    access: STAFF,
+    body: newCase.omit({ preceptorId: true }),
     reply: caseDetail,
     status: 201,
   },
   editCase: {
     route: "PATCH /cases/:id",
-    summary: "Change a case; `planSteps` replaces the whole plan",
+    summary: "Change a case; `planSteps` replaces the planned steps",
     access: ADMIN,
     body: caseFields.partial().extend({ version }),
     reply: caseDetail,
@@ -164,13 +247,52 @@ export const caseEndpoints = defineEndpoints({
     route: "POST /cases/:id/transfer",
     summary: "Hand a case to another student",
     access: ADMIN,
-    body: z.object({ studentId, note: optionalText(2000).nullish() }),
+    body: transfer,
     reply: caseDetail,
+  },
+  transferCases: {
+    route: "POST /case-transfers",
+    summary: "Hand over many cases, all or nothing",
+    access: ADMIN,
+    body: z.object({
+      transfers: z
+        .array(transfer.extend({ caseId: id }))
+        .min(1)
+        .max(LIMITS.pageSize),
+    }),
+    reply: z.object({ caseCount: z.int() }),
   },
   acceptCase: {
     route: "POST /cases/:id/accept",
     summary: "Confirm a handover",
     access: ["student", "admin"],
     reply: caseDetail,
+  },
+  suggestStudents: {
+    route: "POST /student-suggestions",
+    summary:
+      "For each plan, the students who need its categories most, supposing that each earlier plan went to its first; stores nothing",
+    access: ADMIN,
+    body: z.object({
+      plans: z
+        .array(z.array(optionalText(60)).max(LIMITS.planSteps))
+        .max(LIMITS.pageSize)
+        .describe("Each plan as the category of every step"),
+      exceptId: id.optional(),
+    }),
+    reply: z.object({ items: z.array(z.array(suggestion)) }),
+  },
+  addProgressNote: {
+    route: "POST /cases/:id/progress-notes",
+    summary: "Record a visit that finished no step: no signature, no credit",
+    access: STUDENT,
+    body: z.object({
+      planStepId: id.nullish(),
+      sessionId: id.nullish(),
+      performedAt: instant,
+      notes: requiredText(10_000, "Describe what you did."),
+    }),
+    reply: caseDetail,
+    status: 201,
   },
 });

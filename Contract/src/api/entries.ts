@@ -15,6 +15,8 @@ import {
   requiredText,
   version,
 } from "../fields";
+import { attachment } from "./attachments";
+import { stepFields, stepLabel } from "./steps";
 
 export const ENTRY_STATUSES = ["submitted", "approved", "returned"] as const;
 export const ENTRY_EVENTS = [
@@ -26,20 +28,25 @@ export const ENTRY_EVENTS = [
   "addendum",
 ] as const;
 
-export const entrySummary = z.object({
+export const RATINGS = ["independent", "prompted", "assisted"] as const;
+export type Rating = (typeof RATINGS)[number];
+
+export const entrySummary = stepLabel.extend({
   id,
   caseId: id,
   caseCode: z.string(),
   planStepId: id,
-  procedureCode: z.string(),
-  description: z.string(),
-  category: z.string(),
+
   studentId: id,
   studentName: z.string(),
   sessionId: id.nullable(),
   performedAt: instant,
   status: z.enum(ENTRY_STATUSES),
   withdrawn: z.boolean(),
+  rating: z.enum(RATINGS).nullable(),
+  competencyAttempt: z.boolean(),
+  competencyPassed: z.boolean().nullable(),
+  submittedAt: instant,
   reviewerId: id.nullable(),
   reviewerName: z.string().nullable(),
   reviewedAt: instant.nullable(),
@@ -52,6 +59,10 @@ export const entryEvent = z.object({
   kind: z.enum(ENTRY_EVENTS),
   actorName: z.string(),
   text: z.string().nullable(),
+  claim: stepLabel
+    .extend({ performedAt: instant, competencyAttempt: z.boolean() })
+    .nullable()
+    .describe("What a submission said besides its notes"),
   at: instant,
 });
 export type EntryEvent = z.infer<typeof entryEvent>;
@@ -60,6 +71,15 @@ export const procedureEntry = entrySummary.extend({
   notes: z.string(),
   reviewComment: z.string().nullable(),
   clinicName: z.string().nullable(),
+  changedStep: stepLabel
+    .nullable()
+    .describe(
+      "What was done in place of the planned step; signing puts it in the plan",
+    ),
+  addsStep: z
+    .boolean()
+    .describe("Its step is a proposal, which signing accepts"),
+  attachments: z.array(attachment),
   history: z.array(entryEvent),
   caseAvailable: z
     .boolean()
@@ -68,19 +88,17 @@ export const procedureEntry = entrySummary.extend({
 });
 export type ProcedureEntry = z.infer<typeof procedureEntry>;
 
-export const progressItem = z.object({
-  category: z.string(),
-  approvedCount: z.int(),
-  requiredCount: z.int(),
-  percent: z
-    .int()
-    .nullable()
-    .describe("0 to 100; null where nothing is required"),
-});
-export type ProgressItem = z.infer<typeof progressItem>;
+export const savedComment = z.object({ id, text: z.string() });
+export type SavedComment = z.infer<typeof savedComment>;
 
 const work = z.object({
-  planStepId: idOf("Choose a plan step."),
+  planStepId: idOf("Choose a plan step.").optional(),
+  actualStep: stepFields
+    .nullish()
+    .describe(
+      "What was really done: in place of `planStepId`, or without it as an added step",
+    ),
+  competencyAttempt: z.boolean().optional(),
   sessionId: id.nullish(),
   performedAt: instant,
   notes: requiredText(10_000, "Describe what you did."),
@@ -94,6 +112,7 @@ export const entryEndpoints = defineEndpoints({
     query: paging.extend({
       caseId: id.optional(),
       studentId: id.optional(),
+      category: optionalText(60).optional(),
       status: z.enum(ENTRY_STATUSES).optional(),
     }),
     reply: pageOf(entrySummary),
@@ -108,7 +127,12 @@ export const entryEndpoints = defineEndpoints({
     route: "POST /procedure-entries",
     summary: "Log a finished plan step for review",
     access: STUDENT,
-    body: work.extend({ caseId: id }),
+    body: work
+      .extend({ caseId: id })
+      .refine((entry) => entry.planStepId ?? entry.actualStep, {
+        path: ["planStepId"],
+        error: "Choose a plan step.",
+      }),
     reply: procedureEntry,
     status: 201,
   },
@@ -116,7 +140,15 @@ export const entryEndpoints = defineEndpoints({
     route: "POST /procedure-entries/:id/approve",
     summary: "Sign the version that was read",
     access: PRECEPTOR,
-    body: z.object({ version, reviewComment: optionalText(2000).nullish() }),
+    body: z.object({
+      version,
+      reviewComment: optionalText(2000).nullish(),
+      rating: z.enum(RATINGS).nullish(),
+      competencyPassed: z
+        .boolean()
+        .nullish()
+        .describe("Needed for a competency attempt"),
+    }),
     reply: procedureEntry,
   },
   returnEntry: {
@@ -133,9 +165,7 @@ export const entryEndpoints = defineEndpoints({
     route: "POST /procedure-entries/:id/resubmit",
     summary: "Correct a returned entry and submit it again",
     access: STUDENT,
-    body: work
-      .partial({ planStepId: true, performedAt: true })
-      .extend({ version }),
+    body: work.partial({ performedAt: true }).extend({ version }),
     reply: procedureEntry,
   },
   revokeApproval: {
@@ -161,10 +191,26 @@ export const entryEndpoints = defineEndpoints({
     body: z.object({ text: requiredText(2000, "Write the correction.") }),
     reply: procedureEntry,
   },
-  getProgress: {
-    route: "GET /students/:id/progress",
-    summary: "Approved procedures by category against the requirements",
-    access: ROLES,
-    reply: z.object({ items: z.array(progressItem) }),
+
+  listSavedComments: {
+    route: "GET /saved-comments",
+    summary: "A preceptor's own saved comments",
+    access: PRECEPTOR,
+    query: paging,
+    reply: pageOf(savedComment),
+  },
+  saveComment: {
+    route: "POST /saved-comments",
+    summary: "Save a comment to use again",
+    access: PRECEPTOR,
+    body: z.object({ text: requiredText(300, "Write the comment first.") }),
+    reply: savedComment,
+    status: 201,
+  },
+  removeSavedComment: {
+    route: "DELETE /saved-comments/:id",
+    summary: "Remove a saved comment",
+    access: PRECEPTOR,
+    status: 204,
   },
 });

@@ -1,12 +1,16 @@
 import { z } from "zod";
-import { defineEndpoints, pageOf, paging, ROLES } from "../endpoint";
+import { defineEndpoints, pageOf, paging, ROLES, STAFF } from "../endpoint";
 import { id, instant } from "../fields";
 import { booking, waitlistPlace } from "./bookings";
 import { caseSummary } from "./cases";
-import { entrySummary, progressItem } from "./entries";
+import { entrySummary } from "./entries";
+import { progressItem } from "./progress";
 import { session } from "./sessions";
 
 export const HOME_ROWS = 20;
+export const QUEUE_ROWS = 200;
+export const STUCK_ENTRY_DAYS = 3;
+export const STUCK_REQUEST_HOURS = 24;
 
 export const notice = z.object({
   id,
@@ -26,20 +30,41 @@ export interface Shortlist<Item> {
 function shortlist<Item>(item: z.ZodType<Item>): z.ZodType<Shortlist<Item>> {
   return z.object({
     count: z.int(),
-    items: z.array(item).describe(`The first ${HOME_ROWS}`),
+    items: z
+      .array(item)
+      .describe(
+        `The first ${HOME_ROWS} on Home, and ${QUEUE_ROWS} in the queue`,
+      ),
   });
 }
 
-export const home = z.object({
-  today: z.array(session),
+export const waitingCase = caseSummary.extend({ waitingSince: instant });
+export type WaitingCase = z.infer<typeof waitingCase>;
+
+/** What waits for the caller, oldest first. */
+export const queue = z.object({
   requests: shortlist(booking).describe(
     "Staff: requests to decide. Students: their own, still undecided",
   ),
   entries: shortlist(entrySummary).describe(
-    "Preceptors: to sign. Students: returned. Administrators: with no active supervisor",
+    "Preceptors: to sign. Students: returned. Administrators: long waiting, or with no active supervisor",
   ),
-  cases: shortlist(caseSummary).describe(
-    "Ready to confirm, and handovers to accept",
+  proposals: shortlist(waitingCase).describe(
+    "Preceptors: cases with proposed steps. Students: with returned ones",
+  ),
+  cases: shortlist(waitingCase).describe(
+    "Staff: ready to confirm. Students: handovers to accept",
+  ),
+});
+export type Queue = z.infer<typeof queue>;
+
+export const home = queue.extend({
+  today: z.array(session),
+  stuckRequests: shortlist(booking).describe(
+    "Administrators: undecided close to their session",
+  ),
+  stuckHandovers: shortlist(waitingCase).describe(
+    "Administrators: not yet confirmed",
   ),
   upcoming: shortlist(booking).describe(
     "A student's approved visits after today",
@@ -56,6 +81,12 @@ export const homeEndpoints = defineEndpoints({
     summary: "Everything that the Home screen shows",
     access: ROLES,
     reply: home,
+  },
+  getQueue: {
+    route: "GET /queue",
+    summary: "Everything that waits for the caller's decision",
+    access: STAFF,
+    reply: queue,
   },
   listNotices: {
     route: "GET /notices",

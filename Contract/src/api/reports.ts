@@ -11,6 +11,10 @@ export const chairUse = z.object({
   offered: z.int(),
   booked: z.int(),
   waitlisted: z.int(),
+  seen: z.int(),
+  patientNoShow: z.int(),
+  patientCancelled: z.int(),
+  studentAbsent: z.int(),
 });
 export type ChairUse = z.infer<typeof chairUse>;
 

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { ADMIN, defineEndpoints, pageOf, paging, ROLES } from "../endpoint";
 import {
   chairNumber,
+  cohortYear,
   day,
   id,
   optionalText,
@@ -68,6 +69,9 @@ export type Category = z.infer<typeof category>;
 const requirementFields = z.object({
   category: categoryName,
   requiredCount: wholeNumber(0, 10_000),
+  cohortYear: cohortYear
+    .nullish()
+    .describe("Makes it an override for one class"),
 });
 export const requirement = requirementFields.extend({
   id,
@@ -180,6 +184,12 @@ export const schoolEndpoints = defineEndpoints({
     body: requirementFields,
     reply: requirement,
     status: 201,
+  },
+  removeRequirement: {
+    route: "DELETE /requirements/:id",
+    summary: "Remove a requirement or an override",
+    access: ADMIN,
+    status: 204,
   },
   editRequirement: {
     route: "PATCH /requirements/:id",

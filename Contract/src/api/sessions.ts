@@ -22,6 +22,8 @@ import {
 } from "../fields";
 import { booking, waitlistPlace } from "./bookings";
 import { impact } from "./impact";
+import { checkCall } from "./checks";
+import { entrySummary } from "./entries";
 
 export const SESSION_STATUSES = ["scheduled", "cancelled"] as const;
 export const SERIES_SCOPES = ["one", "following", "series"] as const;
@@ -81,6 +83,10 @@ export const sessionDetail = session.extend({
     .array(waitlistPlace)
     .describe("The places that the caller may see"),
   standing: standing.nullable().describe("Null for staff"),
+  calls: z
+    .array(checkCall)
+    .describe("Of the bookings that the caller may see, oldest first"),
+  entries: z.array(entrySummary).describe("Logged in this session"),
   preceptorOverlaps: z.array(sessionWarning),
 });
 export type SessionDetail = z.infer<typeof sessionDetail>;
@@ -149,6 +155,13 @@ export const sessionEndpoints = defineEndpoints({
     summary: "Change a session, those that follow it, or its series",
     access: ADMIN,
     body: sessionChange,
+    reply: sessionDetail,
+  },
+  handOverSession: {
+    route: "POST /sessions/:id/hand-over",
+    summary: "Give one's place in a session to a colleague",
+    access: ["preceptor"],
+    body: z.object({ toId: idOf("Choose a colleague.") }),
     reply: sessionDetail,
   },
   previewSessionEdit: {

@@ -1,10 +1,12 @@
 import type { CaseSummary } from "../api/cases";
 import type { EntrySummary } from "../api/entries";
 import { refusal, type Refusal } from "./refusal";
+import type { PlanStep } from "../api/steps";
+import type { Role } from "../endpoint";
 
 type CaseState = Pick<
   CaseSummary,
-  "status" | "stepCount" | "doneCount" | "toReviewCount"
+  "status" | "stepCount" | "doneCount" | "proposedCount" | "toReviewCount"
 >;
 type EntryState = Pick<EntrySummary, "status" | "withdrawn" | "reviewerName">;
 
@@ -24,6 +26,8 @@ export function completionRefusal(patientCase: CaseState): Refusal | null {
   if (ended) return ended;
   if (patientCase.doneCount === 0)
     return refusal("nothing_done", "No plan step is done yet.");
+  if (left === 0 && patientCase.proposedCount > 0)
+    return refusal("review_pending", "A proposed step still awaits review.");
   return left > 0
     ? refusal(
         "steps_left",
@@ -63,4 +67,40 @@ export function progressPercent(
   return approvedCount >= requiredCount
     ? 100
     : Math.min(99, Math.round((100 * approvedCount) / requiredCount));
+}
+
+/** Why a step cannot be edited or removed. A student changes only proposals. */
+export function stepChangeRefusal(
+  step: Pick<PlanStep, "state" | "hasRecords">,
+  role: Role,
+): Refusal | null {
+  if (step.state === "withdrawn")
+    return refusal("step_withdrawn", "This step was withdrawn.");
+  if (step.hasRecords)
+    return refusal(
+      "step_has_entry",
+      "This step has an entry or a note, so it cannot change.",
+    );
+  return role === "student" && step.state === "planned"
+    ? refusal(
+        "step_accepted",
+        "Only a preceptor or an administrator changes an accepted step.",
+      )
+    : null;
+}
+
+export function stepWithdrawalRefusal(
+  step: Pick<PlanStep, "state" | "done">,
+  awaitsReview: boolean,
+): Refusal | null {
+  if (step.state === "withdrawn")
+    return refusal("step_withdrawn", "This step was withdrawn.");
+  if (step.done)
+    return refusal(
+      "step_done",
+      "This step is done. Revoke its approval first.",
+    );
+  return awaitsReview
+    ? refusal("review_pending", "Its entry still awaits review.")
+    : null;
 }

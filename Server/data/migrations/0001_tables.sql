@@ -15,10 +15,29 @@ CREATE TABLE "bookings" (
 	"reason" text,
 	"cancel_cause" text,
 	"decided_by" uuid,
+	"decided_at" timestamp with time zone,
+	"outcome" text,
 	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "bookings_in_school" UNIQUE("id","school_id"),
 	CONSTRAINT "bookings_status" CHECK ("bookings"."status" in ('requested', 'approved', 'declined', 'cancelled')),
 	CONSTRAINT "bookings_case_or_duty" CHECK (("bookings"."case_id" is null) <> ("bookings"."rotation_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "check_calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "check_calls_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"school_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"case_id" uuid,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'waiting' NOT NULL,
+	"comment" text,
+	"answered_by" uuid,
+	"answered_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL,
+	CONSTRAINT "check_calls_status" CHECK ("check_calls"."status" in ('waiting', 'passed', 'not_yet', 'withdrawn'))
 );
 --> statement-breakpoint
 CREATE TABLE "rotations" (
@@ -56,6 +75,19 @@ CREATE TABLE "waitlist_places" (
 	CONSTRAINT "waitlist_one_place" UNIQUE("session_id","student_id")
 );
 --> statement-breakpoint
+CREATE TABLE "case_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "case_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"school_id" uuid NOT NULL,
+	"case_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"student_id" uuid,
+	"subject" text,
+	"text" text,
+	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cases" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
@@ -72,16 +104,14 @@ CREATE TABLE "cases" (
 	CONSTRAINT "cases_status" CHECK ("cases"."status" in ('open', 'in_treatment', 'completed', 'transferred', 'closed'))
 );
 --> statement-breakpoint
-CREATE TABLE "entry_events" (
+CREATE TABLE "imported_credits" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "entry_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"school_id" uuid NOT NULL,
-	"entry_id" uuid NOT NULL,
-	"kind" text NOT NULL,
-	"actor_id" uuid NOT NULL,
-	"text" text,
-	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL,
-	CONSTRAINT "entry_events_kind" CHECK ("entry_events"."kind" in ('submitted', 'approved', 'returned', 'revoked', 'withdrawn', 'addendum'))
+	"student_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "imported_credits_count" CHECK ("imported_credits"."count" >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "plan_steps" (
@@ -92,29 +122,25 @@ CREATE TABLE "plan_steps" (
 	"description" text NOT NULL,
 	"category_id" uuid NOT NULL,
 	"position" integer NOT NULL,
+	"phase" text,
+	"site" text,
 	"done" boolean DEFAULT false NOT NULL,
+	"state" text DEFAULT 'planned' NOT NULL,
+	"reason" text,
+	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "plan_steps_in_case" UNIQUE("case_id","id"),
+	CONSTRAINT "plan_steps_with_category" UNIQUE("id","category_id"),
+	CONSTRAINT "plan_steps_state" CHECK ("plan_steps"."state" in ('planned', 'proposed', 'returned', 'withdrawn')),
 	CONSTRAINT "plan_steps_code" CHECK ("plan_steps"."procedure_code" ~ '^D[0-9]{4}$')
 );
 --> statement-breakpoint
-CREATE TABLE "procedure_entries" (
+CREATE TABLE "procedures" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
-	"case_id" uuid NOT NULL,
-	"plan_step_id" uuid NOT NULL,
-	"student_id" uuid NOT NULL,
-	"session_id" uuid,
-	"performed_at" timestamp with time zone NOT NULL,
-	"notes" text NOT NULL,
-	"status" text DEFAULT 'submitted' NOT NULL,
-	"withdrawn" boolean DEFAULT false NOT NULL,
-	"reviewer_id" uuid,
-	"review_comment" text,
-	"reviewed_at" timestamp with time zone,
-	"version" integer DEFAULT 1 NOT NULL,
-	CONSTRAINT "entries_in_school" UNIQUE("id","school_id"),
-	CONSTRAINT "entries_status" CHECK ("procedure_entries"."status" in ('submitted', 'approved', 'returned')),
-	CONSTRAINT "entries_not_own_reviewer" CHECK ("procedure_entries"."reviewer_id" <> "procedure_entries"."student_id")
+	"procedure_code" text NOT NULL,
+	"description" text NOT NULL,
+	"category_id" uuid NOT NULL,
+	CONSTRAINT "procedures_code" UNIQUE("school_id","procedure_code")
 );
 --> statement-breakpoint
 CREATE TABLE "accounts" (
@@ -203,9 +229,9 @@ CREATE TABLE "requirements" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
 	"category_id" uuid NOT NULL,
+	"cohort_year" integer,
 	"required_count" integer NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
-	CONSTRAINT "requirements_category" UNIQUE("category_id"),
 	CONSTRAINT "requirements_count" CHECK ("requirements"."required_count" >= 0)
 );
 --> statement-breakpoint
@@ -309,11 +335,88 @@ CREATE TABLE "notices" (
 	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"case_id" uuid NOT NULL,
+	"entry_id" uuid,
+	"uploader_id" uuid NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"caption" text,
+	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "entry_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "entry_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"school_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"text" text,
+	"claim" jsonb,
+	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL,
+	CONSTRAINT "entry_events_kind" CHECK ("entry_events"."kind" in ('submitted', 'approved', 'returned', 'revoked', 'withdrawn', 'addendum'))
+);
+--> statement-breakpoint
+CREATE TABLE "procedure_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"case_id" uuid NOT NULL,
+	"plan_step_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"changed_step" jsonb,
+	"student_id" uuid NOT NULL,
+	"session_id" uuid,
+	"performed_at" timestamp with time zone NOT NULL,
+	"notes" text NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"competency_attempt" boolean DEFAULT false NOT NULL,
+	"competency_passed" boolean,
+	"rating" text,
+	"submitted_at" timestamp with time zone DEFAULT write_time() NOT NULL,
+	"reviewer_id" uuid,
+	"review_comment" text,
+	"reviewed_at" timestamp with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "entries_in_school" UNIQUE("id","school_id"),
+	CONSTRAINT "entries_status" CHECK ("procedure_entries"."status" in ('submitted', 'approved', 'returned')),
+	CONSTRAINT "entries_not_own_reviewer" CHECK ("procedure_entries"."reviewer_id" <> "procedure_entries"."student_id")
+);
+--> statement-breakpoint
+CREATE TABLE "progress_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"case_id" uuid NOT NULL,
+	"plan_step_id" uuid,
+	"session_id" uuid,
+	"student_id" uuid NOT NULL,
+	"performed_at" timestamp with time zone NOT NULL,
+	"notes" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "saved_comments_once" UNIQUE("user_id","text")
+);
+--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session_fk" FOREIGN KEY ("session_id","school_id","clinic_id","starts_at","ends_at") REFERENCES "public"."sessions"("id","school_id","clinic_id","starts_at","ends_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_rotation_fk" FOREIGN KEY ("rotation_id","school_id") REFERENCES "public"."rotations"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_decider_fk" FOREIGN KEY ("decided_by","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_calls" ADD CONSTRAINT "check_calls_booking_fk" FOREIGN KEY ("booking_id","school_id") REFERENCES "public"."bookings"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_calls" ADD CONSTRAINT "check_calls_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_calls" ADD CONSTRAINT "check_calls_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_calls" ADD CONSTRAINT "check_calls_answerer_fk" FOREIGN KEY ("answered_by","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rotations" ADD CONSTRAINT "rotations_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rotations" ADD CONSTRAINT "rotations_clinic_fk" FOREIGN KEY ("clinic_id","school_id") REFERENCES "public"."clinics"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rotations" ADD CONSTRAINT "rotations_author_fk" FOREIGN KEY ("created_by","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -322,18 +425,17 @@ ALTER TABLE "time_away" ADD CONSTRAINT "time_away_author_fk" FOREIGN KEY ("creat
 ALTER TABLE "waitlist_places" ADD CONSTRAINT "waitlist_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_places" ADD CONSTRAINT "waitlist_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waitlist_places" ADD CONSTRAINT "waitlist_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_events" ADD CONSTRAINT "case_events_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_events" ADD CONSTRAINT "case_events_actor_fk" FOREIGN KEY ("actor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_events" ADD CONSTRAINT "case_events_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_preceptor_fk" FOREIGN KEY ("preceptor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_actor_fk" FOREIGN KEY ("actor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_credits" ADD CONSTRAINT "imported_credits_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_credits" ADD CONSTRAINT "imported_credits_category_fk" FOREIGN KEY ("category_id","school_id") REFERENCES "public"."categories"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_steps" ADD CONSTRAINT "plan_steps_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_steps" ADD CONSTRAINT "plan_steps_category_fk" FOREIGN KEY ("category_id","school_id") REFERENCES "public"."categories"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_step_fk" FOREIGN KEY ("case_id","plan_step_id") REFERENCES "public"."plan_steps"("case_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_reviewer_fk" FOREIGN KEY ("reviewer_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedures" ADD CONSTRAINT "procedures_category_fk" FOREIGN KEY ("category_id","school_id") REFERENCES "public"."categories"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_fk" FOREIGN KEY ("user_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -357,29 +459,47 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_clinic_fk" FOREIGN KEY ("clinic_
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_term_fk" FOREIGN KEY ("term_id","school_id") REFERENCES "public"."terms"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_closure_fk" FOREIGN KEY ("closure_id","school_id") REFERENCES "public"."closures"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_fk" FOREIGN KEY ("user_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader_fk" FOREIGN KEY ("uploader_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_actor_fk" FOREIGN KEY ("actor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_step_fk" FOREIGN KEY ("case_id","plan_step_id") REFERENCES "public"."plan_steps"("case_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_reviewer_fk" FOREIGN KEY ("reviewer_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_category_fk" FOREIGN KEY ("plan_step_id","category_id") REFERENCES "public"."plan_steps"("id","category_id") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_step_fk" FOREIGN KEY ("case_id","plan_step_id") REFERENCES "public"."plan_steps"("case_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_comments" ADD CONSTRAINT "saved_comments_user_fk" FOREIGN KEY ("user_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id","status");--> statement-breakpoint
 CREATE INDEX "bookings_by_student" ON "bookings" USING btree ("student_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_case" ON "bookings" USING btree ("case_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_start" ON "bookings" USING btree ("school_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_rotation" ON "bookings" USING btree ("rotation_id") WHERE "bookings"."rotation_id" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_undecided" ON "bookings" USING btree ("school_id","starts_at") WHERE "bookings"."status" = 'requested';--> statement-breakpoint
+CREATE UNIQUE INDEX "check_calls_one_waiting" ON "check_calls" USING btree ("booking_id") WHERE "check_calls"."status" = 'waiting';--> statement-breakpoint
+CREATE INDEX "check_calls_by_session" ON "check_calls" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "check_calls_by_case" ON "check_calls" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "time_away_by_student" ON "time_away" USING btree ("student_id","last_date");--> statement-breakpoint
 CREATE INDEX "waitlist_waiting" ON "waitlist_places" USING btree ("school_id","student_id") WHERE "waitlist_places"."lapsed_at" is null;--> statement-breakpoint
+CREATE INDEX "case_events_by_case" ON "case_events" USING btree ("case_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cases_code" ON "cases" USING btree ("school_id",lower("case_code"));--> statement-breakpoint
 CREATE INDEX "cases_by_student" ON "cases" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "cases_by_preceptor" ON "cases" USING btree ("preceptor_id");--> statement-breakpoint
 CREATE INDEX "cases_by_status" ON "cases" USING btree ("school_id","status");--> statement-breakpoint
-CREATE INDEX "entry_events_by_entry" ON "entry_events" USING btree ("entry_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "entries_one_per_step" ON "procedure_entries" USING btree ("plan_step_id") WHERE "procedure_entries"."status" <> 'returned';--> statement-breakpoint
-CREATE INDEX "entries_by_case" ON "procedure_entries" USING btree ("case_id");--> statement-breakpoint
-CREATE INDEX "entries_by_student" ON "procedure_entries" USING btree ("student_id","status");--> statement-breakpoint
-CREATE INDEX "entries_by_time" ON "procedure_entries" USING btree ("school_id","performed_at","id");--> statement-breakpoint
-CREATE INDEX "entries_to_review" ON "procedure_entries" USING btree ("school_id","performed_at") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
+CREATE UNIQUE INDEX "imported_credits_once" ON "imported_credits" USING btree ("student_id","category_id",lower("source"));--> statement-breakpoint
+CREATE INDEX "plan_steps_under_discussion" ON "plan_steps" USING btree ("school_id","state","case_id") WHERE "plan_steps"."state" in ('proposed', 'returned');--> statement-breakpoint
+CREATE INDEX "plan_steps_open" ON "plan_steps" USING btree ("case_id","category_id","id") WHERE "plan_steps"."state" = 'planned' and not "plan_steps"."done";--> statement-breakpoint
 CREATE INDEX "sign_ins_by_account" ON "sign_ins" USING btree ("account_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_membership" ON "users" USING btree ("account_id") WHERE "users"."active" and "users"."joined_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree ("school_id",lower("full_name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_name" ON "categories" USING btree ("school_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "clinics_name" ON "clinics" USING btree ("school_id",lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "requirements_category" ON "requirements" USING btree ("category_id",coalesce("cohort_year", 0));--> statement-breakpoint
 CREATE UNIQUE INDEX "terms_name" ON "terms" USING btree ("school_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "closures_by_date" ON "closures" USING btree ("school_id","last_date");--> statement-breakpoint
 CREATE INDEX "session_preceptors_by_user" ON "session_preceptors" USING btree ("preceptor_id","session_id");--> statement-breakpoint
@@ -389,4 +509,15 @@ CREATE INDEX "sessions_by_series" ON "sessions" USING btree ("series_id");--> st
 CREATE INDEX "audit_by_record" ON "audit_events" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","created_at") WHERE not "notices"."read";--> statement-breakpoint
-CREATE INDEX "notices_unread_by_subject" ON "notices" USING btree ("subject_id") WHERE not "notices"."read";
+CREATE INDEX "notices_unread_by_subject" ON "notices" USING btree ("subject_id") WHERE not "notices"."read";--> statement-breakpoint
+CREATE INDEX "attachments_by_case" ON "attachments" USING btree ("case_id");--> statement-breakpoint
+CREATE INDEX "entry_events_by_entry" ON "entry_events" USING btree ("entry_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "entries_one_per_step" ON "procedure_entries" USING btree ("plan_step_id") WHERE "procedure_entries"."status" <> 'returned';--> statement-breakpoint
+CREATE INDEX "entries_by_case" ON "procedure_entries" USING btree ("case_id");--> statement-breakpoint
+CREATE INDEX "entries_by_session" ON "procedure_entries" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "entries_credit" ON "procedure_entries" USING btree ("student_id","category_id") WHERE "procedure_entries"."status" = 'approved';--> statement-breakpoint
+CREATE INDEX "entries_competencies" ON "procedure_entries" USING btree ("student_id") WHERE "procedure_entries"."competency_passed";--> statement-breakpoint
+CREATE INDEX "entries_by_student" ON "procedure_entries" USING btree ("student_id","status");--> statement-breakpoint
+CREATE INDEX "entries_by_time" ON "procedure_entries" USING btree ("school_id","performed_at","id");--> statement-breakpoint
+CREATE INDEX "entries_to_review" ON "procedure_entries" USING btree ("school_id","performed_at") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
+CREATE INDEX "progress_notes_by_case" ON "progress_notes" USING btree ("case_id");

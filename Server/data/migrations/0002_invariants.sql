@@ -48,7 +48,18 @@ BEGIN
   RETURN NEW;
 END $$;
 --> statement-breakpoint
--- Records who changed which fields of which record, and never the values. The argument names the id column.
+-- Lists, for live updates, the topics that this transaction has touched. A bulk change becomes "*".
+CREATE FUNCTION note_topic(topic text) RETURNS void LANGUAGE plpgsql AS $$
+DECLARE
+  noted text := coalesce(current_setting('chairtime.topics', true), '');
+BEGIN
+  IF topic IS NOT NULL AND noted <> '*' AND strpos(noted, topic) = 0 THEN
+    PERFORM set_config('chairtime.topics', CASE WHEN topic = '*' OR length(noted) > 4000 THEN '*' ELSE noted || ' ' || topic END, true);
+  END IF;
+END $$;
+--> statement-breakpoint
+-- Records who changed which fields of which record, and never the values.
+-- The first argument names the id column; each further one is "*", or a topic's kind and the column with its id.
 CREATE FUNCTION audit_change() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   subject jsonb := to_jsonb(coalesce(NEW, OLD));
@@ -64,13 +75,19 @@ BEGIN
     nullif(current_setting('chairtime.actor', true), '')::uuid,
     lower(TG_OP), TG_TABLE_NAME, (subject ->> TG_ARGV[0])::uuid, changed
   );
+  FOR place IN 1..TG_NARGS - 1 LOOP
+    PERFORM note_topic(CASE TG_ARGV[place] WHEN '*' THEN '*'
+      ELSE split_part(TG_ARGV[place], ':', 1) || ':' || (subject ->> split_part(TG_ARGV[place], ':', 2)) END);
+  END LOOP;
   RETURN NULL;
 END $$;
 --> statement-breakpoint
--- Puts a table on the audit trail and, if it has a version, keeps that. A migration calls it for each new table.
-CREATE PROCEDURE track_table(tracked regclass, id_column text DEFAULT 'id') LANGUAGE plpgsql AS $$
+-- Puts a table on the audit trail and into live updates and, if it has a version, keeps that.
+-- A migration calls it for each new table.
+CREATE PROCEDURE track_table(tracked regclass, topics text[] DEFAULT '{}', id_column text DEFAULT 'id') LANGUAGE plpgsql AS $$
 BEGIN
-  EXECUTE format('CREATE TRIGGER audit AFTER INSERT OR UPDATE OR DELETE ON %s FOR EACH ROW EXECUTE FUNCTION audit_change(%L)', tracked, id_column);
+  EXECUTE format('CREATE TRIGGER audit AFTER INSERT OR UPDATE OR DELETE ON %s FOR EACH ROW EXECUTE FUNCTION audit_change(%s)',
+    tracked, (SELECT string_agg(quote_literal(argument), ', ') FROM unnest(id_column || topics) argument));
   IF EXISTS (SELECT FROM pg_attribute WHERE attrelid = tracked AND attname = 'version') THEN
     EXECUTE format('CREATE TRIGGER version BEFORE UPDATE ON %s FOR EACH ROW EXECUTE FUNCTION raise_version()', tracked);
   END IF;
@@ -80,14 +97,25 @@ DO $$
 DECLARE
   tracked regclass;
 BEGIN
-  FOREACH tracked IN ARRAY ARRAY[
-    'schools', 'terms', 'clinics', 'categories', 'requirements', 'accounts', 'users', 'closures', 'sessions',
-    'rotations', 'bookings', 'waitlist_places', 'time_away', 'cases', 'plan_steps', 'procedure_entries', 'entry_events'
-  ] LOOP
+  FOREACH tracked IN ARRAY ARRAY['schools', 'terms', 'clinics', 'categories', 'requirements', 'procedures', 'closures', 'sessions'] LOOP
+    CALL track_table(tracked, '{*}');
+  END LOOP;
+  FOREACH tracked IN ARRAY ARRAY['plan_steps', 'case_events', 'progress_notes', 'attachments'] LOOP
+    CALL track_table(tracked, '{case:case_id}');
+  END LOOP;
+  FOREACH tracked IN ARRAY ARRAY['accounts', 'rotations', 'entry_events', 'saved_comments'] LOOP
     CALL track_table(tracked);
   END LOOP;
-  CALL track_table('session_preceptors', 'session_id');
-  CALL track_table('calendar_feeds', 'user_id');
+  CALL track_table('users', '{access:id}');
+  CALL track_table('calendar_feeds', '{}', 'user_id');
+  CALL track_table('session_preceptors', '{*}', 'session_id');
+  CALL track_table('cases', '{case:id}');
+  CALL track_table('bookings', '{session:session_id, case:case_id, user:student_id}');
+  CALL track_table('waitlist_places', '{session:session_id, user:student_id}');
+  CALL track_table('procedure_entries', '{board:session_id, case:case_id, user:student_id}');
+  CALL track_table('check_calls', '{board:session_id}');
+  CALL track_table('time_away', '{user:student_id}');
+  CALL track_table('imported_credits', '{user:student_id}');
 END $$;
 --> statement-breakpoint
 CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$

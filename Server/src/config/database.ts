@@ -11,6 +11,8 @@ const dialect = new PgDialect({ casing: "snake_case" });
 /** Drizzle's query builder, plus `rows` for statements written in SQL. */
 export type Db = PgRemoteDatabase & {
   connection: Connection;
+  /** In a transaction: what to do once it has committed. */
+  afterCommit: (() => void)[];
   rows<Row>(statement: SQL): Promise<Row[]>;
 };
 
@@ -28,6 +30,7 @@ export function dbOn(connection: Connection): Db {
   );
   return Object.assign(builder, {
     connection,
+    afterCommit: [],
     rows<Row>(statement: SQL): Promise<Row[]> {
       const query = dialect.sqlToQuery(statement);
       return connection.query(query.sql, query.params) as Promise<Row[]>;

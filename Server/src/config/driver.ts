@@ -8,6 +8,12 @@ export interface Driver extends Connection {
   /** Runs several statements that take no values. */
   script(text: string): Promise<unknown[]>;
   transaction<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
+  /** Hears a channel until the returned function is called. `onGap` says that some notifications may have been missed. */
+  listen(
+    channel: string,
+    onPayload: (payload: string) => void,
+    onGap: () => void,
+  ): Promise<() => Promise<void>>;
   close(): Promise<void>;
 }
 

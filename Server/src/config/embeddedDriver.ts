@@ -40,6 +40,10 @@ async function driverOn(
     },
     transaction: (work) =>
       database.transaction((transaction) => work(connectionOn(transaction))),
+    async listen(channel, onPayload) {
+      const stop = await database.listen(channel, onPayload);
+      return async () => (database.closed ? undefined : stop());
+    },
     async close() {
       await database.close();
       release?.();

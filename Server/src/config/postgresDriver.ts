@@ -32,6 +32,46 @@ function connectionOn(client: pg.Pool | pg.PoolClient): Connection {
   };
 }
 
+const RELISTEN_MS = 1000;
+
+/** Listens on a connection of its own, and takes a new one whenever that is lost. */
+function listenerOn(url: string): Driver["listen"] {
+  return async (channel, onPayload, onGap) => {
+    let client: pg.Client;
+    let retry: NodeJS.Timeout | undefined;
+    let stopped = false;
+
+    async function connect(): Promise<void> {
+      client = new pg.Client({
+        connectionString: url,
+        keepAlive: true,
+        connectionTimeoutMillis: 10_000,
+      });
+      client
+        .on("error", () => undefined)
+        .on("notification", ({ payload }) => onPayload(payload ?? ""))
+        .once("end", connectLater);
+      await client.connect();
+      await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    }
+    function connectLater(): void {
+      clearTimeout(retry);
+      if (!stopped)
+        retry = setTimeout(
+          () => void connect().then(onGap, connectLater),
+          RELISTEN_MS,
+        ).unref();
+    }
+
+    await connect();
+    return () => {
+      stopped = true;
+      clearTimeout(retry);
+      return client.end();
+    };
+  };
+}
+
 export function openPostgres(url: string): Driver {
   const types = new pg.TypeOverrides();
   for (const [type, parse] of Object.entries(PARSERS))
@@ -73,6 +113,7 @@ export function openPostgres(url: string): Driver {
         throw error;
       }
     },
+    listen: listenerOn(url),
     close: () => pool.end(),
   };
 }

@@ -4,6 +4,7 @@ import { openJobQueue } from "../utils/scheduler/jobQueue";
 import { type Db, dbOn, migrateDatabase, oneAtATime } from "./database";
 import type { Driver } from "./driver";
 import type { Settings } from "./settings";
+import { createPublisher, type Publisher } from "../utils/live/publisher";
 
 /** What one process holds. None of it is state: that lives in the database. */
 export interface Services {
@@ -11,6 +12,7 @@ export interface Services {
   driver: Driver;
   db: Db;
   jobs: PgBoss;
+  live: Publisher;
   log: Logger;
   clock(): Date;
   close(): Promise<void>;
@@ -25,11 +27,14 @@ export async function openServices(
   try {
     await migrateDatabase(driver);
     const jobs = await oneAtATime(driver, () => openJobQueue(driver, log));
+    const db = dbOn(driver);
+    const live = createPublisher(db, log);
     const close = async (): Promise<void> => {
       await jobs.stop({ timeout: 5000 });
+      await live.flush();
       await driver.close();
     };
-    return { settings, driver, db: dbOn(driver), jobs, log, clock, close };
+    return { settings, driver, db, jobs, live, log, clock, close };
   } catch (error) {
     await driver.close();
     throw error;

@@ -1,5 +1,5 @@
 import { type Access, NOT_LINKED, type School } from "@chairtime/contract";
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { Services } from "../config/services";
 import type { Actor } from "../context";
 import { forbidden, Problem } from "../utils/problem";
@@ -12,6 +12,24 @@ export interface Caller {
   accountId: string;
   actor: Actor | null;
   school: School | null;
+}
+
+function goodSignIns({ clock, settings }: Services): SQL {
+  return sql`from sign_ins left join users on users.id = sign_ins.user_id left join schools on schools.id = users.school_id
+    where sign_ins.expires_at > ${at(clock())} and (users.id is null or (users.active and (${settings.allowsSample} or not schools.is_sample)))`;
+}
+
+/** The present role behind each of these tokens that still works. */
+export async function stillSignedIn(
+  services: Services,
+  tokenHashes: string[],
+): Promise<Map<string, Actor["role"]>> {
+  const rows = await services.db.rows<{
+    token_hash: string;
+    role: Actor["role"];
+  }>(sql`
+    select token_hash, users.role ${goodSignIns(services)} and token_hash = any(${sql.param(tokenHashes)}::text[])`);
+  return new Map(rows.map((row) => [row.token_hash, row.role]));
 }
 
 /** Checks the token, the user's `active` flag and their role, on every request. */
@@ -28,9 +46,7 @@ export async function authenticate(
     school: School;
   }>(sql`
     select sign_ins.account_id, users.id, users.role, ${schoolJson} as school
-    from sign_ins left join users on users.id = sign_ins.user_id left join schools on schools.id = users.school_id
-    where sign_ins.token_hash = ${tokenHash} and sign_ins.expires_at > ${at(services.clock())}
-      and (users.id is null or (users.active and (${services.settings.allowsSample} or not schools.is_sample)))`);
+    ${goodSignIns(services)} and sign_ins.token_hash = ${tokenHash}`);
   if (!row) throw new Problem(401, "signed_out", "Please sign in again.");
 
   const actor = row.id ? { id: row.id, role: row.role } : null;

@@ -28,6 +28,8 @@ const CONSTRAINT_PROBLEMS: Record<string, () => Problem> = {
       "This step already has an entry that is submitted or approved.",
       "planStepId",
     ),
+  check_calls_one_waiting: () =>
+    refused("already_waiting", "You are already waiting for a check."),
   cases_code: () =>
     refused("duplicate", "Another case has this code.", "caseCode"),
   clinics_name: () =>
@@ -42,7 +44,7 @@ const CONSTRAINT_PROBLEMS: Record<string, () => Problem> = {
   requirements_category: () =>
     refused(
       "duplicate",
-      "This category already has a requirement.",
+      "This category already has a requirement for that class.",
       "category",
     ),
   users_account: () =>

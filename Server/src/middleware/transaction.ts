@@ -3,7 +3,7 @@ import { type Db, dbOn } from "../config/database";
 import type { Services } from "../config/services";
 import type { Work } from "../context";
 import { storeNotices } from "../controllers/notices/storeNotices";
-import { type MailJob, queueMail } from "../utils/email/mailJob";
+import { queueMail } from "../utils/email/mailJob";
 import { databaseCause } from "../utils/loggable";
 
 const ATTEMPTS = 4;
@@ -17,9 +17,14 @@ export async function inTransaction<T>(
 ): Promise<T> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await services.driver.transaction((connection) =>
-        run(dbOn(connection)),
+      const { db, result } = await services.driver.transaction(
+        async (connection) => {
+          const db = dbOn(connection);
+          return { db, result: await run(db) };
+        },
       );
+      for (const follow of db.afterCommit) follow();
+      return result;
     } catch (error) {
       const { code } = databaseCause(error) as { code?: string };
       if (
@@ -45,7 +50,7 @@ export async function perform<S extends Setting, T>(
   db: Db,
   setting: S,
   act: (work: Work & S) => Promise<T>,
-): Promise<{ outcome: T; mail: MailJob[] }> {
+): Promise<{ outcome: T; work: Work }> {
   const work: Work & S = {
     ...setting,
     db,
@@ -57,16 +62,27 @@ export async function perform<S extends Setting, T>(
   const outcome = await act(work);
   for (const finish of work.finishers) await finish(work);
   await storeNotices(work);
-  return { outcome, mail: work.mail };
+  return { outcome, work };
 }
 
-export async function performAndMail<S extends Setting, T>(
+/** Also queues the write's mail, and announces its changes once it has committed. */
+export async function performAndTell<S extends Setting, T>(
   services: Services,
   db: Db,
   setting: S,
   act: (work: Work & S) => Promise<T>,
 ): Promise<T> {
-  const { outcome, mail } = await perform(db, setting, act);
-  await queueMail(services, db, mail);
+  const { outcome, work } = await perform(db, setting, act);
+  await queueMail(services, db, work.mail);
+  // The audit triggers list what changed, so no controller has to.
+  const [noted] = await db.rows<{ topics: string | null }>(
+    sql`select current_setting('chairtime.topics', true) as topics`,
+  );
+  const topics = [
+    ...(noted?.topics?.match(/\S+/g) ?? []),
+    ...work.notices.map(({ userId }) => `user:${userId}`),
+    ...(work.actor ? [`user:${work.actor.id}`] : []),
+  ];
+  db.afterCommit.push(() => services.live.publish(work.school.id, topics));
   return outcome;
 }

@@ -1,4 +1,10 @@
-import { BOOKING_STATUSES, CANCEL_CAUSES } from "@chairtime/contract";
+import {
+  BOOKING_STATUSES,
+  CANCEL_CAUSES,
+  CHECK_KINDS,
+  CHECK_STATUSES,
+  VISIT_OUTCOMES,
+} from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -10,6 +16,7 @@ import {
   pgTable,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
 import { cases } from "./cases";
@@ -66,6 +73,8 @@ export const bookings = pgTable(
     reason: text(),
     cancelCause: text({ enum: CANCEL_CAUSES }),
     decidedBy: uuid(),
+    decidedAt: instant(),
+    outcome: text({ enum: VISIT_OUTCOMES }),
     createdAt: createdAt(),
     version: version(),
   },
@@ -81,6 +90,7 @@ export const bookings = pgTable(
         sessions.endsAt,
       ],
     }).onUpdate("cascade"),
+    unique("bookings_in_school").on(t.id, t.schoolId),
     sameSchool("bookings_student_fk", t, t.studentId, users),
     sameSchool("bookings_case_fk", t, t.caseId, cases),
     sameSchool("bookings_rotation_fk", t, t.rotationId, rotations),
@@ -145,5 +155,36 @@ export const timeAway = pgTable(
     sameSchool("time_away_student_fk", t, t.studentId, users),
     sameSchool("time_away_author_fk", t, t.createdBy, users),
     index("time_away_by_student").on(t.studentId, t.lastDate),
+  ],
+);
+
+export const checkCalls = pgTable(
+  "check_calls",
+  {
+    id: primaryId(),
+    sequence: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
+    schoolId: uuid().notNull(),
+    bookingId: uuid().notNull(),
+    sessionId: uuid().notNull(),
+    /** The case that was in the chair, which a swap does not change. */
+    caseId: uuid(),
+    kind: text({ enum: CHECK_KINDS }).notNull(),
+    status: text({ enum: CHECK_STATUSES }).notNull().default("waiting"),
+    comment: text(),
+    answeredBy: uuid(),
+    answeredAt: instant(),
+    createdAt: createdAt(),
+  },
+  (t) => [
+    sameSchool("check_calls_booking_fk", t, t.bookingId, bookings),
+    sameSchool("check_calls_session_fk", t, t.sessionId, sessions),
+    sameSchool("check_calls_case_fk", t, t.caseId, cases),
+    sameSchool("check_calls_answerer_fk", t, t.answeredBy, users),
+    uniqueIndex("check_calls_one_waiting")
+      .on(t.bookingId)
+      .where(sql`${t.status} = 'waiting'`),
+    index("check_calls_by_session").on(t.sessionId),
+    index("check_calls_by_case").on(t.caseId),
+    oneOf("check_calls_status", t.status, CHECK_STATUSES),
   ],
 );

@@ -1,14 +1,14 @@
 import {
+  CASE_EVENTS,
   CASE_STATUSES,
-  ENTRY_EVENTS,
-  ENTRY_STATUSES,
+  PHASES,
+  STEP_STATES,
 } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
   check,
-  foreignKey,
   index,
   integer,
   pgTable,
@@ -17,17 +17,9 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import {
-  createdAt,
-  instant,
-  oneOf,
-  primaryId,
-  sameSchool,
-  version,
-} from "./columns";
+import { createdAt, oneOf, primaryId, sameSchool, version } from "./columns";
 import { users } from "./people";
 import { categories, schoolId } from "./school";
-import { sessions } from "./sessions";
 
 export const cases = pgTable(
   "cases",
@@ -66,77 +58,87 @@ export const planSteps = pgTable(
     description: text().notNull(),
     categoryId: uuid().notNull(),
     position: integer().notNull(),
+    phase: text({ enum: PHASES }),
+    site: text(),
     done: boolean().notNull().default(false),
+    state: text({ enum: STEP_STATES }).notNull().default("planned"),
+    reason: text(),
+    version: version(),
   },
   (t) => [
     unique("plan_steps_in_case").on(t.caseId, t.id),
+    unique("plan_steps_with_category").on(t.id, t.categoryId),
+    index("plan_steps_under_discussion")
+      .on(t.schoolId, t.state, t.caseId)
+      .where(sql`${t.state} in ('proposed', 'returned')`),
+    index("plan_steps_open")
+      .on(t.caseId, t.categoryId, t.id)
+      .where(sql`${t.state} = 'planned' and not ${t.done}`),
+    oneOf("plan_steps_state", t.state, STEP_STATES),
     sameSchool("plan_steps_case_fk", t, t.caseId, cases),
     sameSchool("plan_steps_category_fk", t, t.categoryId, categories),
     check("plan_steps_code", sql`${t.procedureCode} ~ '^D[0-9]{4}$'`),
   ],
 );
 
-export const procedureEntries = pgTable(
-  "procedure_entries",
-  {
-    id: primaryId(),
-    schoolId: uuid().notNull(),
-    caseId: uuid().notNull(),
-    planStepId: uuid().notNull(),
-    studentId: uuid().notNull(),
-    sessionId: uuid(),
-    performedAt: instant().notNull(),
-    notes: text().notNull(),
-    status: text({ enum: ENTRY_STATUSES }).notNull().default("submitted"),
-    /** A withdrawn entry rests as `returned`, so that it frees its step. */
-    withdrawn: boolean().notNull().default(false),
-    reviewerId: uuid(),
-    reviewComment: text(),
-    reviewedAt: instant(),
-    version: version(),
-  },
-  (t) => [
-    unique("entries_in_school").on(t.id, t.schoolId),
-    sameSchool("entries_case_fk", t, t.caseId, cases),
-    foreignKey({
-      name: "entries_step_fk",
-      columns: [t.caseId, t.planStepId],
-      foreignColumns: [planSteps.caseId, planSteps.id],
-    }),
-    sameSchool("entries_student_fk", t, t.studentId, users),
-    sameSchool("entries_reviewer_fk", t, t.reviewerId, users),
-    sameSchool("entries_session_fk", t, t.sessionId, sessions),
-    uniqueIndex("entries_one_per_step")
-      .on(t.planStepId)
-      .where(sql`${t.status} <> 'returned'`),
-    index("entries_by_case").on(t.caseId),
-    index("entries_by_student").on(t.studentId, t.status),
-    index("entries_by_time").on(t.schoolId, t.performedAt, t.id),
-    index("entries_to_review")
-      .on(t.schoolId, t.performedAt)
-      .where(sql`${t.status} = 'submitted'`),
-    oneOf("entries_status", t.status, ENTRY_STATUSES),
-    check("entries_not_own_reviewer", sql`${t.reviewerId} <> ${t.studentId}`),
-  ],
-);
-
-/** Every round of an entry: what was submitted, and what each reviewer answered. */
-export const entryEvents = pgTable(
-  "entry_events",
+/** What happened to a case, where no other table keeps the history. */
+export const caseEvents = pgTable(
+  "case_events",
   {
     id: primaryId(),
     sequence: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
     schoolId: uuid().notNull(),
-    entryId: uuid().notNull(),
-    kind: text({ enum: ENTRY_EVENTS }).notNull(),
+    caseId: uuid().notNull(),
+    kind: text({ enum: CASE_EVENTS }).notNull(),
     actorId: uuid().notNull(),
+    /** The student who got the case. */
+    studentId: uuid(),
+    subject: text(),
     text: text(),
     createdAt: createdAt(),
   },
   (t) => [
-    sameSchool("entry_events_entry_fk", t, t.entryId, procedureEntries),
-    sameSchool("entry_events_actor_fk", t, t.actorId, users),
-    index("entry_events_by_entry").on(t.entryId),
-    oneOf("entry_events_kind", t.kind, ENTRY_EVENTS),
+    sameSchool("case_events_case_fk", t, t.caseId, cases),
+    sameSchool("case_events_actor_fk", t, t.actorId, users),
+    sameSchool("case_events_student_fk", t, t.studentId, users),
+    index("case_events_by_case").on(t.caseId),
+  ],
+);
+
+export const procedures = pgTable(
+  "procedures",
+  {
+    id: primaryId(),
+    schoolId: uuid().notNull(),
+    procedureCode: text().notNull(),
+    description: text().notNull(),
+    categoryId: uuid().notNull(),
+  },
+  (t) => [
+    unique("procedures_code").on(t.schoolId, t.procedureCode),
+    sameSchool("procedures_category_fk", t, t.categoryId, categories),
+  ],
+);
+
+/** Credit earned before the school used this product, or somewhere else. */
+export const importedCredits = pgTable(
+  "imported_credits",
+  {
+    id: primaryId(),
+    schoolId: uuid().notNull(),
+    studentId: uuid().notNull(),
+    categoryId: uuid().notNull(),
+    source: text().notNull(),
+    count: integer().notNull(),
+  },
+  (t) => [
+    uniqueIndex("imported_credits_once").on(
+      t.studentId,
+      t.categoryId,
+      sql`lower(${t.source})`,
+    ),
+    sameSchool("imported_credits_student_fk", t, t.studentId, users),
+    sameSchool("imported_credits_category_fk", t, t.categoryId, categories),
+    check("imported_credits_count", sql`${t.count} >= 0`),
   ],
 );

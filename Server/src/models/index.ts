@@ -4,3 +4,5 @@ export * from "./people";
 export * from "./school";
 export * from "./sessions";
 export * from "./trail";
+export * from "./attachments";
+export * from "./entries";

@@ -81,11 +81,17 @@ export const requirements = pgTable(
   {
     id: primaryId(),
     schoolId: schoolId(),
-    categoryId: uuid().notNull().unique("requirements_category"),
+    categoryId: uuid().notNull(),
+    /** Set on an override for one class. */
+    cohortYear: integer(),
     requiredCount: integer().notNull(),
     version: version(),
   },
   (t) => [
+    uniqueIndex("requirements_category").on(
+      t.categoryId,
+      sql`coalesce(${t.cohortYear}, 0)`,
+    ),
     sameSchool("requirements_category_fk", t, t.categoryId, categories),
     check("requirements_count", sql`${t.requiredCount} >= 0`),
   ],

@@ -38,3 +38,9 @@ export function everyRole(table: string, rule: Rule = wholeSchool): Policy {
 export function isViewer(column: string): Rule {
   return ({ actor }) => sql`${sql.raw(column)} = ${actor.id}`;
 }
+
+/** For a part of another record: seen by whoever sees that record. */
+export function through(owner: Policy, column: string): Rule {
+  return (viewer) =>
+    sql`exists (select from ${sql.raw(owner.table)} where ${sql.raw(`${owner.table}.id = ${column}`)} and ${owner.allows(viewer)})`;
+}

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { everyRole, isViewer, policy, wholeSchool } from "./policy";
+import { everyRole, isViewer, policy, through, wholeSchool } from "./policy";
 import { covers, supervises } from "./supervision";
 
 export const termPolicy = everyRole("terms");
@@ -53,3 +53,24 @@ export const timeAwayPolicy = policy("time_away", {
   student: isViewer("time_away.student_id"),
   admin: wholeSchool,
 });
+
+export const procedurePolicy = everyRole("procedures");
+export const savedCommentPolicy = policy("saved_comments", {
+  preceptor: isViewer("saved_comments.user_id"),
+});
+
+export const planStepPolicy = everyRole(
+  "plan_steps",
+  through(casePolicy, "plan_steps.case_id"),
+);
+export const callPolicy = everyRole(
+  "check_calls",
+  through(bookingPolicy, "check_calls.booking_id"),
+);
+
+/** An entry's photos go with the entry, which its author and its signer keep sight of. */
+export const attachmentPolicy = everyRole(
+  "attachments",
+  (viewer) =>
+    sql`${through(casePolicy, "attachments.case_id")(viewer)} or ${through(entryPolicy, "attachments.entry_id")(viewer)}`,
+);

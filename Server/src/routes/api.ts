@@ -3,21 +3,27 @@ import {
   type EndpointName,
   endpoints,
   fields,
+  type Picture,
   splitRoute,
 } from "@chairtime/contract";
 import type { FastifyInstance } from "fastify";
 import type { Services } from "../config/services";
 import { authenticate, type Caller } from "../middleware/authenticate";
-import { notAvailable } from "../utils/problem";
+import { notAvailable, Problem } from "../utils/problem";
 import { JsonText } from "../utils/sql/json";
 import { handlers } from "./bindings";
 import type { Handler } from "./handlers";
+import multipart from "@fastify/multipart";
+import { hash } from "node:crypto";
+import { readUpload, UPLOAD_LIMITS } from "../middleware/upload";
 
 declare module "fastify" {
   interface FastifyRequest {
     caller?: Caller;
   }
 }
+
+const NO_FILE = new Uint8Array();
 
 function register(
   app: FastifyInstance,
@@ -45,24 +51,33 @@ function register(
       const { id } = request.params;
       if (id !== undefined && !fields.id.safeParse(id).success)
         throw notAvailable();
+      if (!endpoint.upload && request.isMultipart())
+        throw new Problem(415, "bad_request", "Send JSON.");
+      const { body, file } = endpoint.upload
+        ? await readUpload(request)
+        : { body: request.body, file: NO_FILE };
       const input = {
         id: id?.toLowerCase(),
         query: endpoint.query?.parse(request.query),
-        body: endpoint.body?.parse(request.body ?? {}),
+        body: endpoint.body?.parse(body ?? {}),
       };
       const repeatable = {
         key: request.headers["idempotency-key"]?.toString(),
-        request: [name, input],
+        request: [name, input, endpoint.upload && hash("sha256", file)],
       };
       const result = await handle({
         services,
         caller: request.caller,
-        input,
+        input: { ...input, file },
         repeatable,
       });
 
       void reply.code(status).header("cache-control", "no-store");
       if (!replySchema) return reply.send();
+      if (replySchema === "image/*")
+        return reply
+          .type((result as Picture).mime)
+          .send((result as Picture).bytes);
       if (typeof replySchema === "string")
         return reply.type(`${replySchema}; charset=utf-8`).send(result);
       return reply
@@ -74,7 +89,10 @@ function register(
   });
 }
 
-export function registerApi(app: FastifyInstance, services: Services): void {
+export async function registerApi(
+  app: FastifyInstance,
+  services: Services,
+): Promise<void> {
   app.decorateRequest("caller");
   // An action with nothing to say may still arrive labelled as JSON.
   const parseJson = app.getDefaultJsonParser("error", "error");
@@ -85,6 +103,7 @@ export function registerApi(app: FastifyInstance, services: Services): void {
     (request, text, done) =>
       text === "" ? done(null) : void parseJson(request, text, done),
   );
+  await app.register(multipart, { limits: UPLOAD_LIMITS });
   for (const name of Object.keys(endpoints) as EndpointName[])
     register(app, services, name);
 }

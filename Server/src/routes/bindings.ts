@@ -23,10 +23,12 @@ import {
   completeCase,
   reopenCase,
   transferCase,
+  transferCases,
 } from "../controllers/cases/caseLife";
-import { createCase, editCase, listCases } from "../controllers/cases/cases";
-import { getProgress, listEntries } from "../controllers/entries/findEntries";
+import { createCase, editCase, openWalkIn } from "../controllers/cases/cases";
+import { listEntries } from "../controllers/entries/findEntries";
 import {
+  addProgressNote,
   logEntry,
   resubmitEntry,
   withdrawEntry,
@@ -64,6 +66,7 @@ import {
   previewRotation,
 } from "../controllers/planning/rotations";
 import {
+  handOverSession,
   previewPreceptorSwap,
   swapPreceptor,
 } from "../controllers/planning/swapPreceptor";
@@ -85,6 +88,7 @@ import { createClinic, editClinic } from "../controllers/school/clinics";
 import {
   createRequirement,
   editRequirement,
+  removeRequirement,
 } from "../controllers/school/requirements";
 import { editSchool, readSchool } from "../controllers/school/settings";
 import { createTerm, editTerm } from "../controllers/school/terms";
@@ -100,8 +104,8 @@ import {
 import { listSessions } from "../controllers/sessions/listSessions";
 import { bookingView, waitlistView } from "../views/bookings";
 import { caseView } from "../views/cases";
-import { entryView } from "../views/entries";
-import { readHome } from "../views/home";
+import { entryView, savedCommentView } from "../views/entries";
+import { readHome, readQueue } from "../views/home";
 import { noticeView } from "../views/notices";
 import { userView } from "../views/people";
 import { closureView, rotationView, timeAwayView } from "../views/planning";
@@ -126,6 +130,49 @@ import {
   writeSecret,
   writeThen,
 } from "./handlers";
+import {
+  approveBookings,
+  explainApprovals,
+} from "../controllers/bookings/approveMany";
+import {
+  exportCases,
+  listCases,
+  listDisciplines,
+} from "../controllers/cases/findCases";
+import { suggestStudents } from "../controllers/cases/suggestStudents";
+import {
+  callForCheck,
+  deferCheck,
+  endVisit,
+  passCheck,
+  withdrawCall,
+} from "../controllers/checks/calls";
+import {
+  removeSavedComment,
+  saveComment,
+} from "../controllers/entries/savedComments";
+import {
+  acceptStep,
+  addStep,
+  editStep,
+  listProcedures,
+  removeStep,
+  returnStep,
+  withdrawStep,
+} from "../controllers/plans/steps";
+import {
+  exportClassGrid,
+  getClassGrid,
+} from "../controllers/progress/classGrid";
+import {
+  exportProcedureLog,
+  getProgress,
+} from "../controllers/progress/studentProgress";
+import { callView } from "../views/checks";
+import { planStepView } from "../views/steps";
+import { timelineView } from "../views/timeline";
+import { importHandlers } from "./imports";
+import { photoHandlers } from "./photos";
 
 /** The compiler refuses an endpoint of the Contract that is missing here, or whose reply does not fit. */
 export const handlers: Handlers = {
@@ -164,6 +211,7 @@ export const handlers: Handlers = {
   }),
   getRequirement: readById(requirementView),
   createRequirement: write(createRequirement, requirementView),
+  removeRequirement: writePlain(removeRequirement),
   editRequirement: write(editRequirement, requirementView),
 
   listSessions: read(listSessions),
@@ -171,6 +219,7 @@ export const handlers: Handlers = {
   getSession: readById(sessionDetailView),
   createSession: write(createSession, sessionDetailView),
   editSession: write(editSession, sessionDetailView),
+  handOverSession: write(handOverSession, sessionDetailView),
   previewSessionEdit: read(previewSessionEdit),
   cancelSession: write(cancelSession, sessionDetailView),
   previewSessionCancel: read(previewSessionCancel),
@@ -197,6 +246,7 @@ export const handlers: Handlers = {
   getBooking: readById(bookingView),
   requestBooking: write(requestBooking, bookingView),
   approveBooking: write(approveBooking, bookingView),
+  approveBookings: writeThen(approveBookings, explainApprovals),
   declineBooking: write(declineBooking, bookingView),
   cancelBooking: write(cancelBooking, bookingView),
   moveBooking: write(moveBooking, bookingView),
@@ -214,6 +264,24 @@ export const handlers: Handlers = {
   reopenCase: write(reopenCase, caseView),
   transferCase: write(transferCase, caseView),
   acceptCase: write(acceptCase, caseView),
+  exportCases: read(exportCases),
+  listDisciplines: read(listDisciplines),
+  getTimeline: readById(timelineView),
+  openWalkIn: write(openWalkIn, caseView),
+  transferCases: writePlain(transferCases),
+  suggestStudents: read(suggestStudents),
+  addProgressNote: write(addProgressNote, caseView),
+
+  listProcedures: read(listProcedures),
+  addStep: write(addStep, planStepView),
+  editStep: write(editStep, planStepView),
+  removeStep: writePlain(removeStep),
+  acceptStep: write(acceptStep, planStepView),
+  returnStep: write(returnStep, planStepView),
+  withdrawStep: write(withdrawStep, planStepView),
+
+  ...photoHandlers,
+  ...importHandlers,
 
   listEntries: read(listEntries),
   getEntry: readById(entryView),
@@ -224,9 +292,26 @@ export const handlers: Handlers = {
   revokeApproval: write(revokeApproval, entryView),
   withdrawEntry: write(withdrawEntry, entryView),
   addAddendum: write(addAddendum, entryView),
+  listSavedComments: list(savedCommentView, {
+    by: "lower(saved_comments.text)",
+    type: "text",
+  }),
+  saveComment: write(saveComment, savedCommentView),
+  removeSavedComment: writePlain(removeSavedComment),
+
+  callForCheck: write(callForCheck, callView),
+  passCheck: write(passCheck, callView),
+  deferCheck: write(deferCheck, callView),
+  withdrawCall: write(withdrawCall, callView),
+  endVisit: write(endVisit, bookingView),
+
   getProgress: read(getProgress),
+  exportProcedureLog: read(exportProcedureLog),
+  getClassGrid: read(getClassGrid),
+  exportClassGrid: read(exportClassGrid),
 
   getHome: read(readHome),
+  getQueue: read(readQueue),
   listNotices: list(noticeView, {
     by: "notices.created_at",
     type: "timestamptz",

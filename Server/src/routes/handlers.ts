@@ -9,7 +9,7 @@ import type { Services } from "../config/services";
 import type { Viewer, Write } from "../context";
 import type { Caller } from "../middleware/authenticate";
 import { once, type Repeatable } from "../middleware/idempotency";
-import { inTransaction, performAndMail } from "../middleware/transaction";
+import { inTransaction, performAndTell } from "../middleware/transaction";
 import { forbidden } from "../utils/problem";
 import type { JsonText } from "../utils/sql/json";
 import {
@@ -34,7 +34,7 @@ export type Handlers = {
   [Name in EndpointName]: Handler<Input<Name>, Reply<ReplyOf<Name>>>;
 };
 
-function viewerOf({ services, caller }: Exchange<unknown>): Viewer {
+export function viewerOf({ services, caller }: Exchange<unknown>): Viewer {
   if (!caller?.actor || !caller.school) throw forbidden();
   return {
     db: services.db,
@@ -89,7 +89,7 @@ export function writeThen<In, Outcome, Out>(
     return inTransaction(services, async (db) => {
       const viewer = { ...viewerOf(exchange), db };
       const { outcome, replayed } = await once(viewer, repeatable, () =>
-        performAndMail(services, db, viewer, (write) =>
+        performAndTell(services, db, viewer, (write) =>
           controller(write, input),
         ),
       );

@@ -41,12 +41,26 @@ function parametersOf({ route, query, access }: Endpoint): object[] {
   ];
 }
 
+function requestBodyOf({ body, upload }: Endpoint): object | undefined {
+  const schema = body && jsonSchema(body, "input");
+  if (!upload) return schema && { content: { "application/json": { schema } } };
+  const withFile = {
+    type: "object",
+    properties: {
+      ...schema?.properties,
+      file: { type: "string", format: "binary" },
+    },
+    required: [...(schema?.required ?? []), "file"],
+  };
+  return { content: { "multipart/form-data": { schema: withFile } } };
+}
+
 function operationOf(
   operationId: string,
   tag: string,
   endpoint: Endpoint,
 ): object {
-  const { summary, access, body, reply, status = 200 } = endpoint;
+  const { summary, access, reply, status = 200 } = endpoint;
   const content =
     typeof reply === "string"
       ? { [reply]: { schema: { type: "string" } } }
@@ -61,9 +75,7 @@ function operationOf(
     tags: [tag],
     security: access === "public" ? [] : [{ bearer: [] }],
     parameters: parametersOf(endpoint),
-    requestBody: body && {
-      content: { "application/json": { schema: jsonSchema(body, "input") } },
-    },
+    requestBody: requestBodyOf(endpoint),
     responses: {
       [status]: { description: "Success", content },
       default: { $ref: "#/components/responses/problem" },

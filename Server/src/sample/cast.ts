@@ -1,5 +1,7 @@
 // Everyone and everything here is made up, and the procedure descriptions are our own words.
 
+import type { Phase } from "@chairtime/contract";
+
 export const SCHOOL = {
   name: "Harbor Point School of Dental Medicine",
   state: "NY",
@@ -35,8 +37,8 @@ export const CLINICS = [
   {
     name: "Clinic A",
     location: "2nd floor, east",
-    chairCount: 20,
-    capacity: 8,
+    chairCount: 10,
+    capacity: 10,
     weekdays: WEEKDAYS,
     team: [
       [0, 1],
@@ -46,7 +48,7 @@ export const CLINICS = [
   {
     name: "Clinic B",
     location: "2nd floor, west",
-    chairCount: 16,
+    chairCount: 6,
     capacity: 6,
     weekdays: WEEKDAYS,
     team: [[3], [4]],
@@ -54,7 +56,7 @@ export const CLINICS = [
   {
     name: "Endodontics",
     location: "3rd floor",
-    chairCount: 8,
+    chairCount: 3,
     capacity: 3,
     weekdays: [1, 2, 4],
     team: [[5], [6]],
@@ -62,7 +64,7 @@ export const CLINICS = [
   {
     name: "Oral Surgery",
     location: "Ground floor",
-    chairCount: 6,
+    chairCount: 4,
     capacity: 4,
     weekdays: [1, 3, 5],
     team: [[7, 8], [9]],
@@ -171,47 +173,82 @@ export const PROCEDURES = {
 
 export type SampleCode = keyof typeof PROCEDURES;
 
+type StoryStep = [code: SampleCode, phase: Phase, site?: string];
+
 export const CASE_STORIES: {
   discipline: string;
   chiefComplaint: string;
-  plan: SampleCode[];
+  plan: StoryStep[];
 }[] = [
   {
     discipline: "Restorative",
     chiefComplaint: "A piece broke off a lower right molar; no pain.",
-    plan: ["D0150", "D2391", "D2392", "D2392", "D2740", "D1110"],
+    plan: [
+      ["D0150", "assessment"],
+      ["D2391", "disease_control", "19 O"],
+      ["D2392", "disease_control", "3 MO"],
+      ["D2392", "disease_control", "14 MO"],
+      ["D2740", "definitive", "30"],
+      ["D1110", "maintenance"],
+    ],
   },
   {
     discipline: "Periodontics",
     chiefComplaint:
       "Gums bleed when brushing. Last cleaning was six years ago.",
-    plan: ["D0150", "D4341", "D4341", "D4910"],
+    plan: [
+      ["D0150", "assessment"],
+      ["D4341", "disease_control", "UR"],
+      ["D4341", "disease_control", "LR"],
+      ["D4910", "maintenance"],
+    ],
   },
   {
     discipline: "Endodontics",
     chiefComplaint:
       "Throbbing at night in a lower left molar, worse with heat.",
-    plan: ["D3330", "D2950", "D2740"],
+    plan: [
+      ["D3330", "urgent", "19"],
+      ["D2950", "definitive", "19"],
+      ["D2740", "definitive", "19"],
+    ],
   },
   {
     discipline: "Restorative",
     chiefComplaint: "Food catches between the upper back teeth.",
-    plan: ["D2392", "D2391", "D1206"],
+    plan: [
+      ["D2392", "disease_control", "4 OD"],
+      ["D2391", "disease_control", "2 O"],
+      ["D1206", "maintenance"],
+    ],
   },
   {
     discipline: "Preventive",
     chiefComplaint: "Due for a check-up; no complaints.",
-    plan: ["D0274", "D1110"],
+    plan: [
+      ["D0274", "assessment"],
+      ["D1110", "maintenance"],
+    ],
   },
   {
     discipline: "Prosthodontics",
     chiefComplaint: "Wants to replace missing upper teeth to chew better.",
-    plan: ["D0150", "D7140", "D2391", "D5213"],
+    plan: [
+      ["D0150", "assessment"],
+      ["D7140", "disease_control", "2"],
+      ["D2391", "disease_control", "12 B"],
+      ["D5213", "definitive", "UA"],
+    ],
   },
   {
     discipline: "Restorative",
     chiefComplaint: "Sweets set off a short, sharp pain on the upper left.",
-    plan: ["D2391", "D2392", "D2391", "D1110"],
+    plan: [
+      ["D2391", "disease_control", "15 O"],
+      ["D2392", "disease_control", "13 OD"],
+      ["D2391", "disease_control", "18 B"],
+      ["D1110", "maintenance"],
+    ],
   },
 ];
 

@@ -4,6 +4,7 @@ import {
   millis,
   MINUTE_MS,
   overlaps,
+  RATINGS,
   schoolDay,
   type Session,
   shiftDay,
@@ -22,6 +23,8 @@ import { at } from "../utils/sql/fragments";
 import { PROCEDURES, RETURN_COMMENTS } from "./cast";
 import type { Founded, SampleCase } from "./founding";
 import { nth, type Stage } from "./stage";
+import { callForCheck, endVisit } from "../controllers/checks/calls";
+import { addStep } from "../controllers/plans/steps";
 
 const DAYS_BOOKED_AHEAD = 12;
 
@@ -37,7 +40,7 @@ function preceptorOf(session: Session): Actor {
 async function book(
   stage: Stage,
   { session, patientCase }: Visit,
-): Promise<void> {
+): Promise<string> {
   const { student, steps } = patientCase;
   const asked = Math.min(
     millis(session.start) - 4 * DAY_MS,
@@ -61,11 +64,26 @@ async function book(
       approveBooking,
       { id, body: {} },
     );
+
+  // In a session that is under way, some students are waiting for a check.
+  const underWay =
+    millis(session.start) <= millis(stage.now) &&
+    millis(stage.now) < millis(session.end);
+  if (underWay && stage.roll(2) === 0)
+    await stage.act(
+      student,
+      millis(stage.now) - stage.roll(8) * MINUTE_MS,
+      "callForCheck",
+      callForCheck,
+      { id, body: { kind: "start" } },
+    );
+  return id;
 }
 
 async function treat(
   stage: Stage,
   { session, patientCase }: Visit,
+  bookingId: string,
   verdict: "approved" | "returned" | "waiting",
 ): Promise<void> {
   const step = patientCase.steps.shift();
@@ -90,6 +108,10 @@ async function treat(
     finished + 10 * MINUTE_MS,
   ];
 
+  await stage.act(patientCase.student, finished, "endVisit", endVisit, {
+    id: bookingId,
+    body: { outcome: "seen" },
+  });
   if (verdict === "returned")
     await stage.act(preceptor, reviewed, "returnEntry", returnEntry, {
       id,
@@ -98,7 +120,7 @@ async function treat(
   if (verdict === "approved")
     await stage.act(preceptor, reviewed, "approveEntry", approveEntry, {
       id,
-      body: { version: 1 },
+      body: { version: 1, rating: nth(RATINGS, stage.roll(4)) },
     });
   else patientCase.steps.length = 0;
 
@@ -179,7 +201,7 @@ export async function liveClinicDays(
         : Math.max(
             1,
             Math.round(
-              (session.capacity * (25 + stage.roll(past ? 45 : 65))) / 100,
+              (session.capacity * (20 + stage.roll(past ? 35 : 65))) / 100,
             ),
           );
 
@@ -204,15 +226,20 @@ export async function liveClinicDays(
       };
       busy.push(visit.patientCase.student);
       visits.push(visit);
-      await book(stage, visit);
+      const bookingId = await book(stage, visit);
 
       const unsigned =
         session === lastEnded ||
         (millis(session.end) > now - 2 * DAY_MS && stage.roll(4) === 0);
       if (isStar && session === starReturned)
-        await treat(stage, visit, "returned");
+        await treat(stage, visit, bookingId, "returned");
       else if (past && !(isStar && session === starToday))
-        await treat(stage, visit, unsigned && !isStar ? "waiting" : "approved");
+        await treat(
+          stage,
+          visit,
+          bookingId,
+          unsigned && !isStar ? "waiting" : "approved",
+        );
     }
 
     const hopeful =
@@ -235,4 +262,16 @@ export async function liveClinicDays(
       note: "Prefers mornings. Needs a little extra time to get numb.",
     },
   });
+  const proposer = cases.find(
+    (each, index) =>
+      index > 0 &&
+      index % 10 === 0 &&
+      each.steps.length > 0 &&
+      each.student !== star,
+  );
+  if (proposer)
+    await stage.act(proposer.student, now - 5 * HOUR_MS, "addStep", addStep, {
+      id: proposer.id,
+      body: { procedureCode: "D2391", phase: "disease_control", site: "31 O" },
+    });
 }

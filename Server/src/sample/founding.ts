@@ -31,6 +31,8 @@ import {
   STUDENT_NAMES,
 } from "./cast";
 import { nth, type Stage } from "./stage";
+import { creditImporter } from "../controllers/imports/earnedCredit";
+import { procedureImporter } from "../controllers/imports/procedureList";
 
 const CASE_COUNT = 150;
 const WEEKS_PAST = 3;
@@ -155,13 +157,43 @@ export async function foundSchool(
     }
   }
 
+  await stage.importRows(
+    admin,
+    founding,
+    procedureImporter,
+    Object.entries(PROCEDURES).map(
+      ([procedureCode, { description, category }]) => ({
+        procedureCode,
+        description,
+        category,
+      }),
+    ),
+  );
+  // The senior class arrived with a year of work behind it.
+  const credit = STUDENT_NAMES.filter((_, index) => index % 2 === 0).flatMap(
+    (student) =>
+      Object.entries(REQUIREMENTS).map(([category, required]) => ({
+        student,
+        category,
+        count: String(stage.roll(required)),
+        source: "Last year",
+      })),
+  );
+  await stage.importRows(
+    admin,
+    founding,
+    creditImporter,
+    credit.filter(({ count }) => count !== "0"),
+  );
+
   const cases: SampleCase[] = [];
   for (let index = 0; index < CASE_COUNT; index++) {
     const student = nth(students, index);
     const { plan, ...story } = nth(CASE_STORIES, index);
-    const planSteps = plan.map((procedureCode) => ({
+    const planSteps = plan.map(([procedureCode, phase, site]) => ({
       procedureCode,
-      ...PROCEDURES[procedureCode],
+      phase,
+      site,
     }));
     const body = {
       ...story,
@@ -179,7 +211,7 @@ export async function foundSchool(
       student,
       steps: stored.planSteps.map((step, position) => ({
         id: step.id,
-        code: nth(plan, position),
+        code: nth(plan, position)[0],
       })),
     });
   }

@@ -9,6 +9,7 @@ import {
 import type { Db } from "../config/database";
 import type { Actor, Write } from "../context";
 import { perform } from "../middleware/transaction";
+import { type Importer, saveImport } from "../controllers/imports/importer";
 
 /** Lets made-up people act at made-up times, through the same validation and controllers as real ones. Their mail is not sent. */
 export class Stage {
@@ -38,6 +39,24 @@ export class Stage {
         controller(write, input),
       )
     ).outcome;
+  }
+
+  async importRows<Field extends string>(
+    actor: Actor,
+    moment: number,
+    importer: Importer<Field>,
+    rows: Record<Field, string>[],
+  ): Promise<void> {
+    const sheet = {
+      rows: rows.map((cells, line) => ({ line, cells })),
+      headings: {},
+      ignored: [],
+    };
+    await perform(
+      this.db,
+      { school: this.school, actor, now: new Date(moment) },
+      (write) => saveImport(write, importer, sheet, false),
+    );
   }
 
   /** A whole number below `limit`, from a fixed sequence, so that a given day always makes the same school. */

@@ -1,17 +1,10 @@
-import type { Booking, PlanStep, WaitlistPlace } from "@chairtime/contract";
+import type { Booking, WaitlistPlace } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import { bookingPolicy, waitlistPolicy } from "../policies/records";
 import { clinicNameOf, nameOf } from "../utils/sql/fragments";
 import { jsonArray, jsonObject } from "../utils/sql/json";
 import type { View } from "./view";
-
-export const stepLabelJson = jsonObject<
-  Pick<PlanStep, "id" | "procedureCode" | "description">
->({
-  id: "plan_steps.id",
-  procedureCode: "plan_steps.procedure_code",
-  description: "plan_steps.description",
-});
+import { namedStepJson } from "./steps";
 
 export function caseCodeOf(caseId: string): string {
   return `(select coded.case_code from cases coded where coded.id = ${caseId})`;
@@ -28,11 +21,12 @@ const bookingJson = jsonObject<Booking>({
   status: "bookings.status",
   note: "bookings.note",
   plannedSteps: jsonArray(
-    stepLabelJson,
+    namedStepJson,
     "from plan_steps where plan_steps.id = any(bookings.plan_step_ids) order by plan_steps.position",
   ),
   reason: "bookings.reason",
   cancelCause: "bookings.cancel_cause",
+  outcome: "bookings.outcome",
   decidedByName: nameOf("bookings.decided_by"),
   clinicName: clinicNameOf("bookings.clinic_id"),
   start: "bookings.starts_at",

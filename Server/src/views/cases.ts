@@ -1,21 +1,30 @@
-import type { CaseDetail, CaseSummary, PlanStep } from "@chairtime/contract";
+import type {
+  CaseDetail,
+  CaseSummary,
+  ProgressNote,
+} from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Viewer } from "../context";
 import { casePolicy } from "../policies/records";
 import { endsAfter, live, nameOf } from "../utils/sql/fragments";
 import { jsonArray, jsonObject, type Shape } from "../utils/sql/json";
-import { bookingView, stepLabelJson } from "./bookings";
+import { bookingView } from "./bookings";
 import { entryJson } from "./entries";
-import { categoryNameOf } from "./school";
+import { attachmentView } from "./attachments";
+import { namedStepJson, OPEN_STEP, planStepJson } from "./steps";
 import { nestedList, type View } from "./view";
 
-const STEP_COUNTS =
-  "from (select count(*) as planned, count(*) filter (where done) as done from plan_steps where plan_steps.case_id = cases.id) counts";
+export const STEP_COUNTS = `from (
+  select count(*) filter (where state = 'planned') as planned, count(*) filter (where done) as done, count(*) filter (where state = 'proposed') as proposed
+  from plan_steps where plan_steps.case_id = cases.id) counts`;
 
-export const READY_TO_CONFIRM =
-  "cases.status = 'in_treatment' and (select bool_and(done) from plan_steps where plan_steps.case_id = cases.id)";
+/** The same as the completion rule: something is done, and nothing is open or proposed. */
+export const READY_TO_CONFIRM = `cases.status = 'in_treatment'
+  and not exists (select from plan_steps where plan_steps.case_id = cases.id and ${OPEN_STEP})
+  and not exists (select from plan_steps where plan_steps.case_id = cases.id and plan_steps.state = 'proposed')
+  and exists (select from plan_steps where plan_steps.case_id = cases.id and plan_steps.done)`;
 
-function summaryShape({ now }: Viewer): Shape<CaseSummary> {
+export function summaryShape({ now }: Viewer): Shape<CaseSummary> {
   return {
     id: "cases.id",
     schoolId: "cases.school_id",
@@ -28,11 +37,12 @@ function summaryShape({ now }: Viewer): Shape<CaseSummary> {
     status: "cases.status",
     stepCount: "counts.planned",
     doneCount: "counts.done",
+    proposedCount: "counts.proposed",
     toReviewCount:
       "(select count(*) from procedure_entries waiting where waiting.case_id = cases.id and waiting.status = 'submitted')",
     openSteps: jsonArray(
-      stepLabelJson,
-      "from plan_steps where plan_steps.case_id = cases.id and not plan_steps.done order by plan_steps.position",
+      namedStepJson,
+      `from plan_steps where plan_steps.case_id = cases.id and ${OPEN_STEP} order by plan_steps.position`,
     ),
     nextVisit: sql`(select min(visit.starts_at) from bookings visit where visit.case_id = cases.id and ${live("visit")} and ${endsAfter("visit", now)})`,
     createdAt: "cases.created_at",
@@ -41,16 +51,20 @@ function summaryShape({ now }: Viewer): Shape<CaseSummary> {
 }
 
 const planSteps = jsonArray(
-  jsonObject<PlanStep>({
-    id: "plan_steps.id",
-    caseId: "plan_steps.case_id",
-    procedureCode: "plan_steps.procedure_code",
-    description: "plan_steps.description",
-    category: categoryNameOf("plan_steps.category_id"),
-    order: "plan_steps.position",
-    done: "plan_steps.done",
-  }),
+  planStepJson,
   "from plan_steps where plan_steps.case_id = cases.id order by plan_steps.position",
+);
+
+const progressNotes = jsonArray(
+  jsonObject<ProgressNote>({
+    id: "note.id",
+    planStepId: "note.plan_step_id",
+    sessionId: "note.session_id",
+    studentName: nameOf("note.student_id"),
+    performedAt: "note.performed_at",
+    notes: "note.notes",
+  }),
+  "from progress_notes note where note.case_id = cases.id order by note.performed_at desc",
 );
 
 export const caseSummaryView: View<CaseSummary> = {
@@ -79,7 +93,11 @@ export const caseView: View<CaseDetail> = {
           sql`bookings.case_id = cases.id and ${live()}`,
           "bookings.starts_at",
         ),
-        attachments: "'[]'::json",
+        progressNotes,
+        attachments: jsonArray(
+          attachmentView.json(viewer),
+          "from attachments where attachments.case_id = cases.id order by attachments.created_at",
+        ),
       },
       STEP_COUNTS,
     ),

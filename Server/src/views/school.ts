@@ -74,6 +74,7 @@ export const requirementView: View<Requirement> = {
       schoolId: "requirements.school_id",
       category: categoryNameOf("requirements.category_id"),
       requiredCount: "requirements.required_count",
+      cohortYear: "requirements.cohort_year",
       version: "requirements.version",
     }),
 };

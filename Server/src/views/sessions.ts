@@ -14,6 +14,8 @@ import { bookingView, WAITLIST_POSITION, waitlistView } from "./bookings";
 import { personJson } from "./people";
 import { standingJson, takenChairs } from "./seating";
 import { nestedList, type View } from "./view";
+import { callView } from "./checks";
+import { entrySummaryView } from "./entries";
 
 export const PRECEPTOR_IDS =
   "array(select preceptor_id from session_preceptors where session_id = sessions.id order by 1)";
@@ -104,6 +106,18 @@ export const sessionDetailView: View<SessionDetail> = {
           waitlistView,
           "waitlist_places.session_id = sessions.id and lapsed_at is null",
           "waitlist_places.sequence",
+        ),
+        calls: nestedList(
+          viewer,
+          callView,
+          "check_calls.session_id = sessions.id",
+          "check_calls.sequence",
+        ),
+        entries: nestedList(
+          viewer,
+          entrySummaryView,
+          "procedure_entries.session_id = sessions.id and not procedure_entries.withdrawn",
+          "procedure_entries.submitted_at",
         ),
         standing:
           viewer.actor.role === "student"

@@ -91,6 +91,11 @@ export async function login(
   return startSignIn(services, services.db, account.id, "password");
 }
 
+/** Has every process look again at this user's open sockets. */
+function announceSignOut({ live }: Services, { school, actor }: Caller): void {
+  if (school && actor) live.publish(school.id, [`access:${actor.id}`]);
+}
+
 export async function logout(
   services: Services,
   caller: Caller,
@@ -98,6 +103,7 @@ export async function logout(
   await services.db
     .delete(signIns)
     .where(eq(signIns.tokenHash, caller.tokenHash));
+  announceSignOut(services, caller);
 }
 
 export async function setPassword(
@@ -148,4 +154,5 @@ export async function setPassword(
       );
     await forgetAttempts({ db }, account.email);
   });
+  announceSignOut(services, caller);
 }

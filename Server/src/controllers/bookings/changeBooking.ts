@@ -16,6 +16,7 @@ import { reshapeSchedule } from "../sessions/scheduleLock";
 import { bookingToActOn, giveUpBooking } from "./decideBooking";
 import { takeChair, vetWish } from "./requestBooking";
 import { requireFreeChair, requireOpenSteps } from "./seat";
+import { recordCaseEvent } from "../cases/caseEvents";
 
 /** One transaction, so a refusal of the new slot leaves the old one as it was. */
 export async function moveBooking(
@@ -68,13 +69,21 @@ export async function swapBookingCase(
     next.openSteps.map((step) => step.id),
   );
 
-  // The note was about the other patient.
-  const note = next.id === booking.caseId ? booking.note : null;
+  // The note and the outcome were about the other patient.
+  const swapped = next.id !== booking.caseId;
+  const note = swapped ? null : booking.note;
   await write.db
     .update(bookings)
-    .set({ caseId: next.id, planStepIds: body.planStepIds ?? [], note })
+    .set({
+      caseId: next.id,
+      planStepIds: body.planStepIds ?? [],
+      note,
+      ...(swapped && { outcome: null }),
+    })
     .where(eq(bookings.id, id));
-  if (next.id !== booking.caseId)
+  if (swapped)
+    await recordCaseEvent(write, booking.caseId, { kind: "case_swapped" });
+  if (swapped)
     notify(write, [...booking.preceptorIds, booking.studentId], {
       kind: "case_swapped",
       sessionId: booking.sessionId,

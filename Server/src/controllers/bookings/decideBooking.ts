@@ -4,7 +4,7 @@ import {
   decisionRefusal,
   type Input,
 } from "@chairtime/contract";
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { forbidden, refuseIf } from "../../utils/problem";
 import { bookingView } from "../../views/bookings";
@@ -32,13 +32,13 @@ export async function bookingToActOn(
 
 export async function approveBooking(
   write: Write,
-  { id }: Input<"approveBooking">,
+  { id }: { id: string },
 ): Promise<string> {
   await holdSchedule(write);
   const booking = await bookingToActOn(write, id);
   refuseIf(decisionRefusal(booking, write.now));
   await write.db.rows(
-    sql`update bookings set status = 'approved', decided_by = ${write.actor.id} where id = ${id}`,
+    sql`update bookings set status = 'approved', decided_by = ${write.actor.id}, decided_at = write_time() where id = ${id}`,
   );
   await retireCallsToAct(write, [id]);
   notify(write, [booking.studentId], {
@@ -91,15 +91,11 @@ export async function cancelBooking(
   return id;
 }
 
-/** Signing a visit's work shows that the visit took place, even if its request lapsed in the meantime. */
-export async function approveVisit(
-  write: Write,
-  visit: { sessionId: string; studentId: string; caseId: string },
-): Promise<void> {
+/** Passing a check or signing a visit's work shows that the visit took place, even if its request lapsed in the meantime. */
+export async function approveVisit(write: Write, which: SQL): Promise<void> {
   const approved = await write.db.rows<{ id: string }>(sql`
-    update bookings set status = 'approved', cancel_cause = null, decided_by = ${write.actor.id}
-    where session_id = ${visit.sessionId} and student_id = ${visit.studentId} and case_id = ${visit.caseId} and (status = 'requested' or cancel_cause = 'expired')
-    returning id`);
+    update bookings set status = 'approved', cancel_cause = null, decided_by = ${write.actor.id}, decided_at = write_time()
+    where ${which} and (status = 'requested' or cancel_cause = 'expired') returning id`);
   if (approved.length > 0)
     await retireCallsToAct(
       write,

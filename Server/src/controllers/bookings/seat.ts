@@ -12,6 +12,7 @@ import { jsonObject } from "../../utils/sql/json";
 import { bookedCount, standingJson, takenChairs } from "../../views/seating";
 import { PRECEPTOR_IDS } from "../../views/sessions";
 import { notify } from "../notices/storeNotices";
+import { OPEN_STEP } from "../../views/steps";
 
 export interface Room extends Pick<
   Session,
@@ -65,7 +66,7 @@ export interface SeatFacts {
 }
 
 export function openStepIdsOf(caseId: string): SQL {
-  return sql`array(select id from plan_steps where case_id = ${caseId} and not done)`;
+  return sql`array(select id from plan_steps where case_id = ${caseId} and ${sql.raw(OPEN_STEP)})`;
 }
 
 export async function seatFacts(

@@ -2,7 +2,7 @@ import { DAY_MS, type School } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Services } from "../../config/services";
 import type { Work } from "../../context";
-import { inTransaction, performAndMail } from "../../middleware/transaction";
+import { inTransaction, performAndTell } from "../../middleware/transaction";
 import { at } from "../../utils/sql/fragments";
 import { schoolJson } from "../../views/school";
 import { notify } from "../notices/storeNotices";
@@ -44,7 +44,7 @@ export async function tendAllBookings(services: Services): Promise<void> {
       or exists (select from waitlist_places where school_id = schools.id and lapsed_at is null)`);
   for (const { school } of schools)
     await inTransaction(services, (db) =>
-      performAndMail(
+      performAndTell(
         services,
         db,
         { school, now: services.clock() },

@@ -9,13 +9,14 @@ import {
 import { eq, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { cases } from "../../models";
-import { refused, refuseIf } from "../../utils/problem";
+import { Problem, refused, refuseIf } from "../../utils/problem";
 import { caseSummaryView } from "../../views/cases";
 import { loadLocked } from "../../views/view";
 import { endFutureBookings } from "../bookings/endBookings";
 import { notify } from "../notices/storeNotices";
 import { requirePeople } from "../people/requirePeople";
 import { reshapeSchedule } from "../sessions/scheduleLock";
+import { recordCaseEvent } from "./caseEvents";
 
 async function caseToChange(write: Write, id: string): Promise<CaseSummary> {
   await reshapeSchedule(write);
@@ -33,12 +34,18 @@ async function endCase(
     .set({ status, statusNote: statusNote || null })
     .where(eq(cases.id, id));
   await endFutureBookings(write, sql`bookings.case_id = ${id}`, "case_ended");
+  await recordCaseEvent(write, id, { kind: status, text: statusNote });
   notify(write, [studentId], { kind: `case_${status}`, caseId: id });
   return id;
 }
 
 /** Back to where it was: in treatment once any work was ever signed, else open. */
-async function resumeCase(write: Write, id: string): Promise<string> {
+async function resumeCase(
+  write: Write,
+  id: string,
+  kind: "reopened" | "accepted",
+): Promise<string> {
+  await recordCaseEvent(write, id, { kind });
   await write.db.rows(sql`
     update cases set status_note = case status when 'transferred' then status_note end, status = case
       when exists (select from procedure_entries join entry_events on entry_id = procedure_entries.id where case_id = cases.id and kind = 'approved')
@@ -73,12 +80,12 @@ export async function reopenCase(
   if (!endedCaseRefusal(current))
     throw refused("case_active", "This case is still active.");
   notify(write, [current.studentId], { kind: "case_reopened", caseId: id });
-  return resumeCase(write, id);
+  return resumeCase(write, id, "reopened");
 }
 
 export async function transferCase(
   write: Write,
-  { id, body }: Input<"transferCase">,
+  { id, body }: Pick<Input<"transferCase">, "id" | "body">,
 ): Promise<string> {
   const current = await caseToChange(write, id);
   refuseIf(endedCaseRefusal(current));
@@ -108,9 +115,32 @@ export async function transferCase(
     .update(cases)
     .set({ studentId: body.studentId, status: "transferred", statusNote })
     .where(eq(cases.id, id));
+  await recordCaseEvent(write, id, {
+    kind: "transferred",
+    studentId: body.studentId,
+    text: statusNote,
+  });
   notify(write, [body.studentId], { kind: "case_handed_over", caseId: id });
   notify(write, [current.studentId], { kind: "case_handed_on", caseId: id });
   return id;
+}
+
+export async function transferCases(
+  write: Write,
+  { body: { transfers } }: Input<"transferCases">,
+): Promise<{ caseCount: number }> {
+  for (const [index, { caseId, ...body }] of transfers.entries()) {
+    await transferCase(write, { id: caseId, body }).catch((error: unknown) => {
+      throw error instanceof Problem && error.body.status === 422
+        ? refused(
+            error.body.code,
+            error.message,
+            `transfers.${index}.studentId`,
+          )
+        : error;
+    });
+  }
+  return { caseCount: transfers.length };
 }
 
 export async function acceptCase(
@@ -119,5 +149,5 @@ export async function acceptCase(
 ): Promise<string> {
   if ((await loadLocked(write, caseSummaryView, id)).status !== "transferred")
     throw refused("no_handover", "This case has no handover to confirm.");
-  return resumeCase(write, id);
+  return resumeCase(write, id, "accepted");
 }

@@ -1,45 +1,24 @@
 import {
-  type CaseSummary,
+  type BodyOf,
+  changeRefusal,
   endedCaseRefusal,
   type Input,
-  type Page,
 } from "@chairtime/contract";
-import { sql } from "drizzle-orm";
-import type { Viewer, Write } from "../../context";
+import type { Write } from "../../context";
 import { cases } from "../../models";
-import { found, refuseIf, requireVersion } from "../../utils/problem";
-import { allOf, contains } from "../../utils/sql/fragments";
-import type { JsonText } from "../../utils/sql/json";
-import { caseSummaryView, caseView } from "../../views/cases";
-import { loadLocked, readPage } from "../../views/view";
+import { found, refused, refuseIf, requireVersion } from "../../utils/problem";
+import { caseView } from "../../views/cases";
+import { loadLocked } from "../../views/view";
+import { bookingToActOn } from "../bookings/decideBooking";
 import { notify } from "../notices/storeNotices";
 import { requirePeople } from "../people/requirePeople";
+import { savePlan } from "../plans/savePlan";
 import { saveEdit } from "../school/editRecord";
-import { requirePlanKeepsEntries, savePlan } from "./plan";
-
-export function listCases(
-  viewer: Viewer,
-  { query }: Input<"listCases">,
-): Promise<JsonText<Page<CaseSummary>>> {
-  const filters = allOf(
-    query.q && contains("cases.case_code", query.q),
-    query.status === "active"
-      ? "cases.status in ('open', 'in_treatment', 'transferred')"
-      : query.status && sql`cases.status = ${query.status}`,
-    query.studentId && sql`cases.student_id = ${query.studentId}`,
-  );
-  return readPage(
-    viewer,
-    caseSummaryView,
-    query,
-    { by: "lower(cases.case_code)", type: "text" },
-    filters,
-  );
-}
+import { recordCaseEvent } from "./caseEvents";
 
 export async function createCase(
   write: Write,
-  { body: { planSteps, ...values } }: Input<"createCase">,
+  { body: { planSteps, ...values } }: { body: BodyOf<"createCase"> },
 ): Promise<string> {
   await requirePeople(write, [values.studentId], "student", "studentId");
   if (values.preceptorId)
@@ -55,16 +34,35 @@ export async function createCase(
       .values({ ...values, schoolId: write.school.id })
       .returning({ id: cases.id }),
   );
-  await savePlan(
-    write,
-    id,
-    planSteps.map((step) => ({ ...step, id: undefined })),
-  );
+  await savePlan(write, id, planSteps);
+  await recordCaseEvent(write, id, {
+    kind: "opened",
+    studentId: values.studentId,
+  });
   notify(write, [values.studentId, values.preceptorId ?? null], {
     kind: "case_assigned",
     caseId: id,
   });
   return id;
+}
+
+/** The duty stays a duty, since more patients may walk in. Entries on the new case can name its session. */
+export async function openWalkIn(
+  write: Write,
+  { id, body }: Input<"openWalkIn">,
+): Promise<string> {
+  const duty = await bookingToActOn(write, id);
+  if (duty.caseId !== null)
+    throw refused("not_a_duty", "This chair already has a case.");
+  // Paperwork often follows the session.
+  refuseIf(changeRefusal(duty, duty.start));
+  return createCase(write, {
+    body: {
+      ...body,
+      studentId: duty.studentId,
+      preceptorId: write.actor.role === "preceptor" ? write.actor.id : null,
+    },
+  });
 }
 
 export async function editCase(
@@ -83,9 +81,13 @@ export async function editCase(
     );
     notify(write, [changes.preceptorId], { kind: "case_assigned", caseId: id });
   }
-  if (planSteps) {
-    requirePlanKeepsEntries(current, planSteps);
-    await savePlan(write, id, planSteps);
-  }
+  if (planSteps) await savePlan(write, id, planSteps, current.planSteps);
+  const edited = (
+    ["caseCode", "preceptorId", "discipline", "chiefComplaint"] as const
+  ).some(
+    (field) =>
+      changes[field] !== undefined && changes[field] !== current[field],
+  );
+  if (edited) await recordCaseEvent(write, id, { kind: "edited" });
   return saveEdit(write, cases, current, changes);
 }

@@ -30,6 +30,7 @@ export async function recordRound(
   entryId: string,
   kind: EntryEvent["kind"],
   text?: string | null,
+  claim?: EntryEvent["claim"],
 ): Promise<string> {
   await write.db.insert(entryEvents).values({
     schoolId: write.school.id,
@@ -37,6 +38,7 @@ export async function recordRound(
     kind,
     actorId: write.actor.id,
     text: text || null,
+    claim,
   });
   await retireCallsToAct(write, [entryId]);
   return entryId;

@@ -1,13 +1,14 @@
 import {
+  type BodyOf,
   endedCaseRefusal,
   entryStateRefusal,
   type Input,
-  millis,
-  MINUTE_MS,
+  type NamedStep,
+  type StepFields,
 } from "@chairtime/contract";
 import { eq, sql } from "drizzle-orm";
 import type { Write } from "../../context";
-import { procedureEntries } from "../../models";
+import { procedureEntries, progressNotes } from "../../models";
 import {
   forbidden,
   found,
@@ -15,94 +16,139 @@ import {
   refuseIf,
   requireVersion,
 } from "../../utils/problem";
-import { live, uuid } from "../../utils/sql/fragments";
 import { caseSummaryView } from "../../views/cases";
-import { loadLocked } from "../../views/view";
+import { entryView } from "../../views/entries";
+import { namedStepJson } from "../../views/steps";
+import { load, loadLocked } from "../../views/view";
 import { notify } from "../notices/storeNotices";
+import { resolveStep } from "../plans/resolveSteps";
+import { sameWork } from "../plans/savePlan";
+import { appendStep, touchCase } from "../plans/steps";
+import { requireSoundClaim } from "./claim";
 import { entryToChange, recordRound } from "./entryRounds";
 
-/** Allows for a device whose clock runs ahead. */
-const CLOCK_SLACK_MS = 10 * MINUTE_MS;
+type StepOfEntry = Pick<
+  typeof procedureEntries.$inferInsert,
+  "planStepId" | "categoryId" | "changedStep"
+>;
 
-interface Claim {
-  caseId: string;
-  planStepId?: string;
-  sessionId?: string | null;
-  performedAt?: string;
-}
-
-/** Checks those of an entry's step, session and time that are given. */
-async function requireSoundClaim(
-  { db, actor, now }: Write,
-  { caseId, planStepId, sessionId, performedAt }: Claim,
-): Promise<void> {
-  if (performedAt && millis(performedAt) > millis(now) + CLOCK_SLACK_MS)
-    throw refused(
-      "in_the_future",
-      "This time is still to come.",
-      "performedAt",
-    );
-  const { inPlan, booked } = found(
-    await db.rows<{ inPlan: boolean; booked: boolean }>(sql`select
-      exists (select from plan_steps where id = ${uuid(planStepId)} and case_id = ${caseId}) as "inPlan",
-      exists (select from bookings where session_id = ${uuid(sessionId)} and student_id = ${actor.id} and ${live()} and (case_id = ${caseId} or case_id is null)) as booked`),
-  );
-  if (planStepId && !inPlan)
-    throw refused(
-      "step_unavailable",
-      "Choose a step of this case's plan.",
-      "planStepId",
-    );
-  if (sessionId && !booked)
-    throw refused(
-      "not_booked",
-      "You have no booking for this case in that session.",
-      "sessionId",
-    );
-}
-
-/** The visit's preceptors hear first; without a visit, the case's own. */
-async function askForReview(
+/** Work beyond the plan becomes a proposed step. Work that differs from its step rides on the entry until it is signed. */
+async function stepOfEntry(
   write: Write,
-  id: string,
-  notes: string,
-): Promise<string> {
-  const { caseId, reviewers } = found(
-    await write.db.rows<{ caseId: string; reviewers: (string | null)[] }>(sql`
-      select cases.id as "caseId",
-        coalesce((select json_agg(preceptor_id) from session_preceptors where session_id = procedure_entries.session_id), json_build_array(cases.preceptor_id)) as reviewers
-      from procedure_entries join cases on cases.id = case_id where procedure_entries.id = ${id}`),
+  caseId: string,
+  chosenId: string | undefined,
+  actual?: StepFields | null,
+): Promise<StepOfEntry> {
+  if (!chosenId) await touchCase(write, caseId);
+  const planStepId =
+    chosenId ??
+    (actual ? await appendStep(write, caseId, actual, "actualStep.") : "");
+  const { planned, categoryId } = found(
+    await write.db.rows<{ planned: NamedStep; categoryId: string }>(
+      sql`select ${namedStepJson} as planned, category_id as "categoryId" from plan_steps where id = ${planStepId}`,
+    ),
   );
-  notify(write, reviewers, { kind: "entry_submitted", caseId, subjectId: id });
-  return recordRound(write, id, "submitted", notes);
+  const done =
+    chosenId && actual
+      ? await resolveStep(write, actual, "actualStep.")
+      : undefined;
+  if (!done || sameWork(planned, done))
+    return { planStepId, categoryId, changedStep: null };
+  const { procedureCode, description, category, site } = done;
+  return {
+    planStepId,
+    categoryId,
+    changedStep: {
+      procedureCode,
+      description,
+      category,
+      site,
+      categoryId: done.categoryId,
+    },
+  };
+}
+
+/** Keeps this round as it was submitted. The visit's preceptors hear of it; without a visit, the case's own. */
+async function askForReview(write: Write, id: string): Promise<string> {
+  const entry = await load(write, entryView, id);
+  const { reviewers } = found(
+    await write.db.rows<{ reviewers: (string | null)[] }>(sql`
+      select coalesce((select json_agg(preceptor_id) from session_preceptors where session_id = ${entry.sessionId}), json_build_array(preceptor_id)) as reviewers
+      from cases where id = ${entry.caseId}`),
+  );
+  notify(write, reviewers, {
+    kind: "entry_submitted",
+    caseId: entry.caseId,
+    subjectId: id,
+  });
+  const { procedureCode, description, category, site } =
+    entry.changedStep ?? entry;
+  return recordRound(write, id, "submitted", entry.notes, {
+    procedureCode,
+    description,
+    category,
+    site,
+    performedAt: entry.performedAt,
+    competencyAttempt: entry.competencyAttempt,
+  });
+}
+
+async function recordOf<Body extends BodyOf<"addProgressNote">>(
+  write: Write,
+  caseId: string,
+  body: Body,
+): Promise<
+  Omit<Body, "performedAt"> & {
+    schoolId: string;
+    studentId: string;
+    caseId: string;
+    performedAt: Date;
+  }
+> {
+  refuseIf(endedCaseRefusal(await loadLocked(write, caseSummaryView, caseId)));
+  await requireSoundClaim(write, { ...body, caseId });
+  return {
+    ...body,
+    caseId,
+    schoolId: write.school.id,
+    studentId: write.actor.id,
+    performedAt: new Date(body.performedAt),
+  };
 }
 
 export async function logEntry(
   write: Write,
   { body }: Input<"logEntry">,
 ): Promise<string> {
-  refuseIf(
-    endedCaseRefusal(await loadLocked(write, caseSummaryView, body.caseId)),
+  const values = await recordOf(write, body.caseId, body);
+  const step = await stepOfEntry(
+    write,
+    body.caseId,
+    body.planStepId,
+    body.actualStep,
   );
-  await requireSoundClaim(write, body);
-  const values = {
-    ...body,
-    schoolId: write.school.id,
-    studentId: write.actor.id,
-    performedAt: new Date(body.performedAt),
-  };
-  const { id } = found(
-    await write.db
-      .insert(procedureEntries)
-      .values(values)
-      .returning({ id: procedureEntries.id }),
+  return askForReview(
+    write,
+    found(
+      await write.db
+        .insert(procedureEntries)
+        .values({ ...values, ...step })
+        .returning({ id: procedureEntries.id }),
+    ).id,
   );
-  return askForReview(write, id, body.notes);
+}
+
+export async function addProgressNote(
+  write: Write,
+  { id, body }: Input<"addProgressNote">,
+): Promise<string> {
+  await write.db.insert(progressNotes).values(await recordOf(write, id, body));
+  return id;
 }
 
 export async function resubmitEntry(
   write: Write,
-  { id, body }: Input<"resubmitEntry">,
+  { id, body: { planStepId, actualStep, ...body } }: Input<"resubmitEntry">,
 ): Promise<string> {
   const entry = await entryToChange(write, id);
   if (entry.studentId !== write.actor.id) throw forbidden();
@@ -112,9 +158,9 @@ export async function resubmitEntry(
   );
   requireVersion(entry, body.version);
 
-  const planStepId =
-    body.planStepId === entry.planStepId ? undefined : body.planStepId;
-  if (planStepId && !entry.caseAvailable)
+  const stepId = planStepId ?? entry.planStepId;
+  const movesStep = stepId !== entry.planStepId;
+  if (movesStep && !entry.caseAvailable)
     throw refused(
       "case_transferred",
       "This case went to another student, so the step cannot change.",
@@ -123,21 +169,29 @@ export async function resubmitEntry(
   await requireSoundClaim(write, {
     ...body,
     caseId: entry.caseId,
-    planStepId,
+    planStepId: stepId,
     sessionId: body.sessionId === entry.sessionId ? undefined : body.sessionId,
   });
+  const step = await stepOfEntry(
+    write,
+    entry.caseId,
+    stepId,
+    actualStep === undefined && !movesStep ? entry.changedStep : actualStep,
+  );
   await write.db
     .update(procedureEntries)
     .set({
       ...body,
+      ...step,
       performedAt: new Date(body.performedAt ?? entry.performedAt),
       status: "submitted",
+      submittedAt: write.now,
       reviewerId: null,
       reviewComment: null,
       reviewedAt: null,
     })
     .where(eq(procedureEntries.id, id));
-  return askForReview(write, id, body.notes);
+  return askForReview(write, id);
 }
 
 export async function withdrawEntry(

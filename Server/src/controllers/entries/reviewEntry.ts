@@ -1,9 +1,10 @@
 import {
+  type BodyOf,
   entryStateRefusal,
   type Input,
   type ProcedureEntry,
 } from "@chairtime/contract";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { cases, planSteps, procedureEntries } from "../../models";
 import {
@@ -15,16 +16,39 @@ import {
 import { approveVisit } from "../bookings/decideBooking";
 import { notify } from "../notices/storeNotices";
 import { entryToChange, recordRound } from "./entryRounds";
+import { recordCaseEvent, stepSubject } from "../cases/caseEvents";
+import { answerCalls } from "../checks/calls";
+import { touchCase } from "../plans/steps";
 
 type Verdict = "approved" | "returned" | "revoked";
+
+type Review = BodyOf<"approveEntry">;
+
+/** One signature accepts the work and whatever it changed in the plan. */
+async function markStepDone(
+  write: Write,
+  entry: ProcedureEntry,
+): Promise<void> {
+  await write.db.rows(sql`
+    update plan_steps set done = true, state = 'planned',
+      (procedure_code, description, category_id, site) = (
+        coalesce(changed_step ->> 'procedureCode', procedure_code), coalesce(changed_step ->> 'description', description),
+        coalesce((changed_step ->> 'categoryId')::uuid, plan_steps.category_id), case when changed_step is null then site else changed_step ->> 'site' end)
+    from procedure_entries where procedure_entries.id = ${entry.id} and plan_steps.id = plan_step_id`);
+  if (!entry.changedStep && !entry.addsStep) return;
+  await touchCase(write, entry.caseId);
+  await recordCaseEvent(write, entry.caseId, {
+    kind: entry.changedStep ? "step_changed" : "step_accepted",
+    subject: stepSubject(entry.changedStep ?? entry),
+  });
+}
 
 /** The preceptor who signed may take a signature back after their cover has run out. */
 async function review(
   write: Write,
   id: string,
-  version: number,
   verdict: Verdict,
-  comment?: string | null,
+  { version, reviewComment, rating, competencyPassed }: Review,
 ): Promise<ProcedureEntry> {
   const entry = await entryToChange(write, id);
   refuseIf(
@@ -34,26 +58,50 @@ async function review(
     throw refused("own_work", "You cannot review your own work.");
   requireVersion(entry, version);
 
-  const status = verdict === "approved" ? "approved" : "returned";
+  const approved = verdict === "approved";
+  const judged = approved && entry.competencyAttempt;
+  if (judged && typeof competencyPassed !== "boolean")
+    throw refused(
+      "competency_unmarked",
+      "Mark this competency attempt as passed or not passed.",
+      "competencyPassed",
+    );
+  if (approved) await markStepDone(write, entry);
+  else
+    await write.db
+      .update(planSteps)
+      .set({ done: false })
+      .where(eq(planSteps.id, entry.planStepId));
   await write.db
     .update(procedureEntries)
     .set({
-      status,
+      ...(approved
+        ? { status: "approved", changedStep: null }
+        : { status: "returned" }),
+      rating: rating ?? null,
+      competencyPassed: judged ? competencyPassed : null,
       reviewerId: write.actor.id,
-      reviewComment: comment || null,
+      reviewComment: reviewComment || null,
       reviewedAt: write.now,
     })
     .where(eq(procedureEntries.id, id));
-  await write.db
-    .update(planSteps)
-    .set({ done: status === "approved" })
-    .where(eq(planSteps.id, entry.planStepId));
-  await recordRound(write, id, verdict, comment);
+  await recordRound(write, id, verdict, reviewComment);
   notify(write, [entry.studentId], {
     kind: `entry_${verdict}`,
     caseId: entry.caseId,
     subjectId: id,
   });
+
+  if (entry.sessionId && verdict !== "revoked") {
+    const visit = sql`session_id = ${entry.sessionId} and student_id = ${entry.studentId} and (case_id = ${entry.caseId} or case_id is null)`;
+    if (approved) await approveVisit(write, visit);
+    // Deciding the entry answers the final check that was called for it.
+    await answerCalls(
+      write,
+      sql`kind = 'final' and booking_id in (select id from bookings where ${visit})`,
+      approved ? "passed" : "not_yet",
+    );
+  }
   return entry;
 }
 
@@ -72,15 +120,11 @@ export async function approveEntry(
   write: Write,
   { id, body }: Input<"approveEntry">,
 ): Promise<string> {
-  const { caseId, studentId, sessionId } = await review(
+  await putInTreatment(
     write,
-    id,
-    body.version,
-    "approved",
-    body.reviewComment,
+    (await review(write, id, "approved", body)).caseId,
+    "open",
   );
-  await putInTreatment(write, caseId, "open");
-  if (sessionId) await approveVisit(write, { sessionId, studentId, caseId });
   return id;
 }
 
@@ -88,21 +132,17 @@ export async function returnEntry(
   write: Write,
   { id, body }: Input<"returnEntry">,
 ): Promise<string> {
-  return (await review(write, id, body.version, "returned", body.reviewComment))
-    .id;
+  return (await review(write, id, "returned", body)).id;
 }
 
 export async function revokeApproval(
   write: Write,
   { id, body }: Input<"revokeApproval">,
 ): Promise<string> {
-  const { caseId } = await review(
-    write,
-    id,
-    body.version,
-    "revoked",
-    body.reason,
-  );
+  const { caseId } = await review(write, id, "revoked", {
+    version: body.version,
+    reviewComment: body.reason,
+  });
   await putInTreatment(write, caseId, "completed");
   return id;
 }

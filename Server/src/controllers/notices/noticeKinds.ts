@@ -136,6 +136,31 @@ export const NOTICE_KINDS = {
     many: "{actor} reopened {count} cases",
     opens: "case",
   },
+  step_proposed: {
+    text: "{actor} proposed a step on {case}",
+    many: "{actor} proposed {count} steps",
+    opens: "case",
+  },
+  step_accepted: {
+    text: "{actor} accepted your proposed step on {case}",
+    many: "{actor} accepted {count} of your proposed steps",
+    opens: "case",
+  },
+  step_returned: {
+    text: "{actor} returned your proposed step on {case}",
+    many: "{actor} returned {count} of your proposed steps",
+    opens: "case",
+  },
+  step_withdrawn: {
+    text: "{actor} withdrew a step of {case}",
+    many: "{actor} withdrew {count} steps",
+    opens: "case",
+  },
+  plan_changed: {
+    text: "{actor} changed the plan of {case}",
+    many: "{actor} changed {count} plans",
+    opens: "case",
+  },
   entry_submitted: {
     text: "{actor} logged a procedure on {case}",
     many: "{actor} logged {count} procedures",

@@ -1,7 +1,13 @@
-import type { BodyOf, Impact, Input } from "@chairtime/contract";
+import {
+  type BodyOf,
+  type Impact,
+  type Input,
+  type Session,
+  sessionChangeRefusal,
+} from "@chairtime/contract";
 import type { Viewer, Write } from "../../context";
 import { covers } from "../../policies/supervision";
-import { refused } from "../../utils/problem";
+import { forbidden, refused, refuseIf } from "../../utils/problem";
 import { userView } from "../../views/people";
 import { load } from "../../views/view";
 import { requirePeople } from "../people/requirePeople";
@@ -12,6 +18,20 @@ import {
 } from "../sessions/editSession";
 import { reshapeSchedule } from "../sessions/scheduleLock";
 import { sessionsOnDays } from "./closures";
+import { sessionView } from "../../views/sessions";
+
+function swapIn(
+  viewer: Viewer,
+  sessions: Session[],
+  { fromId, toId }: { fromId: string; toId: string },
+): Promise<Revision> {
+  return reviseSessions(viewer, sessions, (session) => ({
+    ...session,
+    preceptorIds: [
+      ...new Set(session.preceptorIds.map((id) => (id === fromId ? toId : id))),
+    ],
+  }));
+}
 
 async function planSwap(
   viewer: Viewer,
@@ -24,14 +44,7 @@ async function planSwap(
     swap,
     covers(swap.fromId, "sessions.id"),
   );
-  return reviseSessions(viewer, sessions, (session) => ({
-    ...session,
-    preceptorIds: [
-      ...new Set(
-        session.preceptorIds.map((id) => (id === swap.fromId ? swap.toId : id)),
-      ),
-    ],
-  }));
+  return swapIn(viewer, sessions, swap);
 }
 
 export async function previewPreceptorSwap(
@@ -55,4 +68,22 @@ export async function swapPreceptor(
     );
   await saveRevision(write, revision);
   return { sessionCount: revision.revised.length };
+}
+
+export async function handOverSession(
+  write: Write,
+  { id, body: { toId } }: Input<"handOverSession">,
+): Promise<string> {
+  await reshapeSchedule(write);
+  const session = await load(write, sessionView, id);
+  if (!session.preceptorIds.includes(write.actor.id)) throw forbidden();
+  refuseIf(sessionChangeRefusal(session, write.now));
+  if (toId === write.actor.id)
+    throw refused("same_person", "Choose someone else.", "toId");
+  await requirePeople(write, [toId], "preceptor", "toId");
+  await saveRevision(
+    write,
+    await swapIn(write, [session], { fromId: write.actor.id, toId }),
+  );
+  return id;
 }

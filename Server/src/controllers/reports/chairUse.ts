@@ -2,8 +2,7 @@ import { type ChairUse, type Input, schoolSpan } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
 import { toCsv } from "../../utils/csv";
-import { allOf, startsWithin } from "../../utils/sql/fragments";
-import { bookedCount } from "../../views/seating";
+import { allOf, live, startsWithin } from "../../utils/sql/fragments";
 import { sessionView } from "../../views/sessions";
 import { visibleRows } from "../../views/view";
 
@@ -19,12 +18,16 @@ export async function getChairUse(
   );
   const items = await viewer.db.rows<ChairUse>(sql`
     select week as "weekStart", clinics.id as "clinicId", clinics.name as "clinicName",
-      sum(capacity)::int as offered, sum(booked)::int as booked, sum(waiting)::int as waitlisted
+      sum(capacity)::int as offered, sum(booked)::int as booked, sum(waiting)::int as waitlisted,
+      sum(seen)::int as seen, sum(no_show)::int as "patientNoShow", sum(called_off)::int as "patientCancelled", sum(absent)::int as "studentAbsent"
     from (
-      select date_trunc('week', sessions.starts_at at time zone ${zone})::date as week, sessions.clinic_id, sessions.capacity, ${bookedCount} as booked,
+      select date_trunc('week', sessions.starts_at at time zone ${zone})::date as week, sessions.id, sessions.clinic_id, sessions.capacity,
         (select count(*) from waitlist_places where session_id = sessions.id) as waiting
       ${visibleRows(viewer, sessionView, held)}
-    ) counted join clinics on clinics.id = counted.clinic_id
+    ) counted join clinics on clinics.id = counted.clinic_id, lateral (
+      select count(*) as booked, count(*) filter (where outcome = 'seen') as seen, count(*) filter (where outcome = 'patient_no_show') as no_show,
+        count(*) filter (where outcome = 'patient_cancelled') as called_off, count(*) filter (where outcome = 'student_absent') as absent
+      from bookings where session_id = counted.id and ${live()}) visits
     group by week, clinics.id order by lower(clinics.name), week`);
   return { items };
 }
@@ -40,5 +43,9 @@ export async function exportChairUse(
     offered: "Offered",
     booked: "Booked",
     waitlisted: "Waitlisted",
+    seen: "Seen",
+    patientNoShow: "Patient no-show",
+    patientCancelled: "Patient cancelled",
+    studentAbsent: "Student absent",
   });
 }

@@ -6,6 +6,7 @@ import { requirementView } from "../../views/school";
 import { loadLocked } from "../../views/view";
 import { categoryIdsFor } from "./categories";
 import { saveEdit } from "./editRecord";
+import { eq } from "drizzle-orm";
 
 export async function createRequirement(
   write: Write,
@@ -21,6 +22,7 @@ export async function createRequirement(
         schoolId: write.school.id,
         categoryId,
         requiredCount: body.requiredCount,
+        cohortYear: body.cohortYear,
       })
       .returning({ id: requirements.id }),
   ).id;
@@ -34,4 +36,12 @@ export async function editRequirement(
   const categoryId =
     category && (await categoryIdsFor(write, [category]))(category);
   return saveEdit(write, requirements, current, { ...changes, categoryId });
+}
+
+export async function removeRequirement(
+  write: Write,
+  { id }: Input<"removeRequirement">,
+): Promise<void> {
+  await loadLocked(write, requirementView, id);
+  await write.db.delete(requirements).where(eq(requirements.id, id));
 }

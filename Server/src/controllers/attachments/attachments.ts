@@ -1,0 +1,131 @@
+import { randomUUID } from "node:crypto";
+import {
+  type Attachment,
+  type BodyOf,
+  endedCaseRefusal,
+  type Input,
+  type Picture,
+} from "@chairtime/contract";
+import { eq } from "drizzle-orm";
+import type { Services } from "../../config/services";
+import type { Viewer, Write } from "../../context";
+import { attachments } from "../../models";
+import { refused, refuseIf } from "../../utils/problem";
+import {
+  deletePhoto,
+  getPhoto,
+  type PhotoSize,
+  putPhoto,
+} from "../../utils/storage/photoStore";
+import type { CleanPicture } from "../../utils/storage/pictures";
+import { attachmentView } from "../../views/attachments";
+import { caseSummaryView } from "../../views/cases";
+import { entrySummaryView } from "../../views/entries";
+import { load, loadLocked, readOne } from "../../views/view";
+import { recordCaseEvent } from "../cases/caseEvents";
+
+export interface StagedPhoto extends Pick<
+  CleanPicture,
+  "mime" | "width" | "height"
+> {
+  id: string;
+  sizeBytes: number;
+}
+
+/** The slow part of an upload, done before its transaction opens and only for someone who may see the case. */
+export async function stagePhoto(
+  services: Services,
+  viewer: Viewer,
+  { body, file }: Input<"addAttachment">,
+): Promise<StagedPhoto> {
+  await load(viewer, caseSummaryView, body.ownerId);
+  // The image library is large, and loaded when first needed.
+  const { picture, thumbnail, ...facts } = await (
+    await import("../../utils/storage/pictures")
+  ).cleanPicture(file);
+  const id = randomUUID();
+  await putPhoto(services.settings, id, { picture, thumbnail }).catch(
+    async (error: unknown) => {
+      await deletePhoto(services.settings, id);
+      throw error;
+    },
+  );
+  return { ...facts, id, sizeBytes: picture.length };
+}
+
+/** Files go only once the database says that no record has them. */
+export async function sweepPhoto(
+  { db, settings }: Services,
+  id: string,
+): Promise<void> {
+  const records = await db
+    .select({ id: attachments.id })
+    .from(attachments)
+    .where(eq(attachments.id, id));
+  if (records.length === 0) await deletePhoto(settings, id);
+}
+
+export async function addAttachment(
+  write: Write,
+  { ownerId: caseId, entryId, caption }: BodyOf<"addAttachment">,
+  photo: StagedPhoto,
+): Promise<string> {
+  refuseIf(endedCaseRefusal(await loadLocked(write, caseSummaryView, caseId)));
+  if (entryId) {
+    const entry = await load(write, entrySummaryView, entryId);
+    if (
+      entry.caseId !== caseId ||
+      (write.actor.role === "student" && entry.studentId !== write.actor.id)
+    )
+      throw refused(
+        "other_entry",
+        "Choose one of your entries on this case.",
+        "entryId",
+      );
+    if (entry.status === "approved" || entry.withdrawn)
+      throw refused(
+        "entry_locked",
+        "This entry can no longer change. Add the photo to the case instead.",
+        "entryId",
+      );
+  }
+  await write.db.insert(attachments).values({
+    ...photo,
+    schoolId: write.school.id,
+    caseId,
+    entryId,
+    uploaderId: write.actor.id,
+    caption: caption || null,
+  });
+  await recordCaseEvent(write, caseId, { kind: "photo_added" });
+  return photo.id;
+}
+
+export async function removeAttachment(
+  write: Write,
+  { id }: Input<"removeAttachment">,
+): Promise<void> {
+  const photo = await loadLocked(write, attachmentView, id);
+  if (!photo.removable)
+    throw refused(
+      "staff_only",
+      "Ask a preceptor or an administrator to remove this photo.",
+    );
+  await write.db.delete(attachments).where(eq(attachments.id, id));
+  await recordCaseEvent(write, photo.ownerId, { kind: "photo_removed" });
+}
+
+export async function readPhoto(
+  services: Services,
+  viewer: Viewer,
+  id: string,
+  size: PhotoSize,
+): Promise<Picture> {
+  const { mime } = JSON.parse(
+    (await readOne(viewer, attachmentView, id)).text,
+  ) as Attachment;
+  return {
+    mime: size === "picture" ? mime : "image/jpeg",
+    bytes: await getPhoto(services.settings, id, size),
+  };
+}

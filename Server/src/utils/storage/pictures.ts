@@ -1,0 +1,77 @@
+import { LIMITS } from "@chairtime/contract";
+import { fileTypeFromBuffer } from "file-type";
+import sharp, { type Sharp } from "sharp";
+import { refused } from "../problem";
+
+const THUMBNAIL_SIDE = 360;
+
+// Each upload is seen once, so caching would only hold memory.
+sharp.cache(false);
+
+export interface CleanPicture {
+  mime: string;
+  width: number;
+  height: number;
+  picture: Buffer;
+  thumbnail: Buffer;
+}
+
+/** Decodes and encodes again, upright, which leaves every kind of metadata behind. */
+export async function cleanPicture(bytes: Uint8Array): Promise<CleanPicture> {
+  const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
+  if (type?.ext !== "jpg" && type?.ext !== "png")
+    throw refused(
+      "wrong_type",
+      `${type ? `This is a ${type.ext.toUpperCase()} file.` : "This is not a picture."} Use a JPEG or PNG.`,
+      "file",
+    );
+  const damaged = (): never => {
+    throw refused(
+      "damaged",
+      "This picture is damaged and cannot be read.",
+      "file",
+    );
+  };
+
+  const { width, height, depth, channels } = await sharp(bytes, {
+    limitInputPixels: false,
+  })
+    .metadata()
+    .catch(damaged);
+  if (width * height > LIMITS.picturePixels)
+    throw refused(
+      "too_many_pixels",
+      `This picture is ${width} × ${height} pixels. The limit is ${LIMITS.picturePixels / 1e6} megapixels.`,
+      "file",
+    );
+
+  const upright = (): Sharp =>
+    sharp(bytes, { autoOrient: true, failOn: "error" });
+  // A 16-bit radiograph keeps its depth.
+  const png = (): Sharp =>
+    (depth === "ushort"
+      ? upright().toColourspace(channels < 3 ? "grey16" : "rgb16")
+      : upright()
+    ).png();
+  const { data, info } = await (
+    type.ext === "png" ? png() : upright().jpeg({ quality: 92 })
+  )
+    .toBuffer({ resolveWithObject: true })
+    .catch(damaged);
+  const thumbnail = await upright()
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, {
+      fit: "inside",
+      withoutEnlargement: true,
+    })
+    .flatten({ background: "white" })
+    .jpeg()
+    .toBuffer()
+    .catch(damaged);
+  return {
+    mime: type.mime,
+    width: info.width,
+    height: info.height,
+    picture: data,
+    thumbnail,
+  };
+}
