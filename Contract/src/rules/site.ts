@@ -69,7 +69,8 @@ export function describeSite(text: string): string {
   return text in AREAS ? AREAS[text as Area] : `tooth ${text}`;
 }
 
-export function quadrantOf(tooth: string): Area {
+export function quadrantOf(anyTooth: string): Area {
+  const tooth = ordinaryTooth(anyTooth);
   const teeth = PERMANENT_TEETH.includes(tooth)
     ? PERMANENT_TEETH
     : PRIMARY_TEETH;

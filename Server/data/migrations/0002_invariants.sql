@@ -113,7 +113,7 @@ BEGIN
   CALL track_table('bookings', '{session:session_id, case:case_id, user:student_id}');
   CALL track_table('waitlist_places', '{session:session_id, user:student_id}');
   CALL track_table('procedure_entries', '{board:session_id, case:case_id, user:student_id}');
-  CALL track_table('check_calls', '{board:session_id}');
+  CALL track_table('check_calls', '{board:session_id, case:case_id}');
   CALL track_table('time_away', '{user:student_id}');
   CALL track_table('imported_credits', '{user:student_id}');
 END $$;

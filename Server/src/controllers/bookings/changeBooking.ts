@@ -3,7 +3,7 @@ import {
   changeRefusal,
   type Input,
 } from "@chairtime/contract";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { bookings } from "../../models";
 import { inSchool } from "../../policies/policy";
@@ -17,6 +17,7 @@ import { bookingToActOn, giveUpBooking } from "./decideBooking";
 import { takeChair, vetWish } from "./requestBooking";
 import { requireFreeChair, requireOpenSteps } from "./seat";
 import { recordCaseEvent } from "../cases/caseEvents";
+import { answerCalls } from "../checks/calls";
 
 /** One transaction, so a refusal of the new slot leaves the old one as it was. */
 export async function moveBooking(
@@ -69,7 +70,7 @@ export async function swapBookingCase(
     next.openSteps.map((step) => step.id),
   );
 
-  // The note and the outcome were about the other patient.
+  // The note, the outcome and a waiting call were about the other patient. An absence is about the student.
   const swapped = next.id !== booking.caseId;
   const note = swapped ? null : booking.note;
   await write.db
@@ -78,17 +79,17 @@ export async function swapBookingCase(
       caseId: next.id,
       planStepIds: body.planStepIds ?? [],
       note,
-      ...(swapped && { outcome: null }),
+      ...(swapped && booking.outcome !== "student_absent" && { outcome: null }),
     })
     .where(eq(bookings.id, id));
-  if (swapped)
-    await recordCaseEvent(write, booking.caseId, { kind: "case_swapped" });
-  if (swapped)
-    notify(write, [...booking.preceptorIds, booking.studentId], {
-      kind: "case_swapped",
-      sessionId: booking.sessionId,
-      caseId: next.id,
-    });
+  if (!swapped) return id;
+  await answerCalls(write, sql`booking_id = ${id}`, "withdrawn");
+  await recordCaseEvent(write, booking.caseId, { kind: "case_swapped" });
+  notify(write, [...booking.preceptorIds, booking.studentId], {
+    kind: "case_swapped",
+    sessionId: booking.sessionId,
+    caseId: next.id,
+  });
   return id;
 }
 

@@ -68,6 +68,8 @@ async function answer(
         ? "This call was taken back."
         : `${call.answeredByName} already answered this call.`,
     );
+  if (status !== "withdrawn" && booking.studentId === write.actor.id)
+    throw refused("own_work", "You cannot review your own work.");
   await answerCalls(write, sql`id = ${id}`, status, comment);
   return booking.id;
 }

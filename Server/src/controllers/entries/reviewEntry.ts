@@ -160,5 +160,7 @@ export async function addAddendum(
     caseId: entry.caseId,
     subjectId: id,
   });
+  // The entry's own row stays as it was signed, so no trigger announces its case.
+  await write.db.rows(sql`select note_topic(${`case:${entry.caseId}`})`);
   return recordRound(write, id, "addendum", body.text);
 }

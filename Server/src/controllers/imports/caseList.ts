@@ -21,7 +21,7 @@ import { upsertSteps } from "../plans/savePlan";
 import { categoryIdsFor } from "../school/categories";
 import { peopleFinder } from "./findPeople";
 import type { Faults, Importer } from "./importer";
-import type { Row } from "./readRows";
+import { type Row, withoutZeroDecimals } from "./readRows";
 
 type Field = keyof typeof IMPORT_COLUMNS.cases;
 
@@ -93,7 +93,7 @@ function readStep(
   const parsed = faults.parse(row, stepFields, {
     ...cells,
     phase,
-    site: `${cells.site} ${cells.surfaces}`,
+    site: `${withoutZeroDecimals(cells.site)} ${cells.surfaces}`,
   });
   if (!cells.site && cells.surfaces)
     faults.add(row, "site", "Surfaces need a tooth.");

@@ -5,6 +5,7 @@ import { rowsOf } from "../../utils/sql/fragments";
 import { categoriesOf } from "../progress/classCounts";
 import { peopleFinder } from "./findPeople";
 import { compare, type Importer } from "./importer";
+import { withoutZeroDecimals } from "./readRows";
 
 const DEFAULT_SOURCE = "Earlier credit";
 const earned = z.object({
@@ -55,11 +56,10 @@ export const creditImporter: Importer<keyof typeof IMPORT_COLUMNS.credit> = {
           "category",
           "The school has no such category. Add its requirement first.",
         );
+      const count = withoutZeroDecimals(cells.count);
       const parsed = faults.parse(row, earned, {
         source: cells.source || DEFAULT_SOURCE,
-        count: /^\d+([.,]0{1,2})?$/.test(cells.count)
-          ? parseInt(cells.count, 10)
-          : NaN,
+        count: /^\d+$/.test(count) ? Number(count) : NaN,
       });
       if (typeof student === "string" || !category || !parsed) continue;
 

@@ -25,6 +25,11 @@ function plain(heading: string): string {
   return heading.toLowerCase().replace(/\(.*\)|[^a-z0-9]/g, "");
 }
 
+/** A column formatted as numbers saves 14 as "14.0". Three zeros could be a thousand, and stay. */
+export function withoutZeroDecimals(cell: string): string {
+  return cell.replace(/^(\d+)[.,]0{1,2}$/, "$1");
+}
+
 /** Finds the heading row among title rows, and gives the rows under it by field. */
 export async function readRows<Field extends string>(
   file: Uint8Array,

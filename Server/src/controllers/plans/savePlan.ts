@@ -1,5 +1,10 @@
 import { randomUUID } from "node:crypto";
-import type { PlannedStep, PlanStep, StepLabel } from "@chairtime/contract";
+import {
+  type PlannedStep,
+  type PlanStep,
+  stepChangeRefusal,
+  type StepLabel,
+} from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { refused } from "../../utils/problem";
@@ -33,9 +38,11 @@ export async function upsertSteps(
       (excluded.procedure_code, excluded.description, excluded.category_id, excluded.phase, excluded.site, excluded.position)`);
 }
 
-/** A step that has records may move in the plan, but stays what they say it was. */
+/** A step that has records or was withdrawn may move in the plan, but stays what it was. */
 function requireRecordsKept(stored: PlanStep[], rows: StepRow[]): void {
-  for (const step of stored.filter(({ hasRecords }) => hasRecords)) {
+  for (const step of stored) {
+    const fixed = stepChangeRefusal(step, "admin");
+    if (!fixed) continue;
     const index = rows.findIndex(({ id }) => id === step.id);
     const row = rows[index];
     if (!row && step.state === "planned")
@@ -46,8 +53,8 @@ function requireRecordsKept(stored: PlanStep[], rows: StepRow[]): void {
       );
     if (row && !sameWork(step, row))
       throw refused(
-        "step_has_entry",
-        "This step has an entry, so it cannot change.",
+        fixed.code,
+        fixed.detail,
         `planSteps.${index}.procedureCode`,
       );
   }

@@ -209,7 +209,9 @@ async function decideProposal(
   if (proposal.patientCase.studentId === write.actor.id)
     throw refused("own_work", "You cannot review your own work.");
   requireVersion(proposal.step, version);
-  return settleStep(write, proposal, reason ? "returned" : "accepted", reason);
+  // One with records can be neither changed nor removed, so it would wait on its student for ever.
+  const refusedAs = proposal.step.hasRecords ? "withdrawn" : "returned";
+  return settleStep(write, proposal, reason ? refusedAs : "accepted", reason);
 }
 
 export function acceptStep(
