@@ -1,125 +1,58 @@
-import type { CaseDetail, Person, StepFields } from "@chairtime/contract";
-import type { ReactElement } from "react";
+import type { CaseDetail } from "@chairtime/contract";
+import { type ReactElement, useState } from "react";
+import { useWatch } from "react-hook-form";
 import EditorPane from "../../components/forms/EditorPane";
 import PeopleField from "../../components/forms/PeopleField";
 import TextField from "../../components/forms/TextField";
-import { useApiForm } from "../../components/forms/useApiForm";
+import { type ApiForm, useApiForm } from "../../components/forms/useApiForm";
 import Columns from "../../components/layout/Columns";
+import { readStep } from "../../components/steps/stepValues";
+import StudentField from "../../components/steps/StudentField";
 import { useFinish } from "../../routes/panes";
+import { useRead } from "../../services/api/reads";
+import { useDebounced } from "../../services/useDebounced";
 import { t } from "../../translations/i18n";
-import PlanFields, { BLANK_STEP } from "./PlanFields";
+import { type CaseValues, mergeCase, valuesOf } from "./caseValues";
+import PlanFields from "./PlanFields";
 
-export interface CaseValues {
-  caseCode: string;
-  studentId: Person[];
-  preceptorId: Person[];
-  discipline: string;
-  chiefComplaint: string;
-  planSteps: StepFields[];
+function SuggestedStudent({ control }: Pick<ApiForm<CaseValues>, "control">): ReactElement {
+  const categories = useDebounced(useWatch({ control, name: "planSteps" }).map(({ category }) => category.trim().slice(0, 60)).join("\n"));
+  const suggestions = useRead("suggestStudents", { body: { plans: [categories.split("\n")] } }, { enabled: categories.trim() !== "", keepPrevious: true }).data?.items[0];
+  return <StudentField control={control} name="studentId" label={t("Student")} hint={t("Those who need this plan most are suggested first.")} suggestions={suggestions} />;
 }
 
-function valuesOf(detail?: CaseDetail): CaseValues {
-  if (!detail)
-    return {
-      caseCode: "",
-      studentId: [],
-      preceptorId: [],
-      discipline: "",
-      chiefComplaint: "",
-      planSteps: [BLANK_STEP],
-    };
-  const { caseCode, discipline, chiefComplaint, preceptorId, preceptorName } =
-    detail;
-  return {
-    caseCode,
-    discipline,
-    chiefComplaint,
-    studentId: [],
-    preceptorId: preceptorId
-      ? [{ id: preceptorId, fullName: preceptorName ?? "" }]
-      : [],
-    planSteps: detail.planSteps.map(
-      ({ id, procedureCode, description, category }) => ({
-        id,
-        procedureCode,
-        description,
-        category,
-      }),
-    ),
-  };
-}
-
-export default function CaseForm({
-  detail,
-}: {
-  detail?: CaseDetail;
-}): ReactElement {
+/** A new case, an existing one, or a walk-in for the student whose duty is `dutyId`. */
+export default function CaseForm({ detail, dutyId }: { detail?: CaseDetail; dutyId?: string }): ReactElement {
   const finish = useFinish(t("Case saved"));
-  const form = useApiForm<"createCase" | "editCase", CaseValues>({
-    endpoint: detail ? "editCase" : "createCase",
-    defaults: valuesOf(detail),
+  const [opened] = useState(() => valuesOf(detail));
+  const form = useApiForm<"createCase" | "editCase" | "openWalkIn", CaseValues>({
+    endpoint: detail ? "editCase" : dutyId ? "openWalkIn" : "createCase",
+    defaults: opened,
     version: detail?.version,
-    toCall({ studentId, preceptorId, ...values }, version) {
-      const body = { ...values, preceptorId: preceptorId[0]?.id ?? null };
-      return detail
-        ? { id: detail.id, body: { ...body, version } }
-        : { body: { ...body, studentId: studentId[0]?.id ?? "" } };
+    whenStale: t("Someone changed this case after you opened it. Save again to keep their changes and yours; where you both changed the same field, yours replaces theirs."),
+    toCall(typed, version) {
+      const { studentId, preceptorId, planSteps, ...values } = detail?.version === version ? mergeCase(opened, typed, valuesOf(detail)) : typed;
+      const body = { ...values, planSteps: planSteps.map(readStep), preceptorId: preceptorId[0]?.id ?? null };
+      if (detail) return { id: detail.id, body: { ...body, version } };
+      return dutyId ? { id: dutyId, body } : { body: { ...body, studentId: studentId[0]?.id ?? "" } };
     },
-    onSaved: ({ id }) =>
-      finish(detail ? undefined : { name: "Case", params: { id } }),
+    onSaved: ({ id }) => finish(detail ? undefined : { name: "Case", params: { id } }),
   });
   const { control } = form;
   return (
-    <EditorPane
-      title={detail ? t("Edit case") : t("New case")}
-      subtitle={detail?.studentName}
-      form={form}
-      submitLabel={t("Save case")}
-    >
+    <EditorPane title={detail ? t("Edit case") : dutyId ? t("Walk-in case") : t("New case")} subtitle={detail?.studentName} form={form} submitLabel={t("Save case")}>
       <Columns least={240}>
-        <TextField
-          control={control}
-          name="caseCode"
-          label={t("Case code")}
-          hint={t("The patient's code, never their name.")}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <TextField
-          control={control}
-          name="discipline"
-          label={t("Discipline")}
-        />
+        <TextField control={control} name="caseCode" label={t("Case code")} hint={t("The patient's code, never their name.")} autoCapitalize="characters" autoCorrect={false} />
+        <TextField control={control} name="discipline" label={t("Discipline")} />
       </Columns>
-      <Columns least={240}>
-        {!detail && (
-          <PeopleField
-            control={control}
-            name="studentId"
-            label={t("Student")}
-            role="student"
-          />
-        )}
-        <PeopleField
-          control={control}
-          name="preceptorId"
-          label={t("Preceptor (optional)")}
-          role="preceptor"
-        />
-      </Columns>
-      <TextField
-        control={control}
-        name="chiefComplaint"
-        label={t("Chief complaint")}
-        clinical
-        multiline
-      />
-      <PlanFields
-        control={control}
-        lockedIds={
-          detail?.procedureEntries.map((entry) => entry.planStepId) ?? []
-        }
-      />
+      <TextField control={control} name="chiefComplaint" label={t("Chief complaint")} clinical multiline />
+      <PlanFields form={form} lockedIds={detail?.planSteps.filter(({ hasRecords }) => hasRecords).map(({ id }) => id) ?? []} />
+      {!dutyId && (
+        <Columns least={240}>
+          {!detail && <SuggestedStudent control={control} />}
+          <PeopleField control={control} name="preceptorId" label={t("Preceptor (optional)")} role="preceptor" />
+        </Columns>
+      )}
     </EditorPane>
   );
 }

@@ -1,161 +1,73 @@
 import { formatMoment, type ProcedureEntry } from "@chairtime/contract";
-import { type ReactElement, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import ActionButton from "../../components/buttons/ActionButton";
-import ActionMenu from "../../components/buttons/ActionMenu";
 import LinkRow from "../../components/cards/LinkRow";
+import Panel from "../../components/cards/Panel";
 import RowGroup from "../../components/cards/RowGroup";
-import ConfirmSheet from "../../components/dialogs/ConfirmSheet";
-import EntryCard from "../../components/entries/EntryCard";
 import EntryChip from "../../components/entries/EntryChip";
+import EntryWork from "../../components/entries/EntryWork";
+import ReviewForm from "../../components/entries/ReviewForm";
 import LoadedPane from "../../components/layout/LoadedPane";
 import Pane from "../../components/layout/Pane";
 import Section from "../../components/layout/Section";
+import AddPhotoButton from "../../components/photos/AddPhotoButton";
+import UploadList from "../../components/photos/UploadList";
 import Callout from "../../components/states/Callout";
 import Words from "../../components/text/Words";
 import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import type { ScreenProps } from "../../routes/screenMap";
 import { useRead } from "../../services/api/reads";
-import { dots } from "../../services/wording";
+import { dots, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
+import EntryMenu from "./EntryMenu";
 
-function Shown({ entry }: { entry: ProcedureEntry }): ReactElement {
-  const [{ user, role, zone }, { open }] = [useViewer(), usePanes()];
-  const [sheet, setSheet] = useState<"revoke" | "addendum" | "withdraw">();
-  const onClose = (): void => setSheet(undefined);
-  const { id, version, status, withdrawn } = entry;
-  const [own, approved, returned] = [
-    entry.studentId === user.id,
-    status === "approved",
-    status === "returned" && !withdrawn,
-  ];
-
-  const menu = (
-    <ActionMenu
-      title={t("Entry actions")}
-      items={[
-        approved &&
-          (own || role === "preceptor") && {
-            icon: "plus",
-            label: t("Add an addendum"),
-            onPress: () => setSheet("addendum"),
-          },
-        approved &&
-          role === "preceptor" && {
-            icon: "undoVariant",
-            label: t("Revoke the approval"),
-            onPress: () => setSheet("revoke"),
-          },
-        !approved &&
-          !withdrawn &&
-          (own || role === "admin") && {
-            icon: "trashCanOutline",
-            label: t("Withdraw the entry"),
-            onPress: () => setSheet("withdraw"),
-          },
-      ]}
-    />
-  );
-
+function Shown({ entry, review, footer }: { entry: ProcedureEntry; review?: ReactNode; footer?: ReactNode }): ReactElement {
+  const [{ user, zone }, { open }] = [useViewer(), usePanes()];
+  const { id, caseId, status, withdrawn, reviewerName, reviewedAt } = entry;
+  const [own, returned] = [entry.studentId === user.id && !withdrawn, status === "returned" && !withdrawn];
   return (
     <Pane
-      title={entry.description}
+      title={workName(entry)}
       chip={<EntryChip entry={entry} />}
       subtitle={dots(entry.procedureCode, entry.category, entry.caseCode)}
-      actions={menu}
-      footer={
-        own &&
-        returned && (
-          <ActionButton
-            label={t("Edit and resubmit")}
-            onPress={() => open({ name: "EditEntry", params: { id } })}
-          />
-        )
-      }
+      actions={<EntryMenu entry={entry} />}
+      footer={footer ?? (own && returned && <ActionButton label={t("Edit and resubmit")} onPress={() => open({ name: "EditEntry", params: { id } })} />)}
     >
-      {returned && (
-        <Callout
-          kind="warning"
-          text={`${entry.reviewerName}: “${entry.reviewComment}”`}
-        />
-      )}
-      <EntryCard entry={entry} />
-      <RowGroup>
-        {entry.caseAvailable && (
-          <LinkRow
-            icon="toothOutline"
-            title={t("Open case {{caseCode}}", { caseCode: entry.caseCode })}
-            to={{ name: "Case", params: { id: entry.caseId } }}
-          />
-        )}
-      </RowGroup>
+      {returned && <Callout kind="warning" text={`${reviewerName}: “${entry.reviewComment}”`} />}
+      {status === "approved" && reviewedAt ? <Callout text={t("Signed by {{name}}, {{moment}}.", { name: reviewerName ?? "", moment: formatMoment(reviewedAt, zone) })} /> : null}
+      <Panel>
+        <EntryWork entry={entry} />
+        <UploadList caseId={caseId} />
+        {own && status !== "approved" && entry.caseAvailable && <AddPhotoButton caseId={caseId} entryId={id} />}
+      </Panel>
+      {review}
+      <RowGroup>{entry.caseAvailable && <LinkRow icon="toothOutline" title={t("Open case {{caseCode}}", { caseCode: entry.caseCode })} to={{ name: "Case", params: { id: caseId } }} />}</RowGroup>
       <Section title={t("History")}>
         {entry.history.map((event) => (
           <View key={event.id} className="border-l-2 border-line py-1 pl-3">
-            <Words size="label">
-              {t(`event.${event.kind}`, { name: event.actorName })}
-            </Words>
-            <Words size="tiny" tone="muted">
-              {formatMoment(event.at, zone)}
-            </Words>
-            {event.text && event.text !== entry.notes ? (
-              <Words size="small">{event.text}</Words>
-            ) : null}
+            <Words size="label">{t(`event.${event.kind}`, { name: event.actorName })}</Words>
+            <Words size="tiny" tone="muted">{formatMoment(event.at, zone)}</Words>
+            {event.text && event.text !== entry.notes ? <Words size="small">{event.text}</Words> : null}
           </View>
         ))}
       </Section>
-      {sheet === "addendum" && (
-        <ConfirmSheet
-          title={t("Add an addendum")}
-          text={t(
-            "The signed entry stays as it is, with your correction beneath it.",
-          )}
-          asks={t("Correction")}
-          confirm={t("Add")}
-          done={t("Addendum added")}
-          endpoint="addAddendum"
-          call={(text) => ({ id, body: { text } })}
-          onClose={onClose}
-        />
-      )}
-      {sheet === "revoke" && (
-        <ConfirmSheet
-          title={t("Revoke the approval?")}
-          text={t(
-            "The entry goes back to the student, its step reopens and its credit is removed.",
-          )}
-          asks={t("Reason")}
-          confirm={t("Revoke")}
-          done={t("Approval revoked")}
-          endpoint="revokeApproval"
-          call={(reason) => ({ id, body: { version, reason } })}
-          onClose={onClose}
-        />
-      )}
-      {sheet === "withdraw" && (
-        <ConfirmSheet
-          title={t("Withdraw the entry?")}
-          text={t(
-            "It stays in the log as withdrawn, and its step can be logged again.",
-          )}
-          confirm={t("Withdraw")}
-          done={t("Entry withdrawn")}
-          endpoint="withdrawEntry"
-          call={() => ({ id })}
-          onClose={onClose}
-        />
-      )}
     </Pane>
   );
 }
 
-export default function Entry({
-  params: { id },
-}: ScreenProps<"Entry">): ReactElement {
+export default function Entry({ params: { id } }: ScreenProps<"Entry">): ReactElement {
+  const { user } = useViewer();
   return (
     <LoadedPane title={t("Entry")} reading={useRead("getEntry", { id })}>
-      {(entry) => <Shown entry={entry} />}
+      {(entry) =>
+        entry.status === "submitted" && entry.supervisedByMe && entry.studentId !== user.id ? (
+          <ReviewForm entry={entry}>{(fields, buttons) => <Shown entry={entry} review={fields} footer={buttons} />}</ReviewForm>
+        ) : (
+          <Shown entry={entry} />
+        )
+      }
     </LoadedPane>
   );
 }

@@ -2,39 +2,46 @@ import type { Call, EndpointName, ReplyOf } from "@chairtime/contract";
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
+import { create } from "zustand";
+import type { Upload } from "../files/pickedFile";
 import { ApiError } from "./apiError";
 import { queryClient } from "./queryClient";
 import { request } from "./request";
 
+/** Goes up each time one of this user's writes has succeeded and its effects are on screen. */
+export const useWriteCount = create(() => 0);
+
+/** The one path for every write. After any answer, what is on screen is read again. */
+export async function sendWrite<Name extends EndpointName>(name: Name, call: Call<Name> & Upload, idempotencyKey: string, refreshes = true): Promise<ReplyOf<Name>> {
+  const refresh = (): Promise<void> | false => refreshes && queryClient.invalidateQueries();
+  try {
+    const reply = await request(name, call, { idempotencyKey });
+    await refresh();
+    useWriteCount.setState((count) => count + 1);
+    return reply;
+  } catch (error) {
+    if (error instanceof ApiError && !error.inconclusive) await refresh();
+    throw error;
+  }
+}
+
 export interface Writer<Name extends EndpointName> {
-  send(call: Call<Name>, name?: Name): Promise<ReplyOf<Name>>;
+  send(call: Call<Name> & Upload, name?: Name): Promise<ReplyOf<Name>>;
   pending: boolean;
 }
 
-/**
- * The one path for every write. Trying the same thing again after no answer reuses its
- * idempotency key, so it takes effect once. After any answer, what is on screen is read again.
- */
-export function useWrite<Name extends EndpointName>(
-  usualName: Name,
-  { refreshes = true } = {},
-): Writer<Name> {
+/** Trying the same thing again after no answer reuses its idempotency key, so it takes effect once. */
+export function useWrite<Name extends EndpointName>(usualName: Name, { refreshes = true } = {}): Writer<Name> {
   const unanswered = useRef<{ call: string; key: string }>(null);
   const { mutateAsync, isPending } = useMutation({
-    async mutationFn({ name, call }: { name: Name; call: Call<Name> }) {
+    mutationFn({ name, call }: { name: Name; call: Call<Name> & Upload }) {
       const sent = JSON.stringify([name, call]);
-      if (unanswered.current?.call !== sent)
-        unanswered.current = { call: sent, key: randomUUID() };
-      return request(name, call, { idempotencyKey: unanswered.current.key });
+      if (unanswered.current?.call !== sent) unanswered.current = { call: sent, key: randomUUID() };
+      return sendWrite(name, call, unanswered.current.key, refreshes);
     },
-    async onSettled(_, error) {
-      if (error instanceof ApiError && error.inconclusive) return;
-      unanswered.current = null;
-      if (refreshes) await queryClient.invalidateQueries();
+    onSettled(_, error) {
+      if (!(error instanceof ApiError && error.inconclusive)) unanswered.current = null;
     },
   });
-  return {
-    send: (call, name = usualName) => mutateAsync({ name, call }),
-    pending: isPending,
-  };
+  return { send: (call, name = usualName) => mutateAsync({ name, call }), pending: isPending };
 }

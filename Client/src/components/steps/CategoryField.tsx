@@ -2,10 +2,10 @@ import type { Category } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { View } from "react-native";
-import IconAction from "../../components/buttons/IconAction";
-import OptionSheet from "../../components/dialogs/OptionSheet";
-import type { FieldProps } from "../../components/forms/FieldFrame";
-import TextField from "../../components/forms/TextField";
+import IconAction from "../buttons/IconAction";
+import OptionSheet from "../dialogs/OptionSheet";
+import type { FieldProps } from "../forms/FieldFrame";
+import TextField from "../forms/TextField";
 import { t } from "../../translations/i18n";
 
 /** One of the school's categories, or a new one, which is pointed out so that a slip does not split a count. */

@@ -1,0 +1,82 @@
+import { LIVE_HEARTBEAT_MS, LIVE_PATH, LIVE_SIGNED_OUT, type LiveMessage, type Session } from "@chairtime/contract";
+import type { Query } from "@tanstack/react-query";
+import { create } from "zustand";
+import { queryClient } from "./queryClient";
+import { serverAddress } from "./serverAddress";
+
+const REFETCH_GAP_MS = 600;
+const LONGEST_RETRY_MS = 20_000;
+const PERSONAL = ["getHome", "getQueue", "listNotices", "listBookings", "getBooking", "listCases", "listEntries", "getEntry", "getProgress", "listTimeAway", "getDaySheet"];
+
+export const useLive = create(() => ({ connected: false }));
+
+export function isAffected({ everything, sessions = [], cases = [], mine }: LiveMessage, { queryKey, state }: Query): boolean {
+  const [name, call] = queryKey as [string, { id?: string } | undefined];
+  if (everything) return true;
+  if (name === "getSession") return Boolean(mine) || sessions.includes(call?.id ?? "");
+  if (name === "listSessions") return ((state.data ?? []) as Session[]).some(({ id }) => sessions.includes(id));
+  if (name === "listOpenSlots") return sessions.length > 0;
+  // Reading a case goes on its audit trail, so one is read again only if it changed or this user may have lost it.
+  if (name === "getCase" || name === "getTimeline") return cases.includes(call?.id ?? "") || (Boolean(mine) && cases.length === 0);
+  return Boolean(mine) && PERSONAL.includes(name);
+}
+
+/** Keeps a socket open until the returned function is called. Without it, screens still poll. */
+export function followLiveUpdates(token: string): () => void {
+  let socket: WebSocket;
+  let failures = 0;
+  let heard: LiveMessage[] = [];
+  const timers: Partial<Record<"retry" | "silence" | "gap", ReturnType<typeof setTimeout>>> = {};
+
+  // The first message acts at once; those that follow closely wait and act together.
+  function refetch(): void {
+    const messages = heard;
+    heard = [];
+    timers.gap = messages.length > 0 ? setTimeout(refetch, REFETCH_GAP_MS) : undefined;
+    if (messages.length > 0) void queryClient.invalidateQueries({ predicate: (query) => messages.some((message) => isAffected(message, query)) });
+  }
+
+  function hangUp(): void {
+    clearTimeout(timers.silence);
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+    useLive.setState({ connected: false });
+  }
+
+  function retry(): void {
+    hangUp();
+    // Spread out, so that a restarted server is not met by every tablet at once.
+    timers.retry = setTimeout(connect, Math.min(LONGEST_RETRY_MS, 500 * 2 ** failures++) * (0.5 + Math.random()));
+  }
+
+  function expectWord(): void {
+    clearTimeout(timers.silence);
+    timers.silence = setTimeout(retry, 2 * LIVE_HEARTBEAT_MS);
+  }
+
+  function connect(): void {
+    socket = new WebSocket(`${serverAddress() || location.origin}${LIVE_PATH}`.replace(/^http/, "ws"));
+    expectWord();
+    socket.onopen = () => socket.send(token);
+    socket.onmessage = ({ data }) => {
+      expectWord();
+      // Anything may have changed while there was no socket.
+      const message: LiveMessage = useLive.getState().connected ? JSON.parse(String(data)) : { everything: true };
+      useLive.setState({ connected: true });
+      failures = 0;
+      if (Object.keys(message).length > 0) heard.push(message);
+      if (!timers.gap) refetch();
+    };
+    socket.onclose = ({ code }) => {
+      // The read's 401 then signs the user out.
+      if (code === LIVE_SIGNED_OUT) void queryClient.invalidateQueries({ queryKey: ["getMe"] });
+      retry();
+    };
+  }
+
+  connect();
+  return () => {
+    hangUp();
+    Object.values(timers).forEach(clearTimeout);
+  };
+}
