@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { NavigationContainer } from "@react-navigation/native";
-import { type ReactElement, useMemo } from "react";
-import { useWindowDimensions } from "react-native";
+import { NavigationContainer, useIsFocused } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon, { type IconName } from "../components/icons/Icon";
 import Placeholder from "../components/states/Placeholder";
@@ -61,6 +61,16 @@ const CONTENTS: Record<
   },
 };
 
+/** A browser leaves the other tabs behind this one, where the Tab key would still reach their buttons. */
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  const inert = !useIsFocused();
+  return (
+    <View className="flex-1" {...(Platform.OS === "web" && { inert })}>
+      {children}
+    </View>
+  );
+}
+
 export default function RoleTabs(): ReactElement {
   const { role } = useViewer();
   const [scheme, { accent }, { bottom }, { width }] = [
@@ -115,7 +125,11 @@ export default function RoleTabs(): ReactElement {
       >
         {tabs.map((tab) => (
           <Tabs.Screen key={tab} name={tab}>
-            {() => <TabStack {...CONTENTS[tab]} />}
+            {() => (
+              <Scene>
+                <TabStack {...CONTENTS[tab]} />
+              </Scene>
+            )}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>

@@ -43,7 +43,7 @@ export type StackParams = {
   EditTerm: ById;
   BuildTerm: { termId?: string } | undefined;
   Closures: undefined;
-  NewClosure: { date?: string } | undefined;
+  NewClosure: { date?: string; clinicId?: string } | undefined;
   SwapPreceptor: undefined;
   Rotations: undefined;
   NewRotation: undefined;

@@ -9,7 +9,9 @@ const DAY_PATTERNS = [
   "M/d/yy",
   "M/d/yyyy",
   "yyyy-M-d",
+  "M-d-yy",
   "M-d-yyyy",
+  "M.d.yy",
   "M.d.yyyy",
   "MMM d, yyyy",
   "MMM d yyyy",
@@ -19,6 +21,8 @@ const DAY_PATTERNS = [
 
 /** A date as people in the US type it, to "YYYY-MM-DD". */
 export function readTypedDay(typed: string): string {
+  // A year of one digit is half typed, though "yy" would take it.
+  if (/[-/.]\d\s*$/.test(typed) && !/^\s*\d{4}/.test(typed)) return typed;
   const date = DAY_PATTERNS.map((pattern) =>
     parse(typed.trim(), pattern, new Date()),
   ).find((each) => isValid(each) && each.getFullYear() >= 1000);

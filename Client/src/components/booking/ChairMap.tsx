@@ -15,7 +15,7 @@ interface Props {
   onPick?(chair: number): void;
 }
 
-/** A large clinic shows only its first free chairs until asked for all. */
+/** A large clinic shows only the chosen chair and the first free ones until asked for all. */
 export default function ChairMap({
   chairCount,
   taken,
@@ -26,8 +26,11 @@ export default function ChairMap({
   const [width, setWidth] = useState(0);
   const all = Array.from({ length: chairCount }, (_, index) => index + 1);
   const folded = chairCount >= FOLDED_FROM && !unfolded;
+  const firstFree = all
+    .filter((chair) => !taken.includes(chair))
+    .slice(0, SHOWN_WHEN_FOLDED);
   const chairs = folded
-    ? all.filter((chair) => !taken.includes(chair)).slice(0, SHOWN_WHEN_FOLDED)
+    ? all.filter((chair) => chair === chosen || firstFree.includes(chair))
     : all;
 
   return (

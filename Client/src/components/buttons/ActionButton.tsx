@@ -26,6 +26,8 @@ const MODES = {
   link: "text",
 } as const;
 
+const PRESSED_SHADE = "rgba(0, 0, 0, 0.2)";
+
 export default function ActionButton({
   label,
   onPress,
@@ -57,6 +59,8 @@ export default function ActionButton({
               (({ color }) => <Icon name={icon} size={20} color={color} />)
         }
         buttonColor={kind === "approve" ? colors.approve : undefined}
+        // Paper would lighten a filled button under the pointer, and its white label would lose contrast.
+        rippleColor={MODES[kind] === "contained" ? PRESSED_SHADE : undefined}
         textColor={
           kind === "outline"
             ? colors.ink

@@ -3,10 +3,11 @@ import {
   useNavigation,
   usePreventRemove,
 } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { type FieldValues, useFormState } from "react-hook-form";
 import { View } from "react-native";
 import { isLeavingAfterSave } from "../../routes/panes";
+import { askBeforeUnload } from "../../services/unloading";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
 import Sheet from "../dialogs/Sheet";
@@ -42,6 +43,7 @@ export default function EditorPane<Values extends FieldValues>({
       ? navigation.dispatch(action)
       : setLeaving(action),
   );
+  useEffect(() => (isDirty ? askBeforeUnload() : undefined), [isDirty]);
   const stay = (): void => setLeaving(undefined);
 
   return (

@@ -9,6 +9,10 @@ export interface InputBoxProps extends TextInputProps {
   after?: ReactNode;
 }
 
+// In a browser, Tailwind's own pale grey wins over `placeholderTextColor`.
+const PLACEHOLDER =
+  "web:placeholder:text-mutedOnCard web:placeholder-shown:text-mutedOnCard";
+
 /** A filled field whose border turns red with focus. */
 export default function InputBox({
   invalid,
@@ -28,7 +32,7 @@ export default function InputBox({
         aria-invalid={invalid}
         placeholderTextColor={mutedOnCard}
         textAlignVertical={input.multiline ? "top" : "center"}
-        className={`min-w-0 flex-1 px-2.5 py-2.5 font-body text-[16px] text-ink web:outline-none ${input.multiline ? "min-h-[88px]" : ""}`}
+        className={`min-w-0 flex-1 px-2.5 py-2.5 font-body text-[16px] text-ink web:outline-none ${PLACEHOLDER} ${input.multiline ? "min-h-[88px]" : ""}`}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

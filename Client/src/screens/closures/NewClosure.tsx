@@ -30,7 +30,7 @@ export default function NewClosure({
     confirm: t("Close these days"),
     defaults: {
       name: "",
-      clinicId: "",
+      clinicId: params?.clinicId ?? "",
       ...showRange(fields.day.safeParse(params?.date).data ?? today),
     },
     toCall: (values) => ({

@@ -121,7 +121,8 @@ export default function Schedule(): ReactElement {
             {
               icon: "calendarRemoveOutline",
               label: t("Close a day"),
-              onPress: () => open({ name: "NewClosure", params: { date } }),
+              onPress: () =>
+                open({ name: "NewClosure", params: { date, clinicId } }),
             },
             {
               icon: "accountSwitchOutline",

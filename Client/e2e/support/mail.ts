@@ -1,0 +1,48 @@
+import { readdir, readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { vi } from "vitest";
+
+export interface Letter {
+  link: string;
+  code: string;
+}
+
+const messages = new Map<string, string>();
+
+async function messagesIn(folder: string): Promise<string[]> {
+  const paths = (await readdir(folder))
+    .filter((name) => name.endsWith(".eml"))
+    .sort()
+    .map((name) => join(folder, name));
+  for (const path of paths.filter((each) => !messages.has(each)))
+    // Undoes as much of quoted-printable as a link needs.
+    messages.set(
+      path,
+      (await readFile(path, "utf8"))
+        .replaceAll("=\r\n", "")
+        .replaceAll("=3D", "="),
+    );
+  return paths.map((path) => messages.get(path) ?? "");
+}
+
+/** Waits for a mail to that address whose subject starts so. */
+export function letterIn(
+  folder: string,
+  to: string,
+  subject: string,
+): Promise<Letter> {
+  return vi.waitFor(
+    async () => {
+      const text = (await messagesIn(folder)).findLast(
+        (each) =>
+          each.includes(`To: ${to}`) && each.includes(`Subject: ${subject}`),
+      );
+      if (!text) throw new Error(`No mail "${subject}" reached ${to}.`);
+      return {
+        link: /^http\S+/m.exec(text)?.[0] ?? "",
+        code: /in the app: (\d+)/.exec(text)?.[1] ?? "",
+      };
+    },
+    { timeout: 30_000, interval: 50 },
+  );
+}

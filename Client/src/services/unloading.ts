@@ -1,0 +1,4 @@
+/** A device closes an app without asking it. */
+export function askBeforeUnload(): () => void {
+  return () => undefined;
+}
