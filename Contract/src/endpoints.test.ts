@@ -10,11 +10,13 @@ test("no two endpoints share a name or a route", () => {
 });
 
 test("every PATCH carries the version that it started from", () => {
+  // A plan step is replaced whole, so it also needs its code.
+  const needed = { "PATCH /plan-steps/:id": { procedureCode: "D2391" } };
   for (const { route, body } of Object.values(endpoints).filter((each) =>
     each.route.startsWith("PATCH"),
   ))
     expect(
-      body.safeParse({}).error.issues.map(({ path }) => path),
+      body.safeParse(needed[route] ?? {}).error.issues.map(({ path }) => path),
       route,
     ).toEqual([["version"]]);
 });

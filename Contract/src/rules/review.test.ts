@@ -38,6 +38,7 @@ test.for([
         status: "in_treatment",
         stepCount,
         doneCount,
+        proposedCount: 0,
         toReviewCount: 0,
       })?.code,
     ).toBe(code);

@@ -47,11 +47,13 @@ const EXPECTED = `
   getRequirement       ok  ok  ok  ok  ok  404 404 404 401
   createRequirement    403 403 403 403 ok  403 403 ok  401
   editRequirement      403 403 403 403 ok  403 403 404 401
+  removeRequirement    403 403 403 403 ok  403 403 404 401
   listSessions         ok  404 ok  ok  ok  404 404 404 401
   listOpenSlots        ok  404 403 403 403 404 403 403 401
   getSession           ok  ok  ok  ok  ok  404 404 404 401
   createSession        403 403 403 403 ok  403 403 422 401
   editSession          403 403 403 403 ok  403 403 404 401
+  handOverSession      403 403 ok  403 403 403 404 403 401
   previewSessionEdit   403 403 403 403 ok  403 403 404 401
   cancelSession        403 403 403 403 ok  403 403 404 401
   previewSessionCancel 403 403 403 403 ok  403 403 404 401
@@ -76,6 +78,7 @@ const EXPECTED = `
   getBooking           ok  404 ok  404 ok  404 404 404 401
   requestBooking       ok  404 ok  404 ok  404 404 404 401
   approveBooking       403 403 ok  404 ok  403 404 404 401
+  approveBookings      403 403 ok  404 ok  403 404 404 401
   declineBooking       403 403 ok  404 ok  403 404 404 401
   cancelBooking        ok  404 ok  404 ok  404 404 404 401
   moveBooking          ok  404 ok  404 ok  404 404 404 401
@@ -92,6 +95,27 @@ const EXPECTED = `
   reopenCase           403 403 ok  404 ok  403 404 404 401
   transferCase         403 403 403 403 ok  403 403 404 401
   acceptCase           ok  404 403 403 ok  404 403 404 401
+  exportCases          ok  ok  ok  ok  ok  ok  ok  ok  401
+  listDisciplines      ok  ok  ok  ok  ok  ok  ok  ok  401
+  getTimeline          ok  404 ok  404 ok  404 404 404 401
+  openWalkIn           403 403 ok  404 ok  403 404 404 401
+  transferCases        403 403 403 403 ok  403 403 404 401
+  suggestStudents      403 403 403 403 ok  403 403 ok  401
+  addProgressNote      ok  404 403 403 403 404 403 403 401
+  listProcedures       ok  ok  ok  ok  ok  ok  ok  ok  401
+  addStep              ok  404 ok  404 ok  404 404 404 401
+  editStep             ok  404 ok  404 ok  404 404 404 401
+  removeStep           ok  404 ok  404 ok  404 404 404 401
+  acceptStep           403 403 ok  404 403 403 404 403 401
+  returnStep           403 403 ok  404 403 403 404 403 401
+  withdrawStep         403 403 ok  404 ok  403 404 404 401
+  addAttachment        ok  404 ok  404 ok  404 404 404 401
+  getPicture           ok  404 ok  404 ok  404 404 404 401
+  getThumbnail         ok  404 ok  404 ok  404 404 404 401
+  removeAttachment     ok  404 ok  404 ok  404 404 404 401
+  importProcedures     403 403 403 403 ok  403 403 ok  401
+  importCases          403 403 403 403 ok  403 403 422 401
+  importCredit         403 403 403 403 ok  403 403 422 401
   listEntries          ok  ok  ok  ok  ok  ok  ok  ok  401
   getEntry             ok  404 ok  404 ok  404 404 404 401
   logEntry             ok  404 403 403 403 404 403 403 401
@@ -101,8 +125,20 @@ const EXPECTED = `
   revokeApproval       403 403 ok  404 403 403 404 403 401
   withdrawEntry        ok  404 403 403 ok  404 403 404 401
   addAddendum          ok  404 ok  404 403 404 404 403 401
+  listSavedComments    403 403 ok  ok  403 403 ok  403 401
+  saveComment          403 403 ok  ok  403 403 ok  403 401
+  removeSavedComment   403 403 ok  404 403 403 404 403 401
+  callForCheck         ok  404 403 403 403 404 403 403 401
+  passCheck            403 403 ok  404 403 403 404 403 401
+  deferCheck           403 403 ok  404 403 403 404 403 401
+  withdrawCall         ok  404 403 403 403 404 403 403 401
+  endVisit             ok  404 ok  404 ok  404 404 404 401
   getProgress          ok  404 ok  ok  ok  404 404 404 401
+  exportProcedureLog   ok  404 ok  ok  ok  404 404 404 401
+  getClassGrid         403 403 ok  ok  ok  403 ok  ok  401
+  exportClassGrid      403 403 ok  ok  ok  403 ok  ok  401
   getHome              ok  ok  ok  ok  ok  ok  ok  ok  401
+  getQueue             403 403 ok  ok  ok  403 ok  ok  401
   listNotices          ok  ok  ok  ok  ok  ok  ok  ok  401
   readNotice           ok  404 404 404 404 404 404 404 401
   readAllNotices       ok  ok  ok  ok  ok  ok  ok  ok  401
@@ -130,6 +166,11 @@ const expected = Object.fromEntries(
     }),
 );
 
+/** A bulk approval answers 200 and repeats the ids it was given, so its one result stands for the answer. */
+function onlyResult({ items: [{ refusal }] }) {
+  return { status: refusal ? "404" : "ok", text: refusal ?? "" };
+}
+
 const test = base.extend({
   world: [
     async ({ server }, provide) => {
@@ -148,7 +189,10 @@ const test = base.extend({
       const answer = (caller, name, input) =>
         undone(server, () =>
           callers[caller][name](input).then(
-            (reply) => ({ status: "ok", text: JSON.stringify(reply) ?? "" }),
+            (reply) =>
+              name === "approveBookings"
+                ? onlyResult(reply)
+                : { status: "ok", text: JSON.stringify(reply) ?? "" },
             async (error) => ({
               status: String(error.status),
               text: JSON.stringify(await refusalOf(Promise.reject(error))),
@@ -186,6 +230,9 @@ test.for(Object.keys(endpoints))(
           "getCase",
           "getBooking",
           "getEntry",
+          "getPicture",
+          "passCheck",
+          "editStep",
           "leaveWaitlist",
           "removeTimeAway",
         ].map((read) => home.inputs[read].id),

@@ -114,7 +114,11 @@ test("no reference crosses schools", async ({ server, ana, session }) => {
     select conname::text from pg_constraint join owned here on here.id = conrelid join owned there on there.id = confrelid
     where contype = 'f' and here.attnum <> all(conkey) order by 1`);
   // A step is tied to its case, which is tied to the school.
-  expect(loose).toEqual([{ conname: "entries_step_fk" }]);
+  expect(loose).toEqual([
+    { conname: "entries_category_fk" },
+    { conname: "entries_step_fk" },
+    { conname: "progress_notes_step_fk" },
+  ]);
 });
 
 test("a step earns credit once, and nobody is their own reviewer", async ({

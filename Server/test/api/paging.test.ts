@@ -8,10 +8,15 @@ const cursorOf = (position) =>
 test("every list, read one item at a time, gives the same items as one page", async ({
   server,
 }) => {
-  const { people } = await addBusySchool(server);
+  const { people, inputs } = await addBusySchool(server);
+  await people.admin.importProcedures(inputs.importProcedures);
+  const readers = {
+    listNotices: people.owner,
+    listSavedComments: people.supervisor,
+  };
   for (const [name, { query }] of Object.entries(endpoints)) {
     if (!query?.shape.cursor) continue;
-    const list = (name === "listNotices" ? people.owner : people.admin)[name];
+    const list = (readers[name] ?? people.admin)[name];
     const whole = await list();
     const walked = [];
     for (let cursor; cursor !== null;) {

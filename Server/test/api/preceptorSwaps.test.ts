@@ -72,3 +72,21 @@ test("a deactivated preceptor's sessions can be handed over, once", async ({
   ]);
   await expect(admin.swapPreceptor(swap)).toBeRefused("no_sessions", "fromId");
 });
+
+test("a preceptor hands their own session, with its requests, to a colleague", async ({
+  preceptor,
+  otherPreceptor,
+  ana,
+  session,
+}) => {
+  await ana.book(session);
+  const handTo = ({ id }) =>
+    preceptor.handOverSession({ id: session.id, toId: id });
+  await expect(handTo(preceptor)).toBeRefused("same_person", "toId");
+  expect(await handTo(otherPreceptor)).toMatchObject({
+    preceptorIds: [otherPreceptor.id],
+    bookings: [],
+  });
+  expect((await otherPreceptor.getQueue()).requests.count).toBe(1);
+  await expect(handTo(otherPreceptor)).toBeRefused("forbidden");
+});

@@ -36,7 +36,7 @@ test("in the export, a name that begins with = opens as text", async ({
     clinicId: (await school.addClinic({ name: "=SUM(1,2)" })).id,
   });
   expect(await admin.exportChairUse(MARCH)).toBe(
-    '\uFEFFClinic,Week of,Offered,Booked,Waitlisted\r\n"\'=SUM(1,2)",2027-03-08,4,0,0\r\n',
+    '\uFEFFClinic,Week of,Offered,Booked,Waitlisted,Seen,Patient no-show,Patient cancelled,Student absent\r\n"\'=SUM(1,2)",2027-03-08,4,0,0,0,0,0,0\r\n',
   );
 });
 

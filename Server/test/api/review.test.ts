@@ -30,6 +30,7 @@ test("approval completes the step, starts treatment and raises the chart", async
     planSteps: [{ done: true }, { done: false }],
   });
   expect((await ana.getProgress({ id: ana.id })).items).toMatchObject([
+    { category: "Endodontics", approvedCount: 0 },
     { category: "Restorative", approvedCount: 1 },
   ]);
 });
@@ -170,7 +171,8 @@ test("revoking an approval returns the entry, reopens the step and the case, and
     planSteps: [{ done: false }, { done: true }],
   });
   expect((await ana.getProgress({ id: ana.id })).items).toMatchObject([
-    { category: "Endodontics" },
+    { category: "Endodontics", approvedCount: 1 },
+    { category: "Restorative", approvedCount: 0 },
   ]);
 });
 

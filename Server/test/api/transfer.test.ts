@@ -44,9 +44,12 @@ test("an administrator confirms for the student, and the case returns to treatme
     status: "in_treatment",
   });
   expect((await admin.getProgress({ id: ana.id })).items).toMatchObject([
-    { approvedCount: 1 },
+    { category: "Restorative", approvedCount: 1, plannedCount: 0 },
   ]);
-  expect((await admin.getProgress({ id: ben.id })).items).toEqual([]);
+  expect((await admin.getProgress({ id: ben.id })).items).toMatchObject([
+    { category: "Endodontics", approvedCount: 0, plannedCount: 2 },
+    { category: "Restorative", approvedCount: 0, plannedCount: 1 },
+  ]);
 });
 
 test("the former student keeps their own entries, which can be resubmitted and signed, and sees nothing newer", async ({
@@ -99,4 +102,30 @@ test("a case that is in a chair with its former student cannot be in a second on
   await expect(
     ben.swapBookingCase({ id: (await ben.book(later)).id, caseId: id }),
   ).toBeRefused("overlap", "caseId");
+});
+
+test("many cases are handed over all or not at all, with one notice for each person", async ({
+  school,
+  admin,
+  ana,
+  ben,
+}) => {
+  const transfers = [ana.case, await school.addCase(ana)].map(({ id }) => ({
+    caseId: id,
+    studentId: ben.id,
+  }));
+  await expect(
+    admin.transferCases({
+      transfers: transfers.with(1, { ...transfers[1], studentId: ana.id }),
+    }),
+  ).toBeRefused("same_student", "transfers.1.studentId");
+  expect(idsOf(await ana.listCases())).toHaveLength(2);
+  const before = await ben.notices();
+  expect(await admin.transferCases({ transfers })).toEqual({ caseCount: 2 });
+  expect(await ben.notices()).toEqual([
+    expect.stringContaining("2 cases"),
+    ...before,
+  ]);
+  expect((await ben.getHome()).cases.count).toBe(2);
+  expect((await admin.getHome()).stuckHandovers.count).toBe(2);
 });

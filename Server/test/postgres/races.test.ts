@@ -112,3 +112,30 @@ test("two administrators cannot deactivate each other", async ({ server }) => {
     ),
   ).toHaveLength(1);
 });
+
+test("two selections that overlap approve each request once, and tell the other who did", async ({
+  admin,
+  preceptor,
+  ana,
+  ben,
+  cy,
+  session,
+}) => {
+  const ids = [];
+  for (const student of [ana, ben, cy])
+    ids.push((await student.book(session)).id);
+  const replies = await Promise.all([
+    admin.approveBookings({ ids }),
+    preceptor.approveBookings({ ids: ids.toReversed() }),
+  ]);
+  const results = replies.flatMap(({ items }) => items);
+  expect(
+    results
+      .filter(({ refusal }) => !refusal)
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(ids.toSorted());
+  expect(
+    results.filter(({ refusal }) => /Joan Admin|Dr. Okafor/.test(refusal)),
+  ).toHaveLength(3);
+});

@@ -1,4 +1,6 @@
-import { addSchool, expect, refusalOf, test } from "../support/harness";
+import { LIVE_SIGNED_OUT } from "@chairtime/contract";
+import { addSchool, expect, PLAN, refusalOf, test } from "../support/harness";
+import { listenAs } from "../support/live";
 import { createDatabase } from "../support/postgres";
 import { startCommand, tempFolder } from "../support/process";
 
@@ -49,4 +51,31 @@ test("two processes can start together on an empty database", async ({
   onTestFinished(drop);
   for (const { origin } of await startTwo(url))
     expect((await fetch(`${origin}/health`)).status).toBe(200);
+});
+
+test("live updates cross processes, also after the listening connection is cut", async ({
+  server,
+  clock,
+}) => {
+  const year = new Date().getFullYear() + 1;
+  clock.set(`${year}-01-01 08:00`);
+  const student = await (await addSchool(server, { year })).addStudent();
+  const [writer, reader] = await startTwo(server.databaseUrl);
+  const { until, closed } = await listenAs(reader.origin, student);
+  const elsewhere = writer.clientWith(student.token);
+  async function expectToHearOfChange() {
+    await elsewhere.addStep({ id: student.case.id, ...PLAN[0] });
+    expect((await until(({ cases }) => cases?.length)).at(-1).cases).toEqual([
+      student.case.id,
+    ]);
+  }
+
+  await expectToHearOfChange();
+  await server.sql(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'listen %'",
+  );
+  await until(({ everything }) => everything);
+  await expectToHearOfChange();
+  await elsewhere.logout();
+  expect(await closed).toBe(LIVE_SIGNED_OUT);
 });

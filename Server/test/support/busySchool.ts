@@ -1,4 +1,5 @@
 import { dbOn } from "../../src/config/database";
+import { csv, plainPicture } from "./files";
 import { addSchool, newAddress, PLAN, ref } from "./school";
 import { at } from "./server";
 
@@ -69,6 +70,29 @@ export async function addBusySchool(server) {
     fullName: "New Person",
     role: "student",
   });
+  const duty = (await owner.listBookings()).items.find(({ caseId }) => !caseId);
+  const visitAt = async (from, to) =>
+    owner.book(await school.addSession({ day: "2027-03-01", from, to }), {
+      caseId: of.id,
+    });
+  const visit = await visitAt("08:15", "08:45");
+  const call = await owner.callForCheck({
+    id: (await visitAt("08:45", "09:15")).id,
+    kind: "start",
+  });
+  const step = { ...PLAN[0], phase: "urgent", site: "14 MO" };
+  const proposal = await owner.addStep({ id: of.id, ...step });
+  const photoFields = {
+    ownerType: "case",
+    ownerId: of.id,
+    entryId: submitted.id,
+    caption: "Before",
+    file: await plainPicture().jpeg().toBuffer(),
+  };
+  const photo = await owner.addAttachment(photoFields);
+  // Undoing a removal does not bring its files back.
+  const sparePhoto = await owner.addAttachment(photoFields);
+  const comment = await supervisor.saveComment({ text: "Well done" });
   const [notice] = (await owner.listNotices()).items;
 
   const { termId, firstDate, lastDate, ...pattern } =
@@ -157,12 +181,18 @@ export async function addBusySchool(server) {
       active: true,
     },
     getRequirement: id(requirement),
-    createRequirement: { category: "Surgery", requiredCount: 1 },
+    createRequirement: {
+      category: "Surgery",
+      requiredCount: 1,
+      cohortYear: 2028,
+    },
     editRequirement: {
       ...ref(requirement),
       category: "Surgery",
       requiredCount: 3,
     },
+    removeRequirement: id(requirement),
+    handOverSession: { ...id(session), toId: unrelated.id },
     listSessions: { ...period, personId: owner.id },
     listOpenSlots: { clinicId: clinic.id, movingBookingId: booking.id },
     getSession: id(session),
@@ -193,6 +223,7 @@ export async function addBusySchool(server) {
     getBooking: id(booking),
     requestBooking: { ...wish, sessionId: free.id, chairNumber: 3 },
     approveBooking: id(booking),
+    approveBookings: { ids: [booking.id] },
     declineBooking: { ...id(booking), reason: "No" },
     cancelBooking: { ...id(booking), reason: "No" },
     moveBooking: { ...id(booking), sessionId: free.id, chairNumber: 3 },
@@ -205,6 +236,53 @@ export async function addBusySchool(server) {
     joinWaitlist: { ...wish, sessionId: alsoFull.id },
     leaveWaitlist: id(place),
     listCases: { q: "P", studentId: owner.id },
+    exportCases: {
+      q: "P",
+      discipline: "Restorative",
+      preceptorId: supervisor.id,
+      attention: "to_review",
+    },
+    getTimeline: id(of),
+    openWalkIn: { ...id(duty), ...caseFields, preceptorId: undefined },
+    transferCases: {
+      transfers: [{ caseId: idle.id, studentId: classmate.id, note: "Note" }],
+    },
+    suggestStudents: { plans: [["Restorative"]] },
+    addProgressNote: { ...id(of), ...work, planStepId: of.planSteps[2].id },
+    listProcedures: { q: "D2" },
+    addStep: { ...id(of), ...step },
+    editStep: { ...ref(proposal), ...step },
+    removeStep: id(proposal),
+    acceptStep: ref(proposal),
+    returnStep: { ...ref(proposal), reason: "No" },
+    withdrawStep: { ...id(proposal), reason: "No" },
+    addAttachment: photoFields,
+    getPicture: id(photo),
+    getThumbnail: id(photo),
+    removeAttachment: id(sparePhoto),
+    importProcedures: {
+      preview: "false",
+      file: csv("Code,Description", "D2391,Composite"),
+    },
+    importCases: {
+      file: csv(
+        "Case,Student,Discipline,Complaint",
+        `NEW-2,${owner.email},Restorative,Ache`,
+      ),
+    },
+    importCredit: {
+      file: csv("Student,Category,Count", `${owner.email},Restorative,2`),
+    },
+    saveComment: { text: "Check the margin" },
+    removeSavedComment: id(comment),
+    callForCheck: { ...id(visit), kind: "start" },
+    passCheck: id(call),
+    deferCheck: { ...id(call), comment: "More" },
+    withdrawCall: id(call),
+    endVisit: { ...id(visit), outcome: "seen" },
+    exportProcedureLog: id(owner),
+    getClassGrid: { cohortYear: 2028 },
+    exportClassGrid: { cohortYear: 2028 },
     getCase: id(of),
     createCase: { ...caseFields, studentId: owner.id },
     editCase: {
@@ -217,10 +295,24 @@ export async function addBusySchool(server) {
     reopenCase: id(closed),
     transferCase: { ...id(idle), studentId: classmate.id, note: "Note" },
     acceptCase: id(handedOver),
-    listEntries: { caseId: of.id, studentId: owner.id },
+    listEntries: {
+      category: "Restorative",
+      caseId: of.id,
+      studentId: owner.id,
+    },
     getEntry: id(submitted),
-    logEntry: { ...work, caseId: of.id, planStepId: of.planSteps[2].id },
-    approveEntry: { ...ref(submitted), reviewComment: "Good" },
+    logEntry: {
+      actualStep: step,
+      competencyAttempt: true,
+      ...work,
+      caseId: of.id,
+      planStepId: of.planSteps[2].id,
+    },
+    approveEntry: {
+      ...ref(submitted),
+      reviewComment: "Good",
+      rating: "prompted",
+    },
     returnEntry: { ...ref(submitted), reviewComment: "More" },
     resubmitEntry: {
       ...ref(returned),
@@ -279,7 +371,7 @@ export function* placesIn(input, path = []) {
     const put = (other) =>
       Object.assign(Array.isArray(input) ? [] : {}, input, { [key]: other });
     yield { path: [...path, key].join("."), value, put };
-    if (typeof value === "object" && value)
+    if (typeof value === "object" && value && !Buffer.isBuffer(value))
       for (const inner of placesIn(value, [...path, key]))
         yield { ...inner, put: (other) => put(inner.put(other)) };
   }

@@ -30,6 +30,11 @@ function checkedReply(name, response) {
   const { reply, status = 200 } = endpoints[name];
   expect(response.statusCode).toBe(status);
   if (!reply) return void expect(response.body).toBe("");
+  if (reply === "image/*")
+    return {
+      mime: response.headers["content-type"],
+      bytes: response.rawPayload,
+    };
   const isJson = typeof reply !== "string";
   expect(response.headers["content-type"]).toContain(
     isJson ? "application/json" : reply,
@@ -37,10 +42,46 @@ function checkedReply(name, response) {
   return isJson ? parseExactly(reply, response.body) : response.body;
 }
 
-/** `input.id` fills the path; the rest is the query of a GET, and the body of anything else. */
+const BOUNDARY = "test-boundary-7d1a";
+
+/** The file is always named as a JPEG, since only its bytes may count. */
+function multipart({ file, ...fields }) {
+  const part = (disposition, content) => [
+    `--${BOUNDARY}\r\ncontent-disposition: form-data; ${disposition}\r\n\r\n`,
+    Buffer.isBuffer(content) ? content : String(content),
+    "\r\n",
+  ];
+  return Buffer.concat(
+    [
+      ...(file === undefined
+        ? []
+        : part('name="file"; filename="a.jpg"', file)),
+      ...Object.entries(fields).flatMap(([name, value]) =>
+        part(`name="${name}"`, value),
+      ),
+      `--${BOUNDARY}--\r\n`,
+    ].map((piece) => Buffer.from(piece)),
+  );
+}
+
+/** `input.id` fills the path; the rest is the query of a GET or an import, and the body of anything else. */
 export function requestFor(name, { id, ...rest } = {}, headers = {}) {
   const { method, path } = splitRoute(endpoints[name]);
   const url = path.replace(":id", id);
+  const given = Object.entries(rest).filter(([, value]) => value !== undefined);
+  const { upload, query } = endpoints[name];
+  if (upload) {
+    const search = given.filter(([key]) => query && key !== "file");
+    return {
+      method,
+      url: `${url}?${new URLSearchParams(search)}`,
+      headers: {
+        "content-type": `multipart/form-data; boundary=${BOUNDARY}`,
+        ...headers,
+      },
+      body: multipart(query ? { file: rest.file } : Object.fromEntries(given)),
+    };
+  }
   if (method !== "GET")
     return {
       method,
@@ -48,7 +89,6 @@ export function requestFor(name, { id, ...rest } = {}, headers = {}) {
       headers: { "content-type": "application/json", ...headers },
       body: JSON.stringify(rest),
     };
-  const given = Object.entries(rest).filter(([, value]) => value !== undefined);
   return { method, url: `${url}?${new URLSearchParams(given)}`, headers };
 }
 
@@ -71,10 +111,12 @@ export function clientOn(send, token) {
 export function overHttp(origin) {
   return async ({ url, ...request }) => {
     const response = await fetch(origin + url, request);
+    const rawPayload = Buffer.from(await response.arrayBuffer());
     return {
       statusCode: response.status,
       headers: Object.fromEntries(response.headers),
-      body: await response.text(),
+      body: rawPayload.toString(),
+      rawPayload,
     };
   };
 }

@@ -4,6 +4,7 @@ import { openServer } from "./server";
 
 export { expect } from "vitest";
 export * from "./client";
+export * from "./files";
 export * from "./school";
 export * from "./server";
 

@@ -1,6 +1,7 @@
 import { startSignIn } from "../../src/controllers/auth/signIn";
 import { addMember } from "../../src/controllers/people/members";
 import { createSchool } from "../../src/controllers/school/createSchool";
+import { plainPicture } from "./files";
 import { at, ZONE } from "./server";
 
 export const COMPLAINT = "A lower molar aches at night";
@@ -143,6 +144,16 @@ export async function addSchool(
       case: patientCase,
       book: (session, fields) => student.requestBooking(wish(session, fields)),
       wait: (session, fields) => student.joinWaitlist(wish(session, fields)),
+      addPhoto: async (fields, headers) =>
+        student.addAttachment(
+          {
+            ownerType: "case",
+            ownerId: patientCase.id,
+            file: await plainPicture().jpeg().toBuffer(),
+            ...fields,
+          },
+          headers,
+        ),
       log: ({ of = patientCase, step = 0, ...fields } = {}) =>
         student.logEntry({
           caseId: of.id,
@@ -171,6 +182,18 @@ export async function addSchool(
     async addSeries(fields) {
       const { sessionIds } = await admin.createSeries(seriesFields(fields));
       return Promise.all(sessionIds.map((id) => admin.getSession({ id })));
+    },
+    /** Rosters the student on every session of that Wednesday, and gives the first duty. */
+    async addDuty(student, day = `${year}-03-10`) {
+      await admin.createRotation({
+        name: "Urgent care",
+        clinicId: clinic.id,
+        studentIds: [student.id],
+        weekdays: [3],
+        firstDate: day,
+        lastDate: day,
+      });
+      return (await student.listBookings()).items.find(({ caseId }) => !caseId);
     },
     setRules: async (rules) =>
       admin.editSchool({

@@ -51,12 +51,15 @@ export async function openServer() {
   const app = await buildApp(services);
   const send = (request) => app.inject(request).finally(() => clock.advance(1));
   const letters = [];
+  let origin;
 
   return {
     services,
     clock,
     send,
     databaseUrl: url,
+    /** Also serves on a loopback port, and gives the address. */
+    listen: () => (origin ??= app.listen({ host: "127.0.0.1", port: 0 })),
     guest: clientOn(send),
     clientWith: (token) => clientOn(send, token),
     sql: (text, ...values) => driver.query(text, values),
