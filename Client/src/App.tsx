@@ -8,11 +8,13 @@ import Entrance from "./routes/Entrance";
 import { queryClient, watchDevice } from "./services/api/queryClient";
 import { startClock } from "./services/clock";
 import { restoreSignIn } from "./services/signIn";
+import { letSpaceToggle } from "./services/spaceKey";
 
 export default function App(): ReactElement {
   useEffect(() => void restoreSignIn(), []);
   useEffect(() => watchDevice(), []);
   useEffect(() => startClock(), []);
+  useEffect(() => letSpaceToggle(), []);
 
   return (
     <GestureHandlerRootView>

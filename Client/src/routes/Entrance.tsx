@@ -37,5 +37,5 @@ export default function Entrance(): ReactElement | null {
       <OpenLink key={link.token} token={link.token} onDone={dismissLink} />
     );
   if (token === undefined) return null;
-  return token ? <SignedIn key={token} /> : <SignIn />;
+  return token ? <SignedIn key={token} token={token} /> : <SignIn />;
 }

@@ -6,18 +6,28 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon, { type IconName } from "../components/icons/Icon";
 import Placeholder from "../components/states/Placeholder";
 import Words from "../components/text/Words";
-import { navigationTheme, useColors, useScheme } from "../provider/theme";
+import {
+  FONTS,
+  navigationTheme,
+  useColors,
+  useScheme,
+} from "../provider/theme";
 import { useViewer } from "../provider/viewer";
 import CaseList from "../screens/cases/CaseList";
 import Home from "../screens/home/Home";
 import More from "../screens/more/More";
 import Planning from "../screens/planning/Planning";
 import OwnProgress from "../screens/progress/OwnProgress";
-import StudentList from "../screens/progress/StudentList";
+import Chairs from "../screens/board/Chairs";
+import ClassProgress from "../screens/classProgress/ClassProgress";
+import Queue from "../screens/queue/Queue";
+import { queueCount } from "../screens/queue/queueItems";
+import { useRead } from "../services/api/reads";
+import { useSplit } from "./panes";
 import Schedule from "../screens/schedule/Schedule";
 import { t } from "../translations/i18n";
 import { linkingFor } from "./links";
-import { type TabName, tabsFor } from "./screenMap";
+import { type TabName, TABLET_ONLY_TABS, tabsFor } from "./screenMap";
 import TabStack, { type TabStackProps } from "./TabStack";
 
 const Tabs = createBottomTabNavigator();
@@ -35,6 +45,12 @@ const CONTENTS: Record<
 > = {
   Home: { List: Home, icons: ["homeOutline", "home"] },
   Schedule: { List: Schedule, icons: ["calendarOutline", "calendar"] },
+  Chairs: { List: Chairs, icons: ["viewGridOutline", "viewGrid"] },
+  Queue: {
+    List: Queue,
+    Idle: idle("clipboardCheckOutline", t("Choose something to see it here")),
+    icons: ["clipboardCheckOutline", "clipboardCheck"],
+  },
   Cases: {
     List: CaseList,
     Idle: idle("toothOutline", t("Choose a case")),
@@ -42,8 +58,7 @@ const CONTENTS: Record<
   },
   Progress: { List: OwnProgress, icons: ["chartBoxOutline", "chartBox"] },
   Students: {
-    List: StudentList,
-    Idle: idle("accountGroupOutline", t("Choose a student")),
+    List: ClassProgress,
     icons: ["accountGroupOutline", "accountGroup"],
   },
   Planning: {
@@ -73,7 +88,7 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
 
 export default function RoleTabs(): ReactElement {
   const { role } = useViewer();
-  const [scheme, { accent }, { bottom }, { width }] = [
+  const [scheme, { accent, tile }, { bottom }, { width }] = [
     useScheme(),
     useColors(),
     useSafeAreaInsets(),
@@ -82,6 +97,17 @@ export default function RoleTabs(): ReactElement {
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   const linking = useMemo(() => linkingFor(role), [role]);
   const tabs = tabsFor(role);
+  const folded = useSplit() ? [] : TABLET_ONLY_TABS[role];
+  const home = useRead("getHome", {}, { polled: true }).data;
+  // A student's own requests wait for someone else.
+  const waiting = home
+    ? queueCount(home) - (role === "student" ? home.requests.count : 0)
+    : 0;
+  const counts: Partial<Record<string, number>> = {
+    [role === "student" || folded.includes("Queue") ? "Home" : "Queue"]:
+      waiting,
+    More: home?.notices.count,
+  };
 
   return (
     <NavigationContainer
@@ -95,13 +121,30 @@ export default function RoleTabs(): ReactElement {
           headerShown: false,
           tabBarHideOnKeyboard: true,
           tabBarLabelPosition: "below-icon",
-          tabBarAccessibilityLabel: t(route.name),
+          tabBarAccessibilityLabel: counts[route.name]
+            ? `${t(route.name)}, ${counts[route.name]}`
+            : t(route.name),
+          tabBarBadge:
+            (counts[route.name] ?? 0) > 99
+              ? "99+"
+              : counts[route.name] || undefined,
+          tabBarBadgeStyle: {
+            backgroundColor: tile,
+            start: 22,
+            end: "auto",
+            color: "#FFFFFF",
+            fontFamily: FONTS.strong,
+            fontSize: 12,
+          },
+          tabBarItemStyle: folded.includes(route.name as TabName) && {
+            display: "none",
+          },
           tabBarStyle: {
             height: 60 + bottom,
             paddingTop: 2,
             paddingHorizontal: Math.max(
               0,
-              (width - tabs.length * TAB_WIDTH) / 2,
+              (width - (tabs.length - folded.length) * TAB_WIDTH) / 2,
             ),
           },
           tabBarIcon: ({ focused }) => (

@@ -1,5 +1,5 @@
 import { NOT_LINKED } from "@chairtime/contract";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useEffect, useMemo } from "react";
 import ActionButton from "../components/buttons/ActionButton";
 import Doorway from "../components/layout/Doorway";
 import Loaded from "../components/states/Loaded";
@@ -10,8 +10,9 @@ import { useSignIn } from "../services/signIn";
 import { signOut } from "../services/signOut";
 import { t } from "../translations/i18n";
 import RoleTabs from "./RoleTabs";
+import { followLiveUpdates } from "../services/api/liveUpdates";
 
-export default function SignedIn(): ReactElement {
+export default function SignedIn({ token }: { token: string }): ReactElement {
   const { data: user, ...me } = useRead("getMe", {});
   const { data: school, ...ownSchool } = useRead(
     "getSchool",
@@ -24,6 +25,11 @@ export default function SignedIn(): ReactElement {
         ? { user, role: user.role, school, zone: school.timezone }
         : undefined,
     [user, school],
+  );
+  const isMember = Boolean(user);
+  useEffect(
+    () => (isMember ? followLiveUpdates(token) : undefined),
+    [isMember, token],
   );
   const offerPassword = useSignIn((state) => state.offerPassword);
 

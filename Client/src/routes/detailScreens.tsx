@@ -11,13 +11,10 @@ import DaySheet from "../screens/daySheet/DaySheet";
 import Entry from "../screens/entry/Entry";
 import EditEntry from "../screens/entryEditor/EditEntry";
 import NewEntry from "../screens/entryEditor/NewEntry";
-import EntriesToReview from "../screens/home/EntriesToReview";
-import Requests from "../screens/home/Requests";
 import Notices from "../screens/notices/Notices";
 import OpenSlots from "../screens/openSlots/OpenSlots";
 import Password from "../screens/password/Password";
 import SwapPreceptor from "../screens/preceptorSwap/SwapPreceptor";
-import StudentList from "../screens/progress/StudentList";
 import StudentProgress from "../screens/progress/StudentProgress";
 import NewRotation from "../screens/rotations/NewRotation";
 import Rotations from "../screens/rotations/Rotations";
@@ -32,6 +29,17 @@ import Terms from "../screens/terms/Terms";
 import NewTimeAway from "../screens/timeAway/NewTimeAway";
 import TimeAway from "../screens/timeAway/TimeAway";
 import type { DetailName, ScreenProps } from "./screenMap";
+import Request from "../screens/request/Request";
+import Queue from "../screens/queue/Queue";
+import Board from "../screens/board/Board";
+import Chairs from "../screens/board/Chairs";
+import Timeline from "../screens/timeline/Timeline";
+import Handover from "../screens/handover/Handover";
+import Import from "../screens/imports/Import";
+import Procedures from "../screens/procedures/Procedures";
+import Requirements from "../screens/requirements/Requirements";
+import ClassProgress from "../screens/classProgress/ClassProgress";
+import CategoryEntries from "../screens/progress/CategoryEntries";
 
 export const DETAIL_SCREENS: {
   [Name in DetailName]: ComponentType<ScreenProps<Name>> | null;
@@ -40,15 +48,12 @@ export const DETAIL_SCREENS: {
   NewSession,
   EditSession,
   OpenSlots,
-  Requests,
   Case: CaseDetail,
   NewCase: () => <CaseForm />,
   EditCase,
   Entry,
   NewEntry,
   EditEntry,
-  EntriesToReview,
-  FindStudent: StudentList,
   StudentProgress,
   Notices,
   Password,
@@ -68,5 +73,17 @@ export const DETAIL_SCREENS: {
   ChairUse,
   DaySheet,
   SchoolSettings,
+  Request,
+  WholeQueue: Queue,
+  Board,
+  TodaysChairs: Chairs,
+  Timeline,
+  Handover,
+  Import,
+  Procedures,
+  Requirements,
+  ClassProgress,
+  CategoryEntries,
+  WalkIn: ({ params }) => <CaseForm dutyId={params.id} />,
   Missing: null,
 };

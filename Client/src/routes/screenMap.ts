@@ -1,17 +1,33 @@
-import { ADMIN, type Role, ROLES, STAFF, STUDENT } from "@chairtime/contract";
+import {
+  ADMIN,
+  type ImportKind,
+  type Role,
+  ROLES,
+  STAFF,
+  STUDENT,
+} from "@chairtime/contract";
 import type { ScheduleFilters } from "../services/preferences";
 
 export const TABS = {
   Home: { path: "", roles: ROLES },
   Schedule: { path: "schedule", roles: ROLES },
+  Chairs: { path: "chairs", roles: ["preceptor"] },
+  Queue: { path: "queue", roles: STAFF },
   Cases: { path: "cases", roles: ROLES },
   Progress: { path: "progress", roles: STUDENT },
-  Students: { path: "students", roles: ["preceptor"] },
+  Students: { path: "students", roles: STAFF },
   Planning: { path: "planning", roles: ADMIN },
   More: { path: "more", roles: ROLES },
 } satisfies Record<string, { path: string; roles: readonly Role[] }>;
 
 export type TabName = keyof typeof TABS;
+
+/** A phone has room for five tabs. These are under More there. */
+export const TABLET_ONLY_TABS: Record<Role, TabName[]> = {
+  student: [],
+  preceptor: ["Chairs", "Students"],
+  admin: ["Queue", "Students"],
+};
 
 interface ById {
   id: string;
@@ -24,15 +40,24 @@ export type StackParams = {
   NewSession: { date?: string; clinicId?: string } | undefined;
   EditSession: ById;
   OpenSlots: { caseId?: string; moving?: string } | undefined;
-  Requests: undefined;
+  Request: ById;
+  WholeQueue: undefined;
+  Board: ById;
+  TodaysChairs: undefined;
+  WalkIn: ById;
+  Timeline: ById;
+  Handover: { studentId?: string } | undefined;
+  Import: { kind: ImportKind };
+  Procedures: undefined;
+  Requirements: undefined;
   Case: ById;
   NewCase: undefined;
   EditCase: ById;
   Entry: ById;
   NewEntry: { caseId: string; stepId?: string; sessionId?: string };
   EditEntry: ById;
-  EntriesToReview: undefined;
-  FindStudent: undefined;
+  ClassProgress: undefined;
+  CategoryEntries: ById & { category: string };
   StudentProgress: ById;
   Notices: undefined;
   Password: undefined;
@@ -68,24 +93,48 @@ export interface ScreenProps<Name extends DetailName> {
 
 const STUDENT_OR_ADMIN = ["student", "admin"] as const;
 
-/** `tab` is where a bare link to the screen opens it. In any other tab its path starts with that tab's name. */
+/** `tab` is where a bare link to the screen opens it. In any other tab its path starts with that tab's name. A `wide` one takes a tablet's whole screen. */
 export const DETAILS: Record<
   DetailName,
-  { path: string; tab: TabName; roles: readonly Role[] }
+  { path: string; tab: TabName; roles: readonly Role[]; wide?: true }
 > = {
   Session: { path: "sessions/:id", tab: "Schedule", roles: ROLES },
   NewSession: { path: "sessions/new", tab: "Schedule", roles: ADMIN },
   EditSession: { path: "sessions/:id/edit", tab: "Schedule", roles: ADMIN },
   OpenSlots: { path: "open-slots", tab: "Schedule", roles: STUDENT },
-  Requests: { path: "requests", tab: "Home", roles: ROLES },
+  Request: { path: "requests/:id", tab: "Home", roles: STAFF },
+  WholeQueue: { path: "waiting", tab: "Home", roles: STAFF },
+  Board: {
+    path: "sessions/:id/board",
+    tab: "Schedule",
+    roles: STAFF,
+    wide: true,
+  },
+  TodaysChairs: {
+    path: "todays-chairs",
+    tab: "More",
+    roles: ["preceptor"],
+    wide: true,
+  },
+  WalkIn: { path: "duties/:id/walk-in", tab: "Cases", roles: STAFF },
+  Timeline: { path: "cases/:id/timeline", tab: "Cases", roles: ROLES },
+  Handover: { path: "hand-over", tab: "Cases", roles: ADMIN },
+  Import: { path: "import/:kind", tab: "Planning", roles: ADMIN },
+  Procedures: { path: "procedures", tab: "Planning", roles: ADMIN },
+  Requirements: { path: "requirements", tab: "Planning", roles: ADMIN },
   Case: { path: "cases/:id", tab: "Cases", roles: ROLES },
   NewCase: { path: "cases/new", tab: "Cases", roles: ADMIN },
   EditCase: { path: "cases/:id/edit", tab: "Cases", roles: ADMIN },
   Entry: { path: "entries/:id", tab: "Cases", roles: ROLES },
   NewEntry: { path: "cases/:caseId/log", tab: "Cases", roles: STUDENT },
   EditEntry: { path: "entries/:id/edit", tab: "Cases", roles: STUDENT },
-  EntriesToReview: { path: "to-review", tab: "Home", roles: STAFF },
-  FindStudent: { path: "find-student", tab: "More", roles: STAFF },
+  ClassProgress: {
+    path: "class-progress",
+    tab: "More",
+    roles: STAFF,
+    wide: true,
+  },
+  CategoryEntries: { path: "credit/:id", tab: "More", roles: ROLES },
   StudentProgress: { path: "progress/:id", tab: "More", roles: STAFF },
   Notices: { path: "notices", tab: "More", roles: ROLES },
   Password: { path: "password", tab: "More", roles: ROLES },

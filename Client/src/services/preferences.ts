@@ -13,12 +13,17 @@ interface Preferences {
   appearance: "system" | "light" | "dark";
   /** By user, with the school day on which they were chosen. */
   schedule: Record<string, ScheduleFilters & { chosenOn: string }>;
+  /** The chairs that a preceptor watches in a session, by user and session, latest first. */
+  ownChairs: { key: string; chairs?: number[] }[];
 }
 
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ appearance: "system", schedule: {} }), {
-    name: "chairtime.preferences",
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (): Preferences => ({ appearance: "system", schedule: {}, ownChairs: [] }),
+    {
+      name: "chairtime.preferences",
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+    },
+  ),
 );

@@ -4,7 +4,10 @@ import {
   formatDay,
   type Moment,
   type Person,
-  type PlanStep,
+  describeSite,
+  millis,
+  MINUTE_MS,
+  type StepLabel,
   schoolClock,
   schoolDay,
   type Span,
@@ -46,11 +49,26 @@ export function namesOf(people: Person[]): string {
   return people.map((person) => person.fullName).join(", ");
 }
 
-export function stepName({
-  procedureCode,
-  description,
-}: Pick<PlanStep, "procedureCode" | "description">): string {
-  return `${procedureCode} ${description}`;
+type Work = Pick<StepLabel, "description" | "site">;
+
+/** "Composite · tooth 14 MO" */
+export function workName({ description, site }: Work): string {
+  return dots(description, site && describeSite(site));
+}
+
+export function stepName(
+  step: Work & Pick<StepLabel, "procedureCode">,
+): string {
+  return `${step.procedureCode} ${workName(step)}`;
+}
+
+/** "3 min", "5 h" or "2 d" */
+export function waitedFor(since: Moment, now: number): string {
+  const minutes = Math.max(0, Math.floor((now - millis(since)) / MINUTE_MS));
+  if (minutes < 60) return t("{{minutes}} min", { minutes });
+  return minutes < 24 * 60
+    ? t("{{hours}} h", { hours: Math.floor(minutes / 60) })
+    : t("{{days}} d", { days: Math.floor(minutes / (24 * 60)) });
 }
 
 export function dots(...parts: (string | false | null | undefined)[]): string {

@@ -9,6 +9,7 @@ import {
 } from "../endpoint";
 import {
   chairNumber,
+  day,
   id,
   idList,
   idOf,
@@ -105,6 +106,9 @@ export const bookingEndpoints = defineEndpoints({
       sessionId: id.optional(),
       caseId: id.optional(),
       status: z.enum(BOOKING_STATUSES).optional(),
+      duty: z.enum(["true"]).optional(),
+      from: day.optional(),
+      to: day.optional(),
     }),
     reply: pageOf(booking),
   },

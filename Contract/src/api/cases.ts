@@ -258,7 +258,13 @@ export const caseEndpoints = defineEndpoints({
       transfers: z
         .array(transfer.extend({ caseId: id }))
         .min(1)
-        .max(LIMITS.pageSize),
+        .max(LIMITS.pageSize)
+        .refine(
+          (transfers) =>
+            new Set(transfers.map(({ caseId }) => caseId)).size ===
+            transfers.length,
+          "List each case once.",
+        ),
     }),
     reply: z.object({ caseCount: z.int() }),
   },

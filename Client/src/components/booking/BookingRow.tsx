@@ -4,25 +4,27 @@ import { useViewer } from "../../provider/viewer";
 import { dots, whenOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import LinkRow from "../cards/LinkRow";
-import StatusChip from "../cards/StatusChip";
+import BookingChip from "./BookingChip";
 
 /** A booking away from its session, which it opens. */
 export default function BookingRow({
   booking,
+  inCase,
 }: {
   booking: Booking;
+  inCase?: boolean;
 }): ReactElement {
   const { user, zone } = useViewer();
   return (
     <LinkRow
       title={whenOf(booking, zone)}
       subtitle={dots(
-        booking.studentId !== user.id && booking.studentName,
+        !inCase && booking.studentId !== user.id && booking.studentName,
         booking.clinicName,
         t("chair {{chair}}", { chair: booking.chairNumber }),
-        booking.caseCode ?? t("on duty"),
+        !inCase && (booking.caseCode ?? t("on duty")),
       )}
-      trailing={<StatusChip status={booking.status} />}
+      trailing={<BookingChip booking={booking} />}
       to={{ name: "Session", params: { id: booking.sessionId } }}
     />
   );

@@ -2,7 +2,13 @@ import { caseBookingRefusal, type CaseSummary } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useViewer } from "../../provider/viewer";
-import { dayOf, dots, stepName, unbroken } from "../../services/wording";
+import {
+  dayOf,
+  dots,
+  stepName,
+  unbroken,
+  workName,
+} from "../../services/wording";
 import { t } from "../../translations/i18n";
 import ChipsField from "../forms/ChipsField";
 import RadioField from "../forms/RadioField";
@@ -31,9 +37,7 @@ export default function CaseFields<Values extends CaseChoice>({
   const options = cases.map((each) => {
     const [refusal, next] = [caseBookingRefusal(each), each.openSteps[0]];
     const outlook = dots(
-      next
-        ? t("Next: {{step}}", { step: next.description })
-        : t("No steps left"),
+      next ? t("Next: {{step}}", { step: workName(next) }) : t("No steps left"),
       each.nextVisit &&
         unbroken(t("booked {{day}}", { day: dayOf(each.nextVisit, zone) })),
     );

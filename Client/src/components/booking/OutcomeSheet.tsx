@@ -5,14 +5,26 @@ import { useAction } from "../../services/api/useAction";
 import { t } from "../../translations/i18n";
 import OptionSheet from "../dialogs/OptionSheet";
 
-export default function OutcomeSheet({ booking: { id, outcome }, onClose }: { booking: Booking; onClose(): void }): ReactElement {
+export default function OutcomeSheet({
+  booking: { id, outcome },
+  onClose,
+}: {
+  booking: Booking;
+  onClose(): void;
+}): ReactElement {
   const { role } = useViewer();
   const end = useAction("endVisit");
-  const options = VISIT_OUTCOMES.filter((each) => role !== "student" || each !== "student_absent").map((value) => ({ value, label: t(`outcome.${value}`) }));
+  const options = VISIT_OUTCOMES.filter(
+    (each) => role !== "student" || each !== "student_absent",
+  ).map((value) => ({ value, label: t(`outcome.${value}`) }));
   return (
     <OptionSheet
       title={t("How did the visit end?")}
-      options={outcome ? [...options, { value: "" as const, label: t("It has not ended") }] : options}
+      options={
+        outcome
+          ? [...options, { value: "" as const, label: t("It has not ended") }]
+          : options
+      }
       value={outcome ?? undefined}
       onChoose={(chosen) => end.run({ id, body: { outcome: chosen || null } })}
       onClose={onClose}

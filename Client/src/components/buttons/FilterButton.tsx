@@ -17,14 +17,16 @@ export default function FilterButton({
   return (
     <Pressable
       role="button"
-      aria-label={`${name}: ${value}`}
+      aria-label={value ? `${name}: ${value}` : name}
       onPress={onPress}
       className="min-h-12 max-w-[230px] shrink flex-row items-center gap-1.5 rounded-medium bg-card px-3 active:opacity-70"
     >
       {icon && <Icon name={icon} />}
-      <Words numberOfLines={1} className="shrink">
-        {value}
-      </Words>
+      {value ? (
+        <Words numberOfLines={1} className="shrink">
+          {value}
+        </Words>
+      ) : null}
       {!icon && <Icon name="menuDown" />}
     </Pressable>
   );

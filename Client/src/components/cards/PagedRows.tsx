@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import type { PagedReading } from "../../services/api/reads";
+import type { Reading } from "../../services/api/reads";
 import Loaded from "../states/Loaded";
 import RowDivider from "./RowDivider";
 
 interface Props<Item> {
-  reading: PagedReading<Item>;
+  reading: Reading<Item[]> & { loadMore?(): void };
   row(item: Item): ReactElement;
   empty: ReactElement;
 }

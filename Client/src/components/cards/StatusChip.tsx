@@ -7,6 +7,7 @@ const LOOKS = {
   requested: "bg-waiting",
   submitted: "bg-waiting",
   transferred: "bg-waiting",
+  proposed: "bg-waiting",
   waitlisted: "bg-waiting",
   in_treatment: "bg-underWay",
   approved: "bg-done",

@@ -1,4 +1,4 @@
-import type { Call, EndpointName } from "@chairtime/contract";
+import { type Call, type EndpointName, refusal } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { announce } from "../../services/announcements";
 import { t } from "../../translations/i18n";
@@ -18,6 +18,8 @@ interface Props<Name extends EndpointName> {
   call(typed: string): Call<Name>;
   /** The label of a text field, where the action takes a reason or a note. */
   asks?: string;
+  /** The message for leaving that field blank, where the app asks for more than the API does. */
+  insists?: string;
   onClose(): void;
 }
 
@@ -30,12 +32,15 @@ export default function ConfirmSheet<Name extends EndpointName>({
   endpoint,
   call,
   asks,
+  insists,
   onClose,
 }: Props<Name>): ReactElement {
   const form = useApiForm({
     endpoint,
     defaults: { typed: "" },
     toCall: ({ typed }) => call(typed),
+    check: ({ typed }) =>
+      insists && !typed.trim() ? refusal("invalid", insists) : null,
     fieldFor: () => "typed",
     onSaved() {
       announce(done);

@@ -2,7 +2,7 @@ import type { Person, Role } from "@chairtime/contract";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useRead } from "../../services/api/reads";
 import { useDebounced } from "../../services/useDebounced";
-import { personDetail } from "../../services/wording";
+import { dots, personDetail } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
 import Row from "../cards/Row";
@@ -19,6 +19,8 @@ interface Props {
   role?: Role;
   chosen: Person[];
   multiple?: boolean;
+  /** Also lists people who were deactivated. */
+  formerToo?: boolean;
   onPick(person: Person): void;
   onClose(): void;
   /** Shortcuts above the search's results. */
@@ -30,6 +32,7 @@ export default function PeopleSheet({
   role,
   chosen,
   multiple,
+  formerToo,
   onPick,
   onClose,
   children,
@@ -37,7 +40,14 @@ export default function PeopleSheet({
   const [typed, setTyped] = useState("");
   const people = useRead(
     "listUsers",
-    { query: { q: useDebounced(typed), role, active: "true", limit: SHOWN } },
+    {
+      query: {
+        q: useDebounced(typed),
+        role,
+        active: formerToo ? undefined : "true",
+        limit: SHOWN,
+      },
+    },
     { keepPrevious: true },
   );
   const row = (person: Person, detail?: string): ReactElement => (
@@ -79,7 +89,15 @@ export default function PeopleSheet({
                 .map((person) => row(person))}
               {items
                 .filter((person) => person.role !== "admin")
-                .map((person) => row(person, personDetail(person)))}
+                .map((person) =>
+                  row(
+                    person,
+                    dots(
+                      personDetail(person),
+                      !person.active && t("deactivated"),
+                    ),
+                  ),
+                )}
             </RowGroup>
             {items.length === 0 && (
               <Words tone="muted">{t("Nobody has that name.")}</Words>

@@ -7,7 +7,11 @@ import EntryWork from "./EntryWork";
 import ReviewForm from "./ReviewForm";
 
 /** An entry to sign, inside its case. */
-export default function EntryCard({ entry }: { entry: ProcedureEntry }): ReactElement {
+export default function EntryCard({
+  entry,
+}: {
+  entry: ProcedureEntry;
+}): ReactElement {
   return (
     <ReviewForm entry={entry}>
       {(fields, buttons) => (

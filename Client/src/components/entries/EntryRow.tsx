@@ -1,22 +1,24 @@
 import type { EntrySummary } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { useViewer } from "../../provider/viewer";
-import { dayOf, dots } from "../../services/wording";
+import { dayOf, dots, workName } from "../../services/wording";
 import LinkRow from "../cards/LinkRow";
 import EntryChip from "./EntryChip";
 
 export default function EntryRow({
   entry,
+  inCase,
 }: {
   entry: EntrySummary;
+  inCase?: boolean;
 }): ReactElement {
   const { user, zone } = useViewer();
   return (
     <LinkRow
-      title={entry.description}
+      title={workName(entry)}
       subtitle={dots(
         entry.studentId !== user.id && entry.studentName,
-        entry.caseCode,
+        !inCase && entry.caseCode,
         dayOf(entry.performedAt, zone),
       )}
       trailing={<EntryChip entry={entry} />}

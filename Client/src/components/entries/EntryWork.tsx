@@ -10,19 +10,48 @@ import Words from "../text/Words";
 import SinceReturn from "./SinceReturn";
 
 /** Everything that a signature covers. */
-export default function EntryWork({ entry }: { entry: ProcedureEntry }): ReactElement {
+export default function EntryWork({
+  entry,
+}: {
+  entry: ProcedureEntry;
+}): ReactElement {
   const { zone } = useViewer();
   const { changedStep, competencyPassed, rating } = entry;
-  const attempt = entry.competencyAttempt && (competencyPassed === null ? t("Competency attempt") : competencyPassed ? t("Competency passed") : t("Competency not passed"));
+  const attempt =
+    entry.competencyAttempt &&
+    (competencyPassed === null
+      ? t("Competency attempt")
+      : competencyPassed
+        ? t("Competency passed")
+        : t("Competency not passed"));
   const marks = dots(attempt, rating && t(`rating.${rating}`));
   return (
     <>
       <View>
-        <Words size="small" tone="muted">{dots(entry.studentName, formatMoment(entry.performedAt, zone), entry.clinicName)}</Words>
+        <Words size="small" tone="muted">
+          {dots(
+            entry.studentName,
+            formatMoment(entry.performedAt, zone),
+            entry.clinicName,
+          )}
+        </Words>
         {marks ? <Words size="label">{marks}</Words> : null}
       </View>
-      {changedStep && <Callout kind="warning" text={t("Done instead: {{step}} ({{category}}). Approving changes the plan to match.", { step: stepName(changedStep), category: changedStep.category })} />}
-      {entry.addsStep && <Callout kind="warning" text={t("This step is not in the plan yet. Approving adds it.")} />}
+      {changedStep && (
+        <Callout
+          kind="warning"
+          text={t(
+            "Done instead: {{step}} ({{category}}). Approving changes the plan to match.",
+            { step: stepName(changedStep), category: changedStep.category },
+          )}
+        />
+      )}
+      {entry.addsStep && (
+        <Callout
+          kind="warning"
+          text={t("This step is not in the plan yet. Approving adds it.")}
+        />
+      )}
       <Words selectable>{entry.notes}</Words>
       <PhotoStrip photos={entry.attachments} />
       {entry.status === "submitted" && <SinceReturn entry={entry} />}

@@ -14,47 +14,103 @@ interface Review {
   competencyPassed: "passed" | "failed" | "";
 }
 
-const RATING_OPTIONS = RATINGS.map((value) => ({ value, label: t(`rating.${value}`) }));
+const RATING_OPTIONS = RATINGS.map((value) => ({
+  value,
+  label: t(`rating.${value}`),
+}));
 const VERDICTS = [
   { value: "passed", label: t("Passed") },
   { value: "failed", label: t("Not passed") },
 ];
 
-function ReviewFields({ control, competencyAttempt }: Pick<ApiForm<Review>, "control"> & { competencyAttempt: boolean }): ReactElement {
+function ReviewFields({
+  control,
+  competencyAttempt,
+}: Pick<ApiForm<Review>, "control"> & {
+  competencyAttempt: boolean;
+}): ReactElement {
   return (
     <>
-      {competencyAttempt && <ChoiceChips control={control} name="competencyPassed" label={t("Competency attempt")} options={VERDICTS} />}
-      <ChoiceChips control={control} name="rating" label={t("Rating (optional)")} options={RATING_OPTIONS} />
-      <CommentField control={control} name="reviewComment" label={t("Comment (needed to return)")} />
+      {competencyAttempt && (
+        <ChoiceChips
+          control={control}
+          name="competencyPassed"
+          label={t("Competency attempt")}
+          options={VERDICTS}
+        />
+      )}
+      <ChoiceChips
+        control={control}
+        name="rating"
+        label={t("Rating (optional)")}
+        options={RATING_OPTIONS}
+      />
+      <CommentField
+        control={control}
+        name="reviewComment"
+        label={t("Comment (needed to return)")}
+      />
     </>
   );
 }
 
 /** Gives its fields and its buttons to `children`, since a pane keeps the buttons in reach below what scrolls. */
-export default function ReviewForm({ entry, children }: { entry: ProcedureEntry; children(fields: ReactElement, buttons: ReactElement): ReactElement }): ReactElement {
+export default function ReviewForm({
+  entry,
+  children,
+}: {
+  entry: ProcedureEntry;
+  children(fields: ReactElement, buttons: ReactElement): ReactElement;
+}): ReactElement {
   const [returning, setReturning] = useState(false);
   const form = useApiForm<"approveEntry" | "returnEntry", Review>({
     endpoint: "approveEntry",
     defaults: { reviewComment: "", rating: "", competencyPassed: "" },
     toCall: ({ reviewComment, rating, competencyPassed }) => ({
       id: entry.id,
-      body: { version: entry.version, reviewComment, rating: rating || null, competencyPassed: competencyPassed ? competencyPassed === "passed" : null },
+      body: {
+        version: entry.version,
+        reviewComment,
+        rating: rating || null,
+        competencyPassed: competencyPassed
+          ? competencyPassed === "passed"
+          : null,
+      },
     }),
-    onSaved: ({ status }) => announce(status === "approved" ? t("Entry approved") : t("Entry returned")),
+    onSaved: ({ status }) =>
+      announce(
+        status === "approved" ? t("Entry approved") : t("Entry returned"),
+      ),
   });
   const decide = (endpoint: "approveEntry" | "returnEntry"): void => {
     setReturning(endpoint === "returnEntry");
     form.submitTo(endpoint);
   };
   return children(
-    <ReviewFields control={form.control} competencyAttempt={entry.competencyAttempt} />,
+    <ReviewFields
+      control={form.control}
+      competencyAttempt={entry.competencyAttempt}
+    />,
     <SubmitBar
-      form={{ ...form, submit: () => decide("approveEntry"), pending: form.pending && !returning }}
+      form={{
+        ...form,
+        submit: () => decide("approveEntry"),
+        pending: form.pending && !returning,
+      }}
       kind="approve"
       icon="check"
       label={t("Approve")}
       disabled={form.pending}
-      beside={<ActionButton grow kind="outline" label={t("Return")} busy={form.pending && returning} disabled={form.pending} onPress={() => decide("returnEntry")} />}
+      beside={
+        <ActionButton
+          grow
+          kind="outline"
+          label={t("Return")}
+          busy={form.pending && returning}
+          disabled={form.pending}
+          onPress={() => decide("returnEntry")}
+        />
+      }
     />,
   );
 }

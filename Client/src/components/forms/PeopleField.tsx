@@ -5,6 +5,9 @@ import { namesOf } from "../../services/wording";
 import PeopleSheet from "../dialogs/PeopleSheet";
 import FieldFrame, { type FieldProps } from "./FieldFrame";
 import PickerBox from "./PickerBox";
+import { t } from "../../translations/i18n";
+import Row from "../cards/Row";
+import RowGroup from "../cards/RowGroup";
 
 export function idsOf(people: Person[]): string[] {
   return people.map(({ id }) => id);
@@ -18,10 +21,14 @@ export default function PeopleField<Values extends FieldValues>({
   hint,
   role,
   multiple,
+  formerToo,
+  suggested = [],
   onChosen,
 }: FieldProps<Values, Person[]> & {
   role: Role;
   multiple?: boolean;
+  formerToo?: boolean;
+  suggested?: (Person & { detail: string })[];
   onChosen?(): void;
 }): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -53,9 +60,21 @@ export default function PeopleField<Values extends FieldValues>({
           role={role}
           chosen={chosen}
           multiple={multiple}
+          formerToo={formerToo}
           onPick={pick}
           onClose={() => setOpen(false)}
-        />
+        >
+          <RowGroup title={t("Suggested")}>
+            {suggested.map((person) => (
+              <Row
+                key={person.id}
+                title={person.fullName}
+                subtitle={person.detail}
+                onPress={() => pick(person)}
+              />
+            ))}
+          </RowGroup>
+        </PeopleSheet>
       )}
     </FieldFrame>
   );

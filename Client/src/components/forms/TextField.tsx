@@ -10,6 +10,7 @@ export interface TextFieldProps<Values extends FieldValues>
   clinical?: boolean;
   /** Rewrites the text in its usual form when the user leaves the field. */
   tidy?(typed: string): string;
+  onTyped?(typed: string): void;
 }
 
 export default function TextField<Values extends FieldValues>({
@@ -19,6 +20,7 @@ export default function TextField<Values extends FieldValues>({
   hint,
   clinical,
   tidy,
+  onTyped,
   ...input
 }: TextFieldProps<Values>): ReactElement {
   const {
@@ -39,7 +41,10 @@ export default function TextField<Values extends FieldValues>({
         ref={ref}
         aria-label={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(typed) => {
+          onChange(typed);
+          onTyped?.(typed);
+        }}
         onBlur={tidyUp}
         invalid={Boolean(error)}
         {...input}

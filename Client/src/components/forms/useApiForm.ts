@@ -7,7 +7,7 @@ import {
   type Refusal,
   type ReplyOf,
 } from "@chairtime/contract";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import {
   type DefaultValues,
   type FieldValues,
@@ -19,6 +19,7 @@ import {
 import { ApiError } from "../../services/api/apiError";
 import { useWrite } from "../../services/api/useWrite";
 import { t } from "../../translations/i18n";
+import { announceFailure } from "../../services/announcements";
 
 export interface ApiFormOptions<
   Name extends EndpointName,
@@ -28,6 +29,8 @@ export interface ApiFormOptions<
   defaults: Values;
   /** The record's latest version, where the form edits one. `toCall` gets the one that the user started from. */
   version?: number;
+  /** What to say when someone else saved first, if saving again does more than replace their change. */
+  whenStale?: string;
   toCall(values: Values, version: number): Call<Name>;
   /** A shared rule that needs more than the schema knows, such as the clinic's chairs. */
   check?(values: Values): Refusal | null | undefined;
@@ -61,6 +64,12 @@ export function useApiForm<
   const writer = useWrite(options.endpoint, { refreshes: options.refreshes });
   const [failure, setFailure] = useState<string>();
   const [startedFrom, setStartedFrom] = useState(options.version);
+
+  const onScreen = useRef(true);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
 
   function show(errors: Record<string, string>, fallback?: string): void {
     let unplaced: string | undefined;
@@ -98,15 +107,18 @@ export function useApiForm<
     try {
       await options.onSaved(await writer.send(call, name), call);
     } catch (error) {
+      // The reread after a refusal can take the form away, as when a colleague decided first.
+      if (!onScreen.current) return announceFailure(error as Error);
       if (!(error instanceof ApiError))
         return setFailure((error as Error).message);
       if (error.code !== "stale_version" || !options.version)
         return show(error.errors, error.message);
       setStartedFrom(undefined);
       setFailure(
-        t(
-          "Someone changed this after you opened it. Save again to replace their change, or close this form to see it.",
-        ),
+        options.whenStale ??
+          t(
+            "Someone changed this after you opened it. Save again to replace their change, or close this form to see it.",
+          ),
       );
     }
   }

@@ -10,6 +10,8 @@ interface Props {
   /** Which side gets the room. A wide list has the whole screen until a detail opens. */
   roomy: "list" | "detail";
   detailOpen: boolean;
+  /** The open detail needs the whole screen. */
+  covered: boolean;
   /** The stack of screens. It keeps its place in the tree at every size, so turning a tablet loses nothing typed. */
   children: ReactNode;
 }
@@ -19,11 +21,13 @@ export default function SplitView({
   list,
   roomy,
   detailOpen,
+  covered,
   children,
 }: Props): ReactElement {
   const narrowSide = useWindowDimensions().width >= 1100 ? 400 : 340;
   const hidden = roomy === "list" && !detailOpen;
-  const detail = roomy === "list" ? { width: narrowSide + 20 } : { flex: 1 };
+  const detail =
+    roomy === "list" && !covered ? { width: narrowSide + 20 } : { flex: 1 };
   return (
     <SafeAreaView edges={["top", "left", "right"]} style={{ flex: 1 }}>
       <KeyboardAvoidingView
@@ -33,7 +37,10 @@ export default function SplitView({
         {split && (
           <Animated.View
             entering={FadeIn.duration(120)}
-            style={roomy === "list" ? { flex: 1 } : { width: narrowSide }}
+            style={[
+              roomy === "list" ? { flex: 1 } : { width: narrowSide },
+              covered && { display: "none" },
+            ]}
           >
             {list}
           </Animated.View>
@@ -47,7 +54,7 @@ export default function SplitView({
                   {
                     display: hidden ? "none" : "flex",
                     margin: 12,
-                    marginLeft: 0,
+                    marginLeft: covered ? 12 : 0,
                     borderRadius: 14,
                     overflow: "hidden",
                   },

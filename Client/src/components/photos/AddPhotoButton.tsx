@@ -6,7 +6,13 @@ import ActionButton from "../buttons/ActionButton";
 import Sheet from "../dialogs/Sheet";
 import PhotoPicker from "./PhotoPicker";
 
-export default function AddPhotoButton({ caseId, entryId }: { caseId: string; entryId?: string }): ReactElement {
+export default function AddPhotoButton({
+  caseId,
+  entryId,
+}: {
+  caseId: string;
+  entryId?: string;
+}): ReactElement {
   const [open, setOpen] = useState(false);
   const [photos, setPhotos] = useState<PickedPhoto[]>([]);
   const upload = (): void => {
@@ -16,9 +22,25 @@ export default function AddPhotoButton({ caseId, entryId }: { caseId: string; en
   };
   return (
     <>
-      <ActionButton kind="outline" icon="cameraOutline" label={t("Add photo")} onPress={() => setOpen(true)} />
+      <ActionButton
+        kind="outline"
+        icon="cameraOutline"
+        label={t("Add photo")}
+        onPress={() => setOpen(true)}
+      />
       {open && (
-        <Sheet title={t("Add photo")} onClose={() => setOpen(false)} footer={photos.length > 0 && <ActionButton label={t("uploadPhotos", { count: photos.length })} onPress={upload} />}>
+        <Sheet
+          title={t("Add photo")}
+          onClose={() => setOpen(false)}
+          footer={
+            photos.length > 0 && (
+              <ActionButton
+                label={t("uploadPhotos", { count: photos.length })}
+                onPress={upload}
+              />
+            )
+          }
+        >
           <PhotoPicker photos={photos} onChange={setPhotos} />
         </Sheet>
       )}

@@ -1,6 +1,10 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { Image, View } from "react-native";
-import { HOW_TO_ALLOW, isPhotoAccessDenied, showSettings } from "../../services/photos/photoAccess";
+import {
+  HOW_TO_ALLOW,
+  isPhotoAccessDenied,
+  showSettings,
+} from "../../services/photos/photoAccess";
 import { type PickedPhoto, pickPhotos } from "../../services/photos/pickPhotos";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
@@ -11,7 +15,13 @@ import Callout from "../states/Callout";
 import Words from "../text/Words";
 
 /** Takes or chooses photos and their captions. Sending them is the caller's step. */
-export default function PhotoPicker({ photos, onChange }: { photos: PickedPhoto[]; onChange(photos: PickedPhoto[]): void }): ReactElement {
+export default function PhotoPicker({
+  photos,
+  onChange,
+}: {
+  photos: PickedPhoto[];
+  onChange(photos: PickedPhoto[]): void;
+}): ReactElement {
   const [denied, setDenied] = useState(false);
   const [failed, setFailed] = useState(false);
   useEffect(() => void isPhotoAccessDenied().then(setDenied), []);
@@ -19,37 +29,87 @@ export default function PhotoPicker({ photos, onChange }: { photos: PickedPhoto[
   function pick(source: "camera" | "library"): void {
     setFailed(false);
     pickPhotos(source).then(
-      (picked) => (picked === "denied" ? setDenied(true) : onChange([...photos, ...picked])),
+      (picked) =>
+        picked === "denied"
+          ? setDenied(true)
+          : onChange([...photos, ...picked]),
       () => setFailed(true),
     );
   }
 
   return (
     <View className="gap-3">
-      {denied && <Callout kind="warning" text={HOW_TO_ALLOW}>{showSettings && <ActionButton kind="outline" label={t("Open Settings")} onPress={() => void showSettings?.()} />}</Callout>}
-      {failed && <Callout kind="error" text={t("That could not be opened as a photo. Use a JPEG or PNG.")} />}
+      {denied && (
+        <Callout kind="warning" text={HOW_TO_ALLOW}>
+          {showSettings && (
+            <ActionButton
+              kind="outline"
+              label={t("Open Settings")}
+              onPress={() => void showSettings?.()}
+            />
+          )}
+        </Callout>
+      )}
+      {failed && (
+        <Callout
+          kind="error"
+          text={t("That could not be opened as a photo. Use a JPEG or PNG.")}
+        />
+      )}
       {photos.map((photo, index) => (
         <View key={photo.key} className="flex-row items-center gap-2">
           <View className="size-14 overflow-hidden rounded-small bg-line">
-            <Image source={{ uri: photo.file.uri }} alt={photo.file.name} style={{ flex: 1 }} />
+            <Image
+              source={{ uri: photo.file.uri }}
+              alt={photo.file.name}
+              style={{ flex: 1 }}
+            />
           </View>
           <View className="flex-1">
             <InputBox
-              aria-label={t("Caption of photo {{number}}", { number: index + 1 })}
+              aria-label={t("Caption of photo {{number}}", {
+                number: index + 1,
+              })}
               placeholder={t("Caption (optional)")}
               maxLength={200}
               value={photo.caption}
-              onChangeText={(caption) => onChange(photos.map((each) => (each === photo ? { ...photo, caption } : each)))}
+              onChangeText={(caption) =>
+                onChange(
+                  photos.map((each) =>
+                    each === photo ? { ...photo, caption } : each,
+                  ),
+                )
+              }
             />
           </View>
-          <IconAction icon="close" label={t("Leave out photo {{number}}", { number: index + 1 })} onPress={() => onChange(photos.filter((each) => each !== photo))} />
+          <IconAction
+            icon="close"
+            label={t("Leave out photo {{number}}", { number: index + 1 })}
+            onPress={() => onChange(photos.filter((each) => each !== photo))}
+          />
         </View>
       ))}
       <ButtonRow>
-        <ActionButton grow kind="outline" icon="cameraOutline" label={t("Camera")} onPress={() => pick("camera")} />
-        <ActionButton grow kind="outline" icon="imageOutline" label={t("Library")} onPress={() => pick("library")} />
+        <ActionButton
+          grow
+          kind="outline"
+          icon="cameraOutline"
+          label={t("Camera")}
+          onPress={() => pick("camera")}
+        />
+        <ActionButton
+          grow
+          kind="outline"
+          icon="imageOutline"
+          label={t("Library")}
+          onPress={() => pick("library")}
+        />
       </ButtonRow>
-      <Words size="tiny" tone="muted">{t("Keep the patient's name and face out of the picture and its caption.")}</Words>
+      <Words size="tiny" tone="muted">
+        {t(
+          "Keep the patient's name and face out of the picture and its caption.",
+        )}
+      </Words>
     </View>
   );
 }

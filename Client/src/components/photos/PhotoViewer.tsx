@@ -15,36 +15,87 @@ import Words from "../text/Words";
 import ZoomableImage from "./ZoomableImage";
 
 function Picture({ photo }: { photo: Attachment }): ReactElement {
-  return <Loaded reading={usePicture("getPicture", photo.id)}>{(uri) => <ZoomableImage uri={uri} label={photo.caption ?? t("Photo")} />}</Loaded>;
+  return (
+    <Loaded reading={usePicture("getPicture", photo.id)}>
+      {(uri) => <ZoomableImage uri={uri} label={photo.caption ?? t("Photo")} />}
+    </Loaded>
+  );
 }
 
-export default function PhotoViewer({ photos, openId, onOpen }: { photos: Attachment[]; openId?: string; onOpen(id?: string): void }): ReactElement | null {
+export default function PhotoViewer({
+  photos,
+  openId,
+  onOpen,
+}: {
+  photos: Attachment[];
+  openId?: string;
+  onOpen(id?: string): void;
+}): ReactElement | null {
   const [{ zone }, { top, bottom }] = [useViewer(), useSafeAreaInsets()];
   const [removing, setRemoving] = useState<string>();
   const index = photos.findIndex(({ id }) => id === openId);
   const photo = photos[index];
   if (!photo) return null;
   return (
-    <Modal aria-label={t("Photo")} onRequestClose={() => onOpen()} statusBarTranslucent navigationBarTranslucent supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}>
+    <Modal
+      aria-label={t("Photo")}
+      onRequestClose={() => onOpen()}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+    >
       <GestureHandlerRootView>
         <ColorScope>
-          <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+          <View
+            className="flex-1 bg-page"
+            style={{ paddingTop: top, paddingBottom: bottom }}
+          >
             <View className="flex-row items-center py-2 pl-4 pr-1">
               <View className="flex-1">
-                <Words size="strong" numberOfLines={2}>{photo.caption ?? t("Photo {{number}}", { number: index + 1 })}</Words>
-                <Words size="tiny" tone="muted">{dots(photo.uploaderName, formatMoment(photo.createdAt, zone))}</Words>
+                <Words size="strong" numberOfLines={2}>
+                  {photo.caption ??
+                    t("Photo {{number}}", { number: index + 1 })}
+                </Words>
+                <Words size="tiny" tone="muted">
+                  {dots(
+                    photo.uploaderName,
+                    formatMoment(photo.createdAt, zone),
+                  )}
+                </Words>
               </View>
-              {photo.removable && <IconAction icon="trashCanOutline" label={t("Remove photo")} onPress={() => setRemoving(photo.id)} />}
-              <IconAction icon="chevronLeft" label={t("Previous photo")} disabled={index === 0} onPress={() => onOpen(photos[index - 1]?.id)} />
-              <IconAction icon="chevronRight" label={t("Next photo")} disabled={index === photos.length - 1} onPress={() => onOpen(photos[index + 1]?.id)} />
-              <IconAction icon="close" label={t("Close")} onPress={() => onOpen()} />
+              {photo.removable && (
+                <IconAction
+                  icon="trashCanOutline"
+                  label={t("Remove photo")}
+                  onPress={() => setRemoving(photo.id)}
+                />
+              )}
+              <IconAction
+                icon="chevronLeft"
+                label={t("Previous photo")}
+                disabled={index === 0}
+                onPress={() => onOpen(photos[index - 1]?.id)}
+              />
+              <IconAction
+                icon="chevronRight"
+                label={t("Next photo")}
+                disabled={index === photos.length - 1}
+                onPress={() => onOpen(photos[index + 1]?.id)}
+              />
+              <IconAction
+                icon="close"
+                label={t("Close")}
+                onPress={() => onOpen()}
+              />
             </View>
             <Picture key={photo.id} photo={photo} />
           </View>
           {removing === photo.id && (
             <ConfirmSheet
               title={t("Remove this photo?")}
-              text={t("It is deleted for good. The case's timeline records who removed it.")}
+              text={t(
+                "It is deleted for good. The case's timeline records who removed it.",
+              )}
               confirm={t("Remove")}
               done={t("Photo removed")}
               endpoint="removeAttachment"

@@ -1,6 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { discardUpload, retryUpload, useUploads } from "../../services/photos/uploads";
+import {
+  discardUpload,
+  retryUpload,
+  useUploads,
+} from "../../services/photos/uploads";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
 import ButtonRow from "../layout/ButtonRow";
@@ -8,23 +12,53 @@ import Callout from "../states/Callout";
 import Words from "../text/Words";
 
 /** The photos that are on their way, or failed to get there. Without `caseId`, those of every case. */
-export default function UploadList({ caseId }: { caseId?: string }): ReactElement {
-  const uploads = useUploads((state) => state.uploads).filter((upload) => !caseId || upload.caseId === caseId);
+export default function UploadList({
+  caseId,
+}: {
+  caseId?: string;
+}): ReactElement {
+  const uploads = useUploads((state) => state.uploads).filter(
+    (upload) => !caseId || upload.caseId === caseId,
+  );
   return (
     <>
       {uploads.map(({ key, file: { name }, share, failure }) =>
         failure ? (
-          <Callout key={key} kind="error" text={t("{{name}} was not added. {{failure}}", { name, failure })}>
+          <Callout
+            key={key}
+            kind="error"
+            text={t("{{name}} was not added. {{failure}}", { name, failure })}
+          >
             <ButtonRow>
-              <ActionButton grow kind="outline" label={t("Discard")} onPress={() => discardUpload(key)} />
-              <ActionButton grow label={t("Try again")} onPress={() => retryUpload(key)} />
+              <ActionButton
+                grow
+                kind="outline"
+                label={t("Discard")}
+                onPress={() => discardUpload(key)}
+              />
+              <ActionButton
+                grow
+                label={t("Try again")}
+                onPress={() => retryUpload(key)}
+              />
             </ButtonRow>
           </Callout>
         ) : (
-          <View key={key} role="progressbar" aria-label={t("Uploading {{name}}", { name })} aria-valuenow={Math.round(100 * share)} className="gap-1">
-            <Words size="small" tone="muted" numberOfLines={1}>{t("Uploading {{name}}", { name })}</Words>
+          <View
+            key={key}
+            role="progressbar"
+            aria-label={t("Uploading {{name}}", { name })}
+            aria-valuenow={Math.round(100 * share)}
+            className="gap-1"
+          >
+            <Words size="small" tone="muted" numberOfLines={1}>
+              {t("Uploading {{name}}", { name })}
+            </Words>
             <View className="h-2 overflow-hidden rounded-full bg-line">
-              <View className="h-2 bg-underWay" style={{ width: `${100 * share}%` }} />
+              <View
+                className="h-2 bg-underWay"
+                style={{ width: `${100 * share}%` }}
+              />
             </View>
           </View>
         ),

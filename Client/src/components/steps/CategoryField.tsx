@@ -7,6 +7,7 @@ import OptionSheet from "../dialogs/OptionSheet";
 import type { FieldProps } from "../forms/FieldFrame";
 import TextField from "../forms/TextField";
 import { t } from "../../translations/i18n";
+import { useViewer } from "../../provider/viewer";
 
 /** One of the school's categories, or a new one, which is pointed out so that a slip does not split a count. */
 export default function CategoryField<Values extends FieldValues>({
@@ -14,6 +15,7 @@ export default function CategoryField<Values extends FieldValues>({
   ...props
 }: FieldProps<Values, string> & { categories: Category[] }): ReactElement {
   const { field } = useController(props);
+  const { role } = useViewer();
   const [open, setOpen] = useState(false);
   const typed: string = field.value;
   const known = categories.find(
@@ -24,7 +26,7 @@ export default function CategoryField<Values extends FieldValues>({
       <TextField
         {...props}
         hint={
-          typed.trim() && !known
+          typed.trim() && !known && role === "admin"
             ? t("This adds a new category to the school's list.")
             : undefined
         }

@@ -7,11 +7,33 @@ import type { FieldProps } from "../forms/FieldFrame";
 import PeopleField from "../forms/PeopleField";
 
 export function reasonFor({ needs, caseLoad }: Suggestion): string {
-  const lacking = needs.map(({ category, lacking: count }) => `${count} ${category}`).join(", ");
-  return dots(lacking ? t("Still needs {{lacking}}", { lacking }) : t("Needs none of this plan"), t("activeCases", { count: caseLoad }));
+  const lacking = needs
+    .map(({ category, lacking: count }) => `${count} ${category}`)
+    .join(", ");
+  return dots(
+    lacking
+      ? t("Still needs {{lacking}}", { lacking })
+      : t("Needs none of this plan"),
+    t("activeCases", { count: caseLoad }),
+  );
 }
 
 /** Who gets a case. The students who need its work most come first, each with the reason. */
-export default function StudentField<Values extends FieldValues>({ suggestions = [], ...field }: FieldProps<Values, Person[]> & { suggestions?: Suggestion[] }): ReactElement {
-  return <PeopleField {...field} role="student" suggested={suggestions.map((each) => ({ id: each.id, fullName: each.fullName, detail: reasonFor(each) }))} />;
+export default function StudentField<Values extends FieldValues>({
+  suggestions = [],
+  ...field
+}: FieldProps<Values, Person[]> & {
+  suggestions?: Suggestion[];
+}): ReactElement {
+  return (
+    <PeopleField
+      {...field}
+      role="student"
+      suggested={suggestions.map((each) => ({
+        id: each.id,
+        fullName: each.fullName,
+        detail: reasonFor(each),
+      }))}
+    />
+  );
 }

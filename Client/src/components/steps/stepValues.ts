@@ -8,12 +8,32 @@ export interface StepValues {
   site: string;
 }
 
-export const BLANK_STEP: StepValues = { procedureCode: "", description: "", category: "", phase: "", site: "" };
+export const BLANK_STEP: StepValues = {
+  procedureCode: "",
+  description: "",
+  category: "",
+  phase: "",
+  site: "",
+};
 
-export function showStep({ procedureCode, description, category, phase, site }: StepLabel & { phase?: Phase | null }): StepValues {
-  return { procedureCode, description, category, phase: phase ?? "", site: site ?? "" };
+export function showStep({
+  procedureCode,
+  description,
+  category,
+  phase,
+  site,
+}: StepLabel & { phase?: Phase | null }): StepValues {
+  return {
+    procedureCode,
+    description,
+    category,
+    phase: phase ?? "",
+    site: site ?? "",
+  };
 }
 
-export function readStep<Values extends StepValues>(values: Values): Omit<Values, "phase"> & StepFields {
+export function readStep<Values extends StepValues>(
+  values: Values,
+): Omit<Values, "phase"> & StepFields {
   return { ...values, phase: values.phase || null };
 }

@@ -8,28 +8,62 @@ import Tooth from "./Tooth";
 const LARGEST_TOOTH = 36;
 
 /** Both arches of one set of teeth. As a picker it has a row per quadrant, to keep each tooth large enough to tap. */
-export default function Dentition({ teeth, steps, picked, onPick }: { teeth: string[]; steps: Marked[]; picked?: string; onPick?(tooth: string): void }): ReactElement {
+export default function Dentition({
+  teeth,
+  steps,
+  picked,
+  onPick,
+}: {
+  teeth: string[];
+  steps: Marked[];
+  picked?: string;
+  onPick?(tooth: string): void;
+}): ReactElement {
   const [width, setWidth] = useState(0);
   const [half, quarter] = [teeth.length / 2, teeth.length / 4];
   const arches = [teeth.slice(0, half), teeth.slice(half).reverse()];
-  const rows = onPick ? arches.flatMap((arch) => [arch.slice(0, quarter), arch.slice(quarter)]) : arches;
+  const rows = onPick
+    ? arches.flatMap((arch) => [arch.slice(0, quarter), arch.slice(quarter)])
+    : arches;
   const size = Math.min(LARGEST_TOOTH, width / (rows[0]?.length ?? 1) - 1);
 
   return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} className="gap-0.5">
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      className="gap-0.5"
+    >
       {width > 0 &&
         rows.map((row, index) => (
           <View key={row[0]} className="flex-row">
             {row.map((tooth) => {
               const marks = marksOf(tooth, steps);
-              const number = <Words key="number" size={Object.keys(marks.faces).length > 0 ? "tinyStrong" : "tiny"} maxFontSizeMultiplier={1}>{tooth}</Words>;
+              const number = (
+                <Words
+                  key="number"
+                  size={
+                    Object.keys(marks.faces).length > 0 ? "tinyStrong" : "tiny"
+                  }
+                  maxFontSizeMultiplier={1}
+                >
+                  {tooth}
+                </Words>
+              );
               const drawing = <Tooth key="drawing" marks={marks} size={size} />;
               return onPick ? (
-                <Pressable key={tooth} role="radio" aria-checked={tooth === picked} aria-label={t("Tooth {{tooth}}", { tooth })} onPress={() => onPick(tooth)} className={`flex-1 items-center rounded-small active:opacity-50 ${tooth === picked ? "bg-line" : ""}`}>
+                <Pressable
+                  key={tooth}
+                  role="radio"
+                  aria-checked={tooth === picked}
+                  aria-label={t("Tooth {{tooth}}", { tooth })}
+                  onPress={() => onPick(tooth)}
+                  className={`flex-1 items-center rounded-small active:opacity-50 ${tooth === picked ? "bg-line" : ""}`}
+                >
                   {[number, drawing]}
                 </Pressable>
               ) : (
-                <View key={tooth} className="flex-1 items-center">{index === 0 ? [number, drawing] : [drawing, number]}</View>
+                <View key={tooth} className="flex-1 items-center">
+                  {index === 0 ? [number, drawing] : [drawing, number]}
+                </View>
               );
             })}
           </View>

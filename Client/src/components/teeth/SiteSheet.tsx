@@ -1,4 +1,15 @@
-import { type Area, AREAS, describeSite, formatSite, isFrontTooth, parseSite, PERMANENT_TEETH, PRIMARY_TEETH, type Surface, SURFACES } from "@chairtime/contract";
+import {
+  type Area,
+  AREAS,
+  describeSite,
+  formatSite,
+  isFrontTooth,
+  parseSite,
+  PERMANENT_TEETH,
+  PRIMARY_TEETH,
+  type Surface,
+  SURFACES,
+} from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { t } from "../../translations/i18n";
@@ -8,14 +19,35 @@ import Sheet from "../dialogs/Sheet";
 import ButtonRow from "../layout/ButtonRow";
 import Dentition from "./Dentition";
 
-const VIEWS = { permanent: t("Permanent"), primary: t("Primary"), area: t("Quadrant or arch") };
+const VIEWS = {
+  permanent: t("Permanent"),
+  primary: t("Primary"),
+  area: t("Quadrant or arch"),
+};
 
-export default function SiteSheet({ value, onChoose, onClose }: { value: string; onChoose(site: string): void; onClose(): void }): ReactElement {
+export default function SiteSheet({
+  value,
+  onChoose,
+  onClose,
+}: {
+  value: string;
+  onChoose(site: string): void;
+  onClose(): void;
+}): ReactElement {
   const [site, setSite] = useState(parseSite(value));
   const onTooth = site && "tooth" in site ? site : undefined;
-  const [view, setView] = useState<keyof typeof VIEWS>(site && !onTooth ? "area" : /^[A-T]/.test(onTooth?.tooth ?? "") ? "primary" : "permanent");
+  const [view, setView] = useState<keyof typeof VIEWS>(
+    site && !onTooth
+      ? "area"
+      : /^[A-T]/.test(onTooth?.tooth ?? "")
+        ? "primary"
+        : "permanent",
+  );
   const text = site ? formatSite(site) : "";
-  const surfaces: Surface[] = onTooth && isFrontTooth(onTooth.tooth) ? ["M", "I", "D", "F", "L"] : ["M", "O", "D", "B", "L"];
+  const surfaces: Surface[] =
+    onTooth && isFrontTooth(onTooth.tooth)
+      ? ["M", "I", "D", "F", "L"]
+      : ["M", "O", "D", "B", "L"];
   const choose = (chosen: string): void => {
     onChoose(chosen);
     onClose();
@@ -24,30 +56,88 @@ export default function SiteSheet({ value, onChoose, onClose }: { value: string;
   const footer = (
     <>
       {onTooth && (
-        <View role="group" aria-label={t("Surfaces")} className="flex-row flex-wrap justify-center gap-2">
+        <View
+          role="group"
+          aria-label={t("Surfaces")}
+          className="flex-row flex-wrap justify-center gap-2"
+        >
           {surfaces.map((surface) => (
-            <ToggleChip key={surface} label={surface} on={onTooth.surfaces.includes(surface)} onPress={() => setSite({ ...onTooth, surfaces: SURFACES.filter((each) => (each === surface) !== onTooth.surfaces.includes(each)) })} />
+            <ToggleChip
+              key={surface}
+              label={surface}
+              on={onTooth.surfaces.includes(surface)}
+              onPress={() =>
+                setSite({
+                  ...onTooth,
+                  surfaces: SURFACES.filter(
+                    (each) =>
+                      (each === surface) !== onTooth.surfaces.includes(each),
+                  ),
+                })
+              }
+            />
           ))}
         </View>
       )}
       <ButtonRow>
-        <ActionButton grow kind="outline" label={t("No site")} onPress={() => choose("")} />
-        <ActionButton grow label={text ? t("Use {{site}}", { site: describeSite(text) }) : t("Use")} disabled={!text} onPress={() => choose(text)} />
+        <ActionButton
+          grow
+          kind="outline"
+          label={t("No site")}
+          onPress={() => choose("")}
+        />
+        <ActionButton
+          grow
+          label={
+            text ? t("Use {{site}}", { site: describeSite(text) }) : t("Use")
+          }
+          disabled={!text}
+          onPress={() => choose(text)}
+        />
       </ButtonRow>
     </>
   );
 
   return (
     <Sheet title={t("Site")} onClose={onClose} footer={footer}>
-      <View role="radiogroup" aria-label={t("Kind of site")} className="flex-row flex-wrap gap-2">
-        {(Object.keys(VIEWS) as (keyof typeof VIEWS)[]).map((each) => <ToggleChip key={each} role="radio" label={VIEWS[each]} on={view === each} onPress={() => setView(each)} />)}
+      <View
+        role="radiogroup"
+        aria-label={t("Kind of site")}
+        className="flex-row flex-wrap gap-2"
+      >
+        {(Object.keys(VIEWS) as (keyof typeof VIEWS)[]).map((each) => (
+          <ToggleChip
+            key={each}
+            role="radio"
+            label={VIEWS[each]}
+            on={view === each}
+            onPress={() => setView(each)}
+          />
+        ))}
       </View>
       {view === "area" ? (
-        <View role="radiogroup" aria-label={VIEWS.area} className="flex-row flex-wrap gap-2">
-          {(Object.keys(AREAS) as Area[]).map((area) => <ToggleChip key={area} role="radio" label={AREAS[area]} on={text === area} onPress={() => setSite({ area })} />)}
+        <View
+          role="radiogroup"
+          aria-label={VIEWS.area}
+          className="flex-row flex-wrap gap-2"
+        >
+          {(Object.keys(AREAS) as Area[]).map((area) => (
+            <ToggleChip
+              key={area}
+              role="radio"
+              label={AREAS[area]}
+              on={text === area}
+              onPress={() => setSite({ area })}
+            />
+          ))}
         </View>
       ) : (
-        <Dentition teeth={view === "primary" ? PRIMARY_TEETH : PERMANENT_TEETH} steps={[{ site: text, done: false }]} picked={onTooth?.tooth} onPick={(tooth) => setSite({ tooth, surfaces: [] })} />
+        <Dentition
+          teeth={view === "primary" ? PRIMARY_TEETH : PERMANENT_TEETH}
+          steps={[{ site: text, done: false }]}
+          picked={onTooth?.tooth}
+          onPick={(tooth) => setSite({ tooth, surfaces: [] })}
+        />
       )}
     </Sheet>
   );

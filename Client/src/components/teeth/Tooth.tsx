@@ -12,19 +12,58 @@ const FACES: Record<Face, { points: string; middle: [number, number] }> = {
 };
 
 /** Planned work carries a dot, so that it differs from finished work by more than colour. */
-export default function Tooth({ marks, size }: { marks: ToothMarks; size: number }): ReactElement {
+export default function Tooth({
+  marks,
+  size,
+}: {
+  marks: ToothMarks;
+  size: number;
+}): ReactElement {
   const colors = useColors();
-  const fill = (mark?: Mark): string => (mark === "done" ? colors.done : mark === "planned" ? colors.underWay : "transparent");
+  const fill = (mark?: Mark): string =>
+    mark === "done"
+      ? colors.done
+      : mark === "planned"
+        ? colors.underWay
+        : "transparent";
   return (
     <Svg width={size} height={(size * 41) / 36} viewBox="0 0 36 41" aria-hidden>
       {(Object.keys(FACES) as Face[]).map((face) => (
         <G key={face}>
-          <Polygon points={FACES[face].points} fill={fill(marks.faces[face])} stroke={colors.outline} strokeLinejoin="round" />
-          {marks.faces[face] === "planned" && <Circle cx={FACES[face].middle[0]} cy={FACES[face].middle[1]} r={1.8} fill={colors.onChip} />}
+          <Polygon
+            points={FACES[face].points}
+            fill={fill(marks.faces[face])}
+            stroke={colors.outline}
+            strokeLinejoin="round"
+          />
+          {marks.faces[face] === "planned" && (
+            <Circle
+              cx={FACES[face].middle[0]}
+              cy={FACES[face].middle[1]}
+              r={1.8}
+              fill={colors.onChip}
+            />
+          )}
         </G>
       ))}
-      {marks.area && <Rect x={marks.area === "done" ? 0 : 8} y={37} width={marks.area === "done" ? 36 : 20} height={3.5} fill={fill(marks.area)} />}
-      {marks.extra && <Circle cx={31} cy={5} r={5} fill={fill(marks.extra)} stroke={colors.pane} />}
+      {marks.area && (
+        <Rect
+          x={marks.area === "done" ? 0 : 8}
+          y={37}
+          width={marks.area === "done" ? 36 : 20}
+          height={3.5}
+          fill={fill(marks.area)}
+        />
+      )}
+      {marks.extra && (
+        <Circle
+          cx={31}
+          cy={5}
+          r={5}
+          fill={fill(marks.extra)}
+          stroke={colors.pane}
+        />
+      )}
     </Svg>
   );
 }

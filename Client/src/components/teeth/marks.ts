@@ -1,4 +1,11 @@
-import { type Area, ordinaryTooth, parseSite, type PlanStep, quadrantOf, type Surface } from "@chairtime/contract";
+import {
+  type Area,
+  ordinaryTooth,
+  parseSite,
+  type PlanStep,
+  quadrantOf,
+  type Surface,
+} from "@chairtime/contract";
 
 export type Mark = "planned" | "done";
 export type Face = "top" | "bottom" | "left" | "right" | "centre";
@@ -16,7 +23,8 @@ export interface ToothMarks {
 function faceOf(surface: Surface, quadrant: Area): Face {
   const [upper, right] = [quadrant.startsWith("U"), quadrant.endsWith("R")];
   if (surface === "O" || surface === "I") return "centre";
-  if (surface === "M" || surface === "D") return (surface === "M") === right ? "right" : "left";
+  if (surface === "M" || surface === "D")
+    return (surface === "M") === right ? "right" : "left";
   return (surface === "L") === upper ? "bottom" : "top";
 }
 
@@ -24,13 +32,22 @@ function faceOf(surface: Surface, quadrant: Area): Face {
 export function marksOf(tooth: string, steps: Marked[]): ToothMarks {
   const quadrant = quadrantOf(tooth);
   const marks: ToothMarks = { faces: {} };
-  for (const step of [...steps].sort((one, other) => Number(other.done) - Number(one.done))) {
-    const [site, mark] = [parseSite(step.site ?? ""), step.done ? "done" : "planned"] as const;
+  for (const step of [...steps].sort(
+    (one, other) => Number(other.done) - Number(one.done),
+  )) {
+    const [site, mark] = [
+      parseSite(step.site ?? ""),
+      step.done ? "done" : "planned",
+    ] as const;
     if (!site) continue;
     if ("area" in site) {
-      if (site.area === quadrant || site.area === `${quadrant[0]}A`) marks.area = mark;
+      if (site.area === quadrant || site.area === `${quadrant[0]}A`)
+        marks.area = mark;
     } else if (site.tooth === tooth) {
-      const faces = site.surfaces.length > 0 ? site.surfaces.map((surface) => faceOf(surface, quadrant)) : (["top", "bottom", "left", "right", "centre"] as const);
+      const faces =
+        site.surfaces.length > 0
+          ? site.surfaces.map((surface) => faceOf(surface, quadrant))
+          : (["top", "bottom", "left", "right", "centre"] as const);
       for (const face of faces) marks.faces[face] = mark;
     } else if (ordinaryTooth(site.tooth) === tooth) {
       marks.extra = mark;

@@ -8,12 +8,21 @@ import { dots, namesOf, whenOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import BoardView from "./BoardView";
 
-export default function Board({ params: { id } }: ScreenProps<"Board">): ReactElement {
+export default function Board({
+  params: { id },
+}: ScreenProps<"Board">): ReactElement {
   const { zone } = useViewer();
   return (
-    <LoadedPane title={t("Chair board")} reading={useRead("getSession", { id }, { polled: true })}>
+    <LoadedPane
+      title={t("Chair board")}
+      reading={useRead("getSession", { id }, { polled: true })}
+    >
       {(session) => (
-        <Pane fixed title={session.clinicName} subtitle={dots(whenOf(session, zone), namesOf(session.preceptors))}>
+        <Pane
+          fixed
+          title={session.clinicName}
+          subtitle={dots(whenOf(session, zone), namesOf(session.preceptors))}
+        >
           <BoardView session={session} />
         </Pane>
       )}

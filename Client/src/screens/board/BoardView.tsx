@@ -21,46 +21,114 @@ const CALLS_WIDTH = 360;
 const TILE_WIDTH = 165;
 
 /** Who is waiting, longest first, beside every chair of the session. */
-export default function BoardView({ session, lead }: { session: SessionDetail; lead?: ReactNode }): ReactElement {
+export default function BoardView({
+  session,
+  lead,
+}: {
+  session: SessionDetail;
+  lead?: ReactNode;
+}): ReactElement {
   const { user, role } = useViewer();
   const [width, setWidth] = useState(0);
   const [opened, setOpened] = useState<number>();
   const key = `${user.id} ${session.id}`;
-  const own = usePreferences(({ ownChairs }) => ownChairs.find((choice) => choice.key === key)?.chairs);
-  const chooseOwn = (chairs?: number[]): void => usePreferences.setState(({ ownChairs }) => ({ ownChairs: [{ key, chairs }, ...ownChairs.filter((choice) => choice.key !== key)].slice(0, 20) }));
-  if (role !== "admin" && !session.preceptorIds.includes(user.id)) return <NotAvailable />;
+  const own = usePreferences(
+    ({ ownChairs }) => ownChairs.find((choice) => choice.key === key)?.chairs,
+  );
+  const chooseOwn = (chairs?: number[]): void =>
+    void usePreferences.setState(({ ownChairs }) => ({
+      ownChairs: [
+        { key, chairs },
+        ...ownChairs.filter((choice) => choice.key !== key),
+      ].slice(0, 20),
+    }));
+  if (role !== "admin" && !session.preceptorIds.includes(user.id))
+    return <NotAvailable />;
 
   const all = chairsOf(session);
   const chairs = all.filter(({ number }) => own?.includes(number) ?? true);
-  const calling = chairs.filter(({ waiting }) => waiting).sort((one, other) => (one.waiting?.position ?? 0) - (other.waiting?.position ?? 0));
-  const elsewhere = all.filter(({ waiting }) => waiting).length - calling.length;
+  const calling = chairs
+    .filter(({ waiting }) => waiting)
+    .sort(
+      (one, other) =>
+        (one.waiting?.position ?? 0) - (other.waiting?.position ?? 0),
+    );
+  const elsewhere =
+    all.filter(({ waiting }) => waiting).length - calling.length;
   const beside = width >= 2 * CALLS_WIDTH;
-  const columns = Math.max(2, Math.floor((beside ? width - CALLS_WIDTH : width) / TILE_WIDTH));
+  const columns = Math.max(
+    2,
+    Math.floor((beside ? width - CALLS_WIDTH : width) / TILE_WIDTH),
+  );
   const openChair = all.find(({ number }) => number === opened);
 
   const calls = (
     <View className="gap-3 pb-2">
-      <Section title={role === "preceptor" ? t("Waiting for you") : t("Waiting")} aside={String(calling.length)}>
-        {calling.map(({ booking, waiting, toSign }) => booking && waiting && <CallCard key={waiting.id} call={waiting} booking={booking} toSign={toSign} />)}
-        {calling.length === 0 && <Words tone="muted">{t("Nobody is waiting for a check.")}</Words>}
-        {elsewhere > 0 && <Words size="small" tone="muted">{t("{{elsewhere}} waiting at other chairs.", { elsewhere })}</Words>}
+      <Section
+        title={role === "preceptor" ? t("Waiting for you") : t("Waiting")}
+        aside={String(calling.length)}
+      >
+        {calling.map(
+          ({ booking, waiting, toSign }) =>
+            booking &&
+            waiting && (
+              <CallCard
+                key={waiting.id}
+                call={waiting}
+                booking={booking}
+                toSign={toSign}
+              />
+            ),
+        )}
+        {calling.length === 0 && (
+          <Words tone="muted">{t("Nobody is waiting for a check.")}</Words>
+        )}
+        {elsewhere > 0 && (
+          <Words size="small" tone="muted">
+            {t("{{elsewhere}} waiting at other chairs.", { elsewhere })}
+          </Words>
+        )}
       </Section>
       <RowGroup>
-        {chairs.map(({ toSign }) => toSign && <EntryRow key={toSign.id} entry={toSign} />)}
-        <LinkRow icon="calendarOutline" title={t("Bookings")} subtitle={t("{{bookedCount}} of {{capacity}} slots booked", { bookedCount: session.bookedCount, capacity: session.capacity })} to={{ name: "Session", params: { id: session.id } }} />
+        {chairs.map(
+          ({ toSign }) => toSign && <EntryRow key={toSign.id} entry={toSign} />,
+        )}
+        <LinkRow
+          icon="calendarOutline"
+          title={t("Bookings")}
+          subtitle={t("{{bookedCount}} of {{capacity}} slots booked", {
+            bookedCount: session.bookedCount,
+            capacity: session.capacity,
+          })}
+          to={{ name: "Session", params: { id: session.id } }}
+        />
       </RowGroup>
     </View>
   );
 
   return (
-    <View className="flex-1 gap-3" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      className="flex-1 gap-3"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <View className="flex-row flex-wrap items-center gap-2">
         {lead}
-        {role === "preceptor" && <OwnChairsFilter chairCount={session.chairCount} own={own} suggested={evenShare(session, all, user.id)} onChoose={chooseOwn} />}
+        {role === "preceptor" && (
+          <OwnChairsFilter
+            chairCount={session.chairCount}
+            own={own}
+            suggested={evenShare(session, all, user.id)}
+            onChoose={chooseOwn}
+          />
+        )}
       </View>
       {width > 0 && (
         <View className="flex-1 flex-row gap-3">
-          {beside && <ScrollView style={{ width: CALLS_WIDTH, flexGrow: 0 }}>{calls}</ScrollView>}
+          {beside && (
+            <ScrollView style={{ width: CALLS_WIDTH, flexGrow: 0 }}>
+              {calls}
+            </ScrollView>
+          )}
           <View className="-mx-1 flex-1">
             <FlashList
               key={columns}
@@ -68,17 +136,28 @@ export default function BoardView({ session, lead }: { session: SessionDetail; l
               numColumns={columns}
               keyExtractor={({ number }) => String(number)}
               maintainVisibleContentPosition={{ disabled: true }}
-              ListHeaderComponent={beside ? null : <View className="px-1">{calls}</View>}
+              ListHeaderComponent={
+                beside ? null : <View className="px-1">{calls}</View>
+              }
               renderItem={({ item }) => (
                 <View className="grow p-1">
-                  <ChairTile chair={item} onPress={() => setOpened(item.number)} />
+                  <ChairTile
+                    chair={item}
+                    onPress={() => setOpened(item.number)}
+                  />
                 </View>
               )}
             />
           </View>
         </View>
       )}
-      {openChair?.booking && <ChairSheet booking={openChair.booking} toSign={openChair.toSign} onClose={() => setOpened(undefined)} />}
+      {openChair?.booking && (
+        <ChairSheet
+          booking={openChair.booking}
+          toSign={openChair.toSign}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
     </View>
   );
 }

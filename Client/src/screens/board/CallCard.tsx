@@ -17,39 +17,100 @@ import { useNow } from "../../services/clock";
 import { dots, waitedFor, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
-function NotYetSheet({ id, onClose }: { id: string; onClose(): void }): ReactElement {
-  const form = useApiForm({ endpoint: "deferCheck", defaults: { comment: "" }, toCall: (body) => ({ id, body }), onSaved: onClose });
+function NotYetSheet({
+  id,
+  onClose,
+}: {
+  id: string;
+  onClose(): void;
+}): ReactElement {
+  const form = useApiForm({
+    endpoint: "deferCheck",
+    defaults: { comment: "" },
+    toCall: (body) => ({ id, body }),
+    onSaved: onClose,
+  });
   return (
-    <Sheet title={t("Not yet")} onClose={onClose} footer={<SubmitBar form={form} label={t("Send")} />}>
-      <CommentField control={form.control} name="comment" label={t("What is still to do")} />
+    <Sheet
+      title={t("Not yet")}
+      onClose={onClose}
+      footer={<SubmitBar form={form} label={t("Send")} />}
+    >
+      <CommentField
+        control={form.control}
+        name="comment"
+        label={t("What is still to do")}
+      />
     </Sheet>
   );
 }
 
-export default function CallCard({ call, booking, toSign }: { call: CheckCall; booking: Booking; toSign?: EntrySummary }): ReactElement {
+export default function CallCard({
+  call,
+  booking,
+  toSign,
+}: {
+  call: CheckCall;
+  booking: Booking;
+  toSign?: EntrySummary;
+}): ReactElement {
   const [{ role }, now, { open }] = [useViewer(), useNow(), usePanes()];
   const pass = useAction("passCheck");
   const [deferring, setDeferring] = useState(false);
-  const [entry, work] = [call.kind === "final" ? toSign : undefined, toSign ?? booking.plannedSteps[0]];
+  const [entry, work] = [
+    call.kind === "final" ? toSign : undefined,
+    toSign ?? booking.plannedSteps[0],
+  ];
   return (
-    <View role="group" aria-label={dots(t("Chair {{chair}}", { chair: booking.chairNumber }), t(`check.${call.kind}`))}>
+    <View
+      role="group"
+      aria-label={dots(
+        t("Chair {{chair}}", { chair: booking.chairNumber }),
+        t(`check.${call.kind}`),
+      )}
+    >
       <Panel>
         <View className="flex-row items-center gap-3">
-          <Words size="figure" className="min-w-9">{booking.chairNumber}</Words>
+          <Words size="figure" className="min-w-9">
+            {booking.chairNumber}
+          </Words>
           <View className="flex-1">
             <Words size="heading">{t(`check.${call.kind}`)}</Words>
-            <Words size="small" tone="muted">{dots(booking.studentName, work && workName(work))}</Words>
+            <Words size="small" tone="muted">
+              {dots(booking.studentName, work && workName(work))}
+            </Words>
           </View>
-          <StatusChip status="requested" label={waitedFor(call.createdAt, now)} />
+          <StatusChip
+            status="requested"
+            label={waitedFor(call.createdAt, now)}
+          />
         </View>
         {role === "preceptor" && (
           <ButtonRow>
-            <ActionButton grow kind="outline" label={t("Not yet")} onPress={() => setDeferring(true)} />
-            <ActionButton grow kind="approve" icon="check" label={entry ? t("Review") : t("Pass check")} busy={pass.pending} onPress={() => (entry ? open({ name: "Entry", params: { id: entry.id } }) : pass.run({ id: call.id }))} />
+            <ActionButton
+              grow
+              kind="outline"
+              label={t("Not yet")}
+              onPress={() => setDeferring(true)}
+            />
+            <ActionButton
+              grow
+              kind="approve"
+              icon="check"
+              label={entry ? t("Review") : t("Pass check")}
+              busy={pass.pending}
+              onPress={() =>
+                entry
+                  ? open({ name: "Entry", params: { id: entry.id } })
+                  : pass.run({ id: call.id })
+              }
+            />
           </ButtonRow>
         )}
       </Panel>
-      {deferring && <NotYetSheet id={call.id} onClose={() => setDeferring(false)} />}
+      {deferring && (
+        <NotYetSheet id={call.id} onClose={() => setDeferring(false)} />
+      )}
     </View>
   );
 }

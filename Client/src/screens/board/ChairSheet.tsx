@@ -1,4 +1,8 @@
-import { type Booking, type EntrySummary, outcomeRefusal } from "@chairtime/contract";
+import {
+  type Booking,
+  type EntrySummary,
+  outcomeRefusal,
+} from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import OutcomeSheet from "../../components/booking/OutcomeSheet";
 import Row from "../../components/cards/Row";
@@ -10,7 +14,15 @@ import { useNow } from "../../services/clock";
 import { dots, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
-export default function ChairSheet({ booking, toSign, onClose }: { booking: Booking; toSign?: EntrySummary; onClose(): void }): ReactElement {
+export default function ChairSheet({
+  booking,
+  toSign,
+  onClose,
+}: {
+  booking: Booking;
+  toSign?: EntrySummary;
+  onClose(): void;
+}): ReactElement {
   const [{ open }, now] = [usePanes(), useNow()];
   const [ending, setEnding] = useState(false);
   const { id, caseId, outcome } = booking;
@@ -20,16 +32,58 @@ export default function ChairSheet({ booking, toSign, onClose }: { booking: Book
     open(to);
   };
   return (
-    <Sheet title={dots(t("Chair {{chair}}", { chair: booking.chairNumber }), booking.studentName)} onClose={onClose}>
+    <Sheet
+      title={dots(
+        t("Chair {{chair}}", { chair: booking.chairNumber }),
+        booking.studentName,
+      )}
+      onClose={onClose}
+    >
       <RowGroup>
-        {toSign && <Row icon="clipboardTextOutline" title={t("Open the entry")} subtitle={workName(toSign)} onPress={go({ name: "Entry", params: { id: toSign.id } })} />}
-        {booking.status === "requested" && <Row icon="seatReclineExtra" title={t("Decide the request")} onPress={go({ name: "Request", params: { id } })} />}
-        {caseId ? (
-          <Row icon="toothOutline" title={t("Open case {{caseCode}}", { caseCode: booking.caseCode ?? "" })} subtitle={booking.plannedSteps.map(workName).join("; ")} onPress={go({ name: "Case", params: { id: caseId } })} />
-        ) : (
-          <Row icon="plus" title={t("Open a walk-in case")} onPress={go({ name: "WalkIn", params: { id } })} />
+        {toSign && (
+          <Row
+            icon="clipboardTextOutline"
+            title={t("Open the entry")}
+            subtitle={workName(toSign)}
+            onPress={go({ name: "Entry", params: { id: toSign.id } })}
+          />
         )}
-        <Row icon="checkCircleOutline" title={outcome ? t("Visit ended: {{outcome}}", { outcome: t(`outcome.${outcome}`) }) : t("End the visit")} subtitle={reason} disabled={Boolean(reason)} onPress={() => setEnding(true)} />
+        {booking.status === "requested" && (
+          <Row
+            icon="seatReclineExtra"
+            title={t("Decide the request")}
+            onPress={go({ name: "Request", params: { id } })}
+          />
+        )}
+        {caseId ? (
+          <Row
+            icon="toothOutline"
+            title={t("Open case {{caseCode}}", {
+              caseCode: booking.caseCode ?? "",
+            })}
+            subtitle={booking.plannedSteps.map(workName).join("; ")}
+            onPress={go({ name: "Case", params: { id: caseId } })}
+          />
+        ) : (
+          <Row
+            icon="plus"
+            title={t("Open a walk-in case")}
+            onPress={go({ name: "WalkIn", params: { id } })}
+          />
+        )}
+        <Row
+          icon="checkCircleOutline"
+          title={
+            outcome
+              ? t("Visit ended: {{outcome}}", {
+                  outcome: t(`outcome.${outcome}`),
+                })
+              : t("End the visit")
+          }
+          subtitle={reason}
+          disabled={Boolean(reason)}
+          onPress={() => setEnding(true)}
+        />
       </RowGroup>
       {ending && <OutcomeSheet booking={booking} onClose={onClose} />}
     </Sheet>

@@ -17,10 +17,34 @@ function Today({ sessions }: { sessions: Session[] }): ReactElement {
   const [{ zone }, now] = [useViewer(), useNow()];
   const [chosenId, setChosenId] = useState<string>();
   // The nearest session, so that one that runs over keeps the board until the next is closer.
-  const distance = ({ start, end }: Session): number => Math.max(0, millis(start) - now, now - millis(end));
-  const id = (sessions.find((each) => each.id === chosenId) ?? [...sessions].sort((one, other) => distance(one) - distance(other))[0])?.id ?? "";
-  const options = sessions.map((session) => ({ value: session.id, label: dots(session.clinicName, shortHoursOf(session, zone)) }));
-  return <Loaded reading={useRead("getSession", { id }, { polled: true })}>{(session) => <BoardView session={session} lead={<OptionFilter name={t("Session")} options={options} value={id} onChoose={setChosenId} />} />}</Loaded>;
+  const distance = ({ start, end }: Session): number =>
+    Math.max(0, millis(start) - now, now - millis(end));
+  const id =
+    (
+      sessions.find((each) => each.id === chosenId) ??
+      [...sessions].sort((one, other) => distance(one) - distance(other))[0]
+    )?.id ?? "";
+  const options = sessions.map((session) => ({
+    value: session.id,
+    label: dots(session.clinicName, shortHoursOf(session, zone)),
+  }));
+  return (
+    <Loaded reading={useRead("getSession", { id }, { polled: true })}>
+      {(session) => (
+        <BoardView
+          session={session}
+          lead={
+            <OptionFilter
+              name={t("Session")}
+              options={options}
+              value={id}
+              onChoose={setChosenId}
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
 }
 
 /** The board of whichever of a preceptor's sessions is on today. */
@@ -31,7 +55,17 @@ export default function Chairs(): ReactElement {
       <Loaded reading={useRead("getHome", {}, { polled: true })}>
         {({ today }) => {
           const sessions = today.filter(({ status }) => status === "scheduled");
-          return sessions.length > 0 ? <Today sessions={sessions} /> : <Placeholder icon="viewGridOutline" title={t("No sessions today")} text={t("On a clinic day, this shows your chairs and who is waiting for a check.")} />;
+          return sessions.length > 0 ? (
+            <Today sessions={sessions} />
+          ) : (
+            <Placeholder
+              icon="viewGridOutline"
+              title={t("No sessions today")}
+              text={t(
+                "On a clinic day, this shows your chairs and who is waiting for a check.",
+              )}
+            />
+          );
         }}
       </Loaded>
     </Frame>

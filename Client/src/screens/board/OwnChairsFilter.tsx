@@ -14,7 +14,12 @@ interface Props {
   onChoose(own?: number[]): void;
 }
 
-export default function OwnChairsFilter({ chairCount, own, suggested, onChoose }: Props): ReactElement {
+export default function OwnChairsFilter({
+  chairCount,
+  own,
+  suggested,
+  onChoose,
+}: Props): ReactElement {
   const [ticked, setTicked] = useState<number[]>();
   const choose = (chairs?: number[]): void => {
     onChoose(chairs);
@@ -22,19 +27,50 @@ export default function OwnChairsFilter({ chairCount, own, suggested, onChoose }
   };
   const footer = (
     <ButtonRow>
-      <ActionButton grow kind="outline" label={t("All chairs")} onPress={() => choose()} />
-      <ActionButton grow label={t("Only these")} disabled={!ticked?.length} onPress={() => choose(ticked)} />
+      <ActionButton
+        grow
+        kind="outline"
+        label={t("All chairs")}
+        onPress={() => choose()}
+      />
+      <ActionButton
+        grow
+        label={t("Only these")}
+        disabled={!ticked?.length}
+        onPress={() => choose(ticked)}
+      />
     </ButtonRow>
   );
   return (
     <>
-      <FilterButton name={t("Chairs")} value={own ? t("My chairs") : t("All chairs")} onPress={() => setTicked(own ?? suggested)} />
+      <FilterButton
+        name={t("Chairs")}
+        value={own ? t("My chairs") : t("All chairs")}
+        onPress={() => setTicked(own ?? suggested)}
+      />
       {ticked && (
-        <Sheet title={t("Which chairs are yours?")} onClose={() => setTicked(undefined)} footer={footer}>
+        <Sheet
+          title={t("Which chairs are yours?")}
+          onClose={() => setTicked(undefined)}
+          footer={footer}
+        >
           <View className="flex-row flex-wrap gap-2">
-            {Array.from({ length: chairCount }, (_, index) => index + 1).map((chair) => (
-              <ToggleChip key={chair} label={String(chair)} on={ticked.includes(chair)} onPress={() => setTicked(ticked.includes(chair) ? ticked.filter((each) => each !== chair) : [...ticked, chair])} />
-            ))}
+            {Array.from({ length: chairCount }, (_, index) => index + 1).map(
+              (chair) => (
+                <ToggleChip
+                  key={chair}
+                  label={String(chair)}
+                  on={ticked.includes(chair)}
+                  onPress={() =>
+                    setTicked(
+                      ticked.includes(chair)
+                        ? ticked.filter((each) => each !== chair)
+                        : [...ticked, chair],
+                    )
+                  }
+                />
+              ),
+            )}
           </View>
         </Sheet>
       )}

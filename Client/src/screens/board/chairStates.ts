@@ -1,4 +1,10 @@
-import { type Booking, type CheckCall, type EntrySummary, isLive, type SessionDetail } from "@chairtime/contract";
+import {
+  type Booking,
+  type CheckCall,
+  type EntrySummary,
+  isLive,
+  type SessionDetail,
+} from "@chairtime/contract";
 
 export interface Chair {
   number: number;
@@ -9,8 +15,15 @@ export interface Chair {
   toSign?: EntrySummary;
 }
 
-export function chairsOf({ chairCount, bookings, calls, entries }: SessionDetail): Chair[] {
-  const seated = new Map(bookings.filter(isLive).map((booking) => [booking.chairNumber, booking]));
+export function chairsOf({
+  chairCount,
+  bookings,
+  calls,
+  entries,
+}: SessionDetail): Chair[] {
+  const seated = new Map(
+    bookings.filter(isLive).map((booking) => [booking.chairNumber, booking]),
+  );
   return Array.from({ length: chairCount }, (_, index) => {
     const booking = seated.get(index + 1);
     const own = calls.filter(({ bookingId }) => bookingId === booking?.id);
@@ -19,14 +32,26 @@ export function chairsOf({ chairCount, bookings, calls, entries }: SessionDetail
       booking,
       checkedIn: own.length > 0,
       waiting: own.find(({ status }) => status === "waiting"),
-      toSign: entries.find(({ studentId, status }) => studentId === booking?.studentId && status === "submitted"),
+      toSign: entries.find(
+        ({ studentId, status }) =>
+          studentId === booking?.studentId && status === "submitted",
+      ),
     };
   });
 }
 
 /** A preceptor's share of the booked chairs, in order of name, for a start until they choose their own. */
-export function evenShare({ preceptors }: SessionDetail, chairs: Chair[], preceptorId: string): number[] {
-  const booked = chairs.filter(({ booking }) => booking).map(({ number }) => number);
-  const [place, each] = [preceptors.findIndex(({ id }) => id === preceptorId), Math.ceil(booked.length / preceptors.length)];
+export function evenShare(
+  { preceptors }: SessionDetail,
+  chairs: Chair[],
+  preceptorId: string,
+): number[] {
+  const booked = chairs
+    .filter(({ booking }) => booking)
+    .map(({ number }) => number);
+  const [place, each] = [
+    preceptors.findIndex(({ id }) => id === preceptorId),
+    Math.ceil(booked.length / preceptors.length),
+  ];
   return booked.slice(place * each, (place + 1) * each);
 }

@@ -1,4 +1,10 @@
-import { caseBookingRefusal, type CaseDetail as Detail, completionRefusal, endedCaseRefusal, millis } from "@chairtime/contract";
+import {
+  caseBookingRefusal,
+  type CaseDetail as Detail,
+  completionRefusal,
+  endedCaseRefusal,
+  millis,
+} from "@chairtime/contract";
 import type { ReactElement } from "react";
 import BookingRow from "../../components/booking/BookingRow";
 import ActionButton from "../../components/buttons/ActionButton";
@@ -33,47 +39,141 @@ function Footer({ detail }: { detail: Detail }): ReactElement {
   const [{ role }, { open }] = [useViewer(), usePanes()];
   const complete = useAction("completeCase", t("Case completed"));
   const [{ id }, reason] = [detail, caseBookingRefusal(detail)?.detail];
-  if (role !== "student") return <ActionButton kind="approve" icon="check" label={t("Confirm as completed")} busy={complete.pending} onPress={() => complete.run({ id })} />;
+  if (role !== "student")
+    return (
+      <ActionButton
+        kind="approve"
+        icon="check"
+        label={t("Confirm as completed")}
+        busy={complete.pending}
+        onPress={() => complete.run({ id })}
+      />
+    );
   return (
     <>
-      {reason ? <Words size="small" tone="muted">{reason}</Words> : null}
+      {reason ? (
+        <Words size="small" tone="muted">
+          {reason}
+        </Words>
+      ) : null}
       <ButtonRow>
-        <ActionButton grow kind="outline" label={t("Book next visit")} disabled={Boolean(reason)} onPress={() => open({ name: "OpenSlots", params: { caseId: id } })} />
-        <ActionButton grow label={t("Log a procedure")} disabled={Boolean(endedCaseRefusal(detail))} onPress={() => open({ name: "NewEntry", params: { caseId: id } })} />
+        <ActionButton
+          grow
+          kind="outline"
+          label={t("Book next visit")}
+          disabled={Boolean(reason)}
+          onPress={() => open({ name: "OpenSlots", params: { caseId: id } })}
+        />
+        <ActionButton
+          grow
+          label={t("Log a procedure")}
+          disabled={Boolean(endedCaseRefusal(detail))}
+          onPress={() => open({ name: "NewEntry", params: { caseId: id } })}
+        />
       </ButtonRow>
     </>
   );
 }
 
-function StatusNote({ detail: { id, status, statusNote, studentName } }: { detail: Detail }): ReactElement | null {
-  const [{ role }, accept] = [useViewer(), useAction("acceptCase", t("Handover confirmed"))];
-  if (status !== "transferred") return statusNote ? <Callout text={t(status === "closed" ? "Closed: {{name}}" : "Handover note: {{name}}", { name: statusNote })} /> : null;
-  const lead = role === "student" ? t("This case was handed to you.") : t("Handed to {{studentName}}, who has yet to confirm.", { studentName });
+function StatusNote({
+  detail: { id, status, statusNote, studentName },
+}: {
+  detail: Detail;
+}): ReactElement | null {
+  const [{ role }, accept] = [
+    useViewer(),
+    useAction("acceptCase", t("Handover confirmed")),
+  ];
+  if (status !== "transferred")
+    return statusNote ? (
+      <Callout
+        text={t(
+          status === "closed" ? "Closed: {{name}}" : "Handover note: {{name}}",
+          { name: statusNote },
+        )}
+      />
+    ) : null;
+  const lead =
+    role === "student"
+      ? t("This case was handed to you.")
+      : t("Handed to {{studentName}}, who has yet to confirm.", {
+          studentName,
+        });
   return (
-    <Callout kind="warning" text={[lead, statusNote].filter(Boolean).join("\n\n")}>
-      {role !== "preceptor" && <ActionButton label={t("Confirm the handover")} busy={accept.pending} onPress={() => accept.run({ id })} />}
+    <Callout
+      kind="warning"
+      text={[lead, statusNote].filter(Boolean).join("\n\n")}
+    >
+      {role !== "preceptor" && (
+        <ActionButton
+          label={t("Confirm the handover")}
+          busy={accept.pending}
+          onPress={() => accept.run({ id })}
+        />
+      )}
     </Callout>
   );
 }
 
 function Shown({ detail }: { detail: Detail }): ReactElement {
   const [{ user, role, zone }, now] = [useViewer(), useNow()];
-  const { id, studentName, preceptorName, nextVisit, procedureEntries, visits } = detail;
+  const {
+    id,
+    studentName,
+    preceptorName,
+    nextVisit,
+    procedureEntries,
+    visits,
+  } = detail;
   const active = !endedCaseRefusal(detail);
-  const toSign = procedureEntries.filter((entry) => entry.status === "submitted" && entry.supervisedByMe && entry.studentId !== user.id);
-  const proposals = detail.planSteps.filter((step) => role === "preceptor" && active && step.state === "proposed" && !procedureEntries.some((entry) => entry.planStepId === step.id && !entry.withdrawn));
-  const visitRows = (coming: boolean): ReactElement[] => visits.filter(({ end }) => millis(end) > now === coming).map((booking) => <BookingRow key={booking.id} booking={booking} inCase />);
+  const toSign = procedureEntries.filter(
+    (entry) =>
+      entry.status === "submitted" &&
+      entry.supervisedByMe &&
+      entry.studentId !== user.id,
+  );
+  const proposals = detail.planSteps.filter(
+    (step) =>
+      role === "preceptor" &&
+      active &&
+      step.state === "proposed" &&
+      !procedureEntries.some(
+        (entry) => entry.planStepId === step.id && !entry.withdrawn,
+      ),
+  );
+  const visitRows = (coming: boolean): ReactElement[] =>
+    visits
+      .filter(({ end }) => millis(end) > now === coming)
+      .map((booking) => (
+        <BookingRow key={booking.id} booking={booking} inCase />
+      ));
 
   return (
     <Pane
       title={detail.caseCode}
       chip={<StatusChip status={detail.status} />}
-      subtitle={dots(detail.discipline, preceptorName ? t("{{studentName}} with {{preceptorName}}", { studentName, preceptorName }) : studentName, nextVisit ? t("next visit {{day}}", { day: dayOf(nextVisit, zone) }) : active && t("no next visit"))}
+      subtitle={dots(
+        detail.discipline,
+        preceptorName
+          ? t("{{studentName}} with {{preceptorName}}", {
+              studentName,
+              preceptorName,
+            })
+          : studentName,
+        nextVisit
+          ? t("next visit {{day}}", { day: dayOf(nextVisit, zone) })
+          : active && t("no next visit"),
+      )}
       actions={<CaseMenu detail={detail} />}
-      footer={(role === "student" || !completionRefusal(detail)) && <Footer detail={detail} />}
+      footer={
+        (role === "student" || !completionRefusal(detail)) && (
+          <Footer detail={detail} />
+        )
+      }
     >
       <Words>
-        <Words size="strong">{t("Chief complaint")}</Words> {detail.chiefComplaint}
+        <Words size="strong">{t("Chief complaint")}</Words>{" "}
+        {detail.chiefComplaint}
       </Words>
       <StatusNote detail={detail} />
       <UploadList caseId={id} />
@@ -81,8 +181,12 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
       <Columns least={340}>
         {toSign.length + proposals.length > 0 && (
           <Section title={t("Waiting for you")}>
-            {toSign.map((entry) => <EntryCard key={entry.id} entry={entry} />)}
-            {proposals.map((step) => <ProposalCard key={step.id} step={step} />)}
+            {toSign.map((entry) => (
+              <EntryCard key={entry.id} entry={entry} />
+            ))}
+            {proposals.map((step) => (
+              <ProposalCard key={step.id} step={step} />
+            ))}
           </Section>
         )}
         <TreatmentPlan detail={detail} />
@@ -95,13 +199,21 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
               {active && <AddPhotoButton caseId={id} />}
             </Section>
           )}
-          <RowGroup title={t("Past visits")}>{visitRows(false).reverse()}</RowGroup>
+          <RowGroup title={t("Past visits")}>
+            {visitRows(false).reverse()}
+          </RowGroup>
         </>
       </Columns>
     </Pane>
   );
 }
 
-export default function CaseDetail({ params: { id } }: ScreenProps<"Case">): ReactElement {
-  return <LoadedPane title={t("Case")} reading={useRead("getCase", { id })}>{(detail) => <Shown detail={detail} />}</LoadedPane>;
+export default function CaseDetail({
+  params: { id },
+}: ScreenProps<"Case">): ReactElement {
+  return (
+    <LoadedPane title={t("Case")} reading={useRead("getCase", { id })}>
+      {(detail) => <Shown detail={detail} />}
+    </LoadedPane>
+  );
 }

@@ -32,39 +32,48 @@ export default function CaseMenu({
           onPress={() => open({ name: "EditCase", params: { id } })}
         />
       )}
-      <ActionMenu
-        title={t("Case actions")}
-        items={[
-          {
-            icon: "chartBoxOutline",
-            label: t("Student's progress"),
-            onPress: () =>
-              open({
-                name: "StudentProgress",
-                params: { id: detail.studentId },
-              }),
-          },
-          role === "admin" && {
-            icon: "accountSwitchOutline",
-            label: t("Transfer to another student"),
-            reason: ended?.detail,
-            onPress: () => setSheet("transfer"),
-          },
-          ended
-            ? {
-                icon: "undoVariant",
-                label: t("Reopen case"),
-                onPress: () => reopen.run({ id }),
-              }
-            : {
-                icon: "close",
-                label: t("Close case"),
-                reason: closingRefusal(detail)?.detail,
-                onPress: () => setSheet("close"),
-              },
-        ]}
+      <IconAction
+        icon="history"
+        label={t("Timeline")}
+        onPress={() => open({ name: "Timeline", params: { id } })}
       />
-      {sheet === "transfer" && <TransferSheet caseId={id} onClose={dismiss} />}
+      {role !== "student" && (
+        <ActionMenu
+          title={t("Case actions")}
+          items={[
+            {
+              icon: "chartBoxOutline",
+              label: t("Student's progress"),
+              onPress: () =>
+                open({
+                  name: "StudentProgress",
+                  params: { id: detail.studentId },
+                }),
+            },
+            role === "admin" && {
+              icon: "accountSwitchOutline",
+              label: t("Transfer to another student"),
+              reason: ended?.detail,
+              onPress: () => setSheet("transfer"),
+            },
+            ended
+              ? {
+                  icon: "undoVariant",
+                  label: t("Reopen case"),
+                  onPress: () => reopen.run({ id }),
+                }
+              : {
+                  icon: "close",
+                  label: t("Close case"),
+                  reason: closingRefusal(detail)?.detail,
+                  onPress: () => setSheet("close"),
+                },
+          ]}
+        />
+      )}
+      {sheet === "transfer" && (
+        <TransferSheet detail={detail} onClose={dismiss} />
+      )}
       {sheet === "close" && (
         <ConfirmSheet
           title={t("Close this case?")}
@@ -72,6 +81,7 @@ export default function CaseMenu({
             "Its coming visits are cancelled. Credit already earned stays.",
           )}
           asks={t("Reason")}
+          insists={t("Say why the case is closed.")}
           confirm={t("Close case")}
           done={t("Case closed")}
           endpoint="closeCase"

@@ -1,4 +1,10 @@
-import { type CaseDetail, endedCaseRefusal, type PlanStep, stepChangeRefusal, stepWithdrawalRefusal } from "@chairtime/contract";
+import {
+  type CaseDetail,
+  endedCaseRefusal,
+  type PlanStep,
+  stepChangeRefusal,
+  stepWithdrawalRefusal,
+} from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { Pressable, View } from "react-native";
 import ActionMenu from "../../components/buttons/ActionMenu";
@@ -14,31 +20,66 @@ import { stepName, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import StepSheet from "./StepSheet";
 
-export default function PlanRow({ detail, step }: { detail: CaseDetail; step: PlanStep }): ReactElement {
+export default function PlanRow({
+  detail,
+  step,
+}: {
+  detail: CaseDetail;
+  step: PlanStep;
+}): ReactElement {
   const [{ role }, { open }] = [useViewer(), usePanes()];
   const [sheet, setSheet] = useState<"edit" | "remove" | "withdraw">();
   const onClose = (): void => setSheet(undefined);
   const { id, state, done } = step;
-  const [entry, active] = [currentEntryOf(detail, id), !endedCaseRefusal(detail)];
-  const notes = detail.progressNotes.filter(({ planStepId }) => planStepId === id).length;
-  const to: Destination | false = entry ? { name: "Entry", params: { id: entry.id } } : role === "student" && active && state === "planned" && { name: "NewEntry", params: { caseId: detail.id, stepId: id } };
+  const [entry, active] = [
+    currentEntryOf(detail, id),
+    !endedCaseRefusal(detail),
+  ];
+  const notes = detail.progressNotes.filter(
+    ({ planStepId }) => planStepId === id,
+  ).length;
+  const to: Destination | false = entry
+    ? { name: "Entry", params: { id: entry.id } }
+    : role === "student" &&
+      active &&
+      state === "planned" && {
+        name: "NewEntry",
+        params: { caseId: detail.id, stepId: id },
+      };
   const locked = stepChangeRefusal(step, role)?.detail;
-  const hasMenu = active && !done && state !== "withdrawn" && (role !== "student" || !locked);
+  const hasMenu =
+    active && !done && state !== "withdrawn" && (role !== "student" || !locked);
 
   function standing(): ReactElement {
     if (done) return <StatusChip status="done" />;
     if (entry && state !== "withdrawn") return <EntryChip entry={entry} />;
     if (state !== "planned") return <StatusChip status={state} />;
-    return <Words size="small" tone="muted">{notes > 0 ? t("visitsSoFar", { count: notes }) : t("Planned")}</Words>;
+    return (
+      <Words size="small" tone="muted">
+        {notes > 0 ? t("visitsSoFar", { count: notes }) : t("Planned")}
+      </Words>
+    );
   }
 
   return (
     <View className="flex-row items-center border-b border-line">
-      <Pressable role={to ? "button" : undefined} focusable={Boolean(to)} disabled={!to} onPress={() => to && open(to)} className="min-h-14 flex-1 flex-row items-center gap-3 py-2 active:opacity-60">
-        <Words size="strong" className="min-w-[50px]">{step.procedureCode}</Words>
+      <Pressable
+        role={to ? "button" : undefined}
+        focusable={Boolean(to)}
+        disabled={!to}
+        onPress={() => to && open(to)}
+        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
+      >
+        <Words size="strong" className="min-w-[50px]">
+          {step.procedureCode}
+        </Words>
         <View className="flex-1">
-          <Words className={state === "withdrawn" ? "line-through" : ""}>{workName(step)}</Words>
-          <Words size="tiny" tone="muted">{step.reason ? `“${step.reason}”` : step.category}</Words>
+          <Words className={state === "withdrawn" ? "line-through" : ""}>
+            {workName(step)}
+          </Words>
+          <Words size="tiny" tone="muted">
+            {step.reason ? `“${step.reason}”` : step.category}
+          </Words>
         </View>
         {standing()}
       </Pressable>
@@ -46,16 +87,55 @@ export default function PlanRow({ detail, step }: { detail: CaseDetail; step: Pl
         <ActionMenu
           title={stepName(step)}
           items={[
-            { icon: "pencilOutline", label: t("Edit step"), reason: locked, onPress: () => setSheet("edit") },
-            { icon: "trashCanOutline", label: t("Remove step"), reason: locked, onPress: () => setSheet("remove") },
-            role !== "student" && { icon: "close", label: t("Withdraw step"), reason: stepWithdrawalRefusal(step, entry?.status === "submitted")?.detail, onPress: () => setSheet("withdraw") },
+            {
+              icon: "pencilOutline",
+              label: t("Edit step"),
+              reason: locked,
+              onPress: () => setSheet("edit"),
+            },
+            {
+              icon: "trashCanOutline",
+              label: t("Remove step"),
+              reason: locked,
+              onPress: () => setSheet("remove"),
+            },
+            role !== "student" && {
+              icon: "close",
+              label: t("Withdraw step"),
+              reason: stepWithdrawalRefusal(step, entry?.status === "submitted")
+                ?.detail,
+              onPress: () => setSheet("withdraw"),
+            },
           ]}
         />
       )}
-      {sheet === "edit" && <StepSheet caseId={detail.id} step={step} onClose={onClose} />}
-      {sheet === "remove" && <ConfirmSheet title={t("Remove this step?")} text={stepName(step)} confirm={t("Remove")} done={t("Step removed")} endpoint="removeStep" call={() => ({ id })} onClose={onClose} />}
+      {sheet === "edit" && (
+        <StepSheet caseId={detail.id} step={step} onClose={onClose} />
+      )}
+      {sheet === "remove" && (
+        <ConfirmSheet
+          title={t("Remove this step?")}
+          text={stepName(step)}
+          confirm={t("Remove")}
+          done={t("Step removed")}
+          endpoint="removeStep"
+          call={() => ({ id })}
+          onClose={onClose}
+        />
+      )}
       {sheet === "withdraw" && (
-        <ConfirmSheet title={t("Withdraw this step?")} text={t("It stays in the plan, struck through, and no longer blocks completion.")} asks={t("Reason")} confirm={t("Withdraw")} done={t("Step withdrawn")} endpoint="withdrawStep" call={(reason) => ({ id, body: { reason } })} onClose={onClose} />
+        <ConfirmSheet
+          title={t("Withdraw this step?")}
+          text={t(
+            "It stays in the plan, struck through, and no longer blocks completion.",
+          )}
+          asks={t("Reason")}
+          confirm={t("Withdraw")}
+          done={t("Step withdrawn")}
+          endpoint="withdrawStep"
+          call={(reason) => ({ id, body: { reason } })}
+          onClose={onClose}
+        />
       )}
     </View>
   );

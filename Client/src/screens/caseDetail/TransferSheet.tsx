@@ -1,7 +1,8 @@
-import type { Person } from "@chairtime/contract";
+import type { CaseSummary, Person } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import Sheet from "../../components/dialogs/Sheet";
-import PeopleField from "../../components/forms/PeopleField";
+import StudentField from "../../components/steps/StudentField";
+import { useRead } from "../../services/api/reads";
 import SubmitBar from "../../components/forms/SubmitBar";
 import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
@@ -9,17 +10,23 @@ import { announce } from "../../services/announcements";
 import { t } from "../../translations/i18n";
 
 export default function TransferSheet({
-  caseId,
+  detail,
   onClose,
 }: {
-  caseId: string;
+  detail: CaseSummary;
   onClose(): void;
 }): ReactElement {
+  const suggestions = useRead("suggestStudents", {
+    body: {
+      plans: [detail.openSteps.map(({ category }) => category)],
+      exceptId: detail.studentId,
+    },
+  }).data?.items[0];
   const form = useApiForm({
     endpoint: "transferCase",
     defaults: { studentId: [] as Person[], note: "" },
     toCall: ({ studentId, note }) => ({
-      id: caseId,
+      id: detail.id,
       body: { studentId: studentId[0]?.id ?? "", note },
     }),
     onSaved() {
@@ -33,11 +40,11 @@ export default function TransferSheet({
       onClose={onClose}
       footer={<SubmitBar form={form} label={t("Transfer")} />}
     >
-      <PeopleField
+      <StudentField
         control={form.control}
         name="studentId"
         label={t("New student")}
-        role="student"
+        suggestions={suggestions}
         hint={t(
           "Coming visits are cancelled, and listed for them to book again.",
         )}

@@ -15,42 +15,116 @@ import { t } from "../../translations/i18n";
 import { type CaseValues, mergeCase, valuesOf } from "./caseValues";
 import PlanFields from "./PlanFields";
 
-function SuggestedStudent({ control }: Pick<ApiForm<CaseValues>, "control">): ReactElement {
-  const categories = useDebounced(useWatch({ control, name: "planSteps" }).map(({ category }) => category.trim().slice(0, 60)).join("\n"));
-  const suggestions = useRead("suggestStudents", { body: { plans: [categories.split("\n")] } }, { enabled: categories.trim() !== "", keepPrevious: true }).data?.items[0];
-  return <StudentField control={control} name="studentId" label={t("Student")} hint={t("Those who need this plan most are suggested first.")} suggestions={suggestions} />;
+function SuggestedStudent({
+  control,
+}: Pick<ApiForm<CaseValues>, "control">): ReactElement {
+  const categories = useDebounced(
+    useWatch({ control, name: "planSteps" })
+      .map(({ category }) => category.trim().slice(0, 60))
+      .join("\n"),
+  );
+  const suggestions = useRead(
+    "suggestStudents",
+    { body: { plans: [categories.split("\n")] } },
+    { enabled: categories.trim() !== "", keepPrevious: true },
+  ).data?.items[0];
+  return (
+    <StudentField
+      control={control}
+      name="studentId"
+      label={t("Student")}
+      hint={t("Those who need this plan most are suggested first.")}
+      suggestions={suggestions}
+    />
+  );
 }
 
 /** A new case, an existing one, or a walk-in for the student whose duty is `dutyId`. */
-export default function CaseForm({ detail, dutyId }: { detail?: CaseDetail; dutyId?: string }): ReactElement {
+export default function CaseForm({
+  detail,
+  dutyId,
+}: {
+  detail?: CaseDetail;
+  dutyId?: string;
+}): ReactElement {
   const finish = useFinish(t("Case saved"));
   const [opened] = useState(() => valuesOf(detail));
-  const form = useApiForm<"createCase" | "editCase" | "openWalkIn", CaseValues>({
-    endpoint: detail ? "editCase" : dutyId ? "openWalkIn" : "createCase",
-    defaults: opened,
-    version: detail?.version,
-    whenStale: t("Someone changed this case after you opened it. Save again to keep their changes and yours; where you both changed the same field, yours replaces theirs."),
-    toCall(typed, version) {
-      const { studentId, preceptorId, planSteps, ...values } = detail?.version === version ? mergeCase(opened, typed, valuesOf(detail)) : typed;
-      const body = { ...values, planSteps: planSteps.map(readStep), preceptorId: preceptorId[0]?.id ?? null };
-      if (detail) return { id: detail.id, body: { ...body, version } };
-      return dutyId ? { id: dutyId, body } : { body: { ...body, studentId: studentId[0]?.id ?? "" } };
+  const form = useApiForm<"createCase" | "editCase" | "openWalkIn", CaseValues>(
+    {
+      endpoint: detail ? "editCase" : dutyId ? "openWalkIn" : "createCase",
+      defaults: opened,
+      version: detail?.version,
+      whenStale: t(
+        "Someone changed this case after you opened it. Save again to keep their changes and yours; where you both changed the same field, yours replaces theirs.",
+      ),
+      toCall(typed, version) {
+        const { studentId, preceptorId, planSteps, ...values } =
+          detail?.version === version
+            ? mergeCase(opened, typed, valuesOf(detail))
+            : typed;
+        const body = {
+          ...values,
+          planSteps: planSteps.map(readStep),
+          preceptorId: preceptorId[0]?.id ?? null,
+        };
+        if (detail) return { id: detail.id, body: { ...body, version } };
+        return dutyId
+          ? { id: dutyId, body }
+          : { body: { ...body, studentId: studentId[0]?.id ?? "" } };
+      },
+      onSaved: ({ id }) =>
+        finish(detail ? undefined : { name: "Case", params: { id } }),
     },
-    onSaved: ({ id }) => finish(detail ? undefined : { name: "Case", params: { id } }),
-  });
+  );
   const { control } = form;
   return (
-    <EditorPane title={detail ? t("Edit case") : dutyId ? t("Walk-in case") : t("New case")} subtitle={detail?.studentName} form={form} submitLabel={t("Save case")}>
+    <EditorPane
+      title={
+        detail ? t("Edit case") : dutyId ? t("Walk-in case") : t("New case")
+      }
+      subtitle={detail?.studentName}
+      form={form}
+      submitLabel={t("Save case")}
+    >
       <Columns least={240}>
-        <TextField control={control} name="caseCode" label={t("Case code")} hint={t("The patient's code, never their name.")} autoCapitalize="characters" autoCorrect={false} />
-        <TextField control={control} name="discipline" label={t("Discipline")} />
+        <TextField
+          control={control}
+          name="caseCode"
+          label={t("Case code")}
+          hint={t("The patient's code, never their name.")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="discipline"
+          label={t("Discipline")}
+        />
       </Columns>
-      <TextField control={control} name="chiefComplaint" label={t("Chief complaint")} clinical multiline />
-      <PlanFields form={form} lockedIds={detail?.planSteps.filter(({ hasRecords }) => hasRecords).map(({ id }) => id) ?? []} />
+      <TextField
+        control={control}
+        name="chiefComplaint"
+        label={t("Chief complaint")}
+        clinical
+        multiline
+      />
+      <PlanFields
+        form={form}
+        lockedIds={
+          detail?.planSteps
+            .filter(({ hasRecords }) => hasRecords)
+            .map(({ id }) => id) ?? []
+        }
+      />
       {!dutyId && (
         <Columns least={240}>
           {!detail && <SuggestedStudent control={control} />}
-          <PeopleField control={control} name="preceptorId" label={t("Preceptor (optional)")} role="preceptor" />
+          <PeopleField
+            control={control}
+            name="preceptorId"
+            label={t("Preceptor (optional)")}
+            role="preceptor"
+          />
         </Columns>
       )}
     </EditorPane>

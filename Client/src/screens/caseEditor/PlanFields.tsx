@@ -14,8 +14,23 @@ import { stepName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import type { CaseValues } from "./caseValues";
 
-export default function PlanFields({ form, lockedIds }: { form: ApiForm<CaseValues>; lockedIds: string[] }): ReactElement {
-  const { fields: steps, append, remove, swap } = useFieldArray({ control: form.control, name: "planSteps", keyName: "key" });
+export default function PlanFields({
+  form,
+  lockedIds,
+}: {
+  form: ApiForm<CaseValues>;
+  lockedIds: string[];
+}): ReactElement {
+  const {
+    fields: steps,
+    append,
+    remove,
+    swap,
+  } = useFieldArray({
+    control: form.control,
+    name: "planSteps",
+    keyName: "key",
+  });
   return (
     <Section title={t("Treatment plan")}>
       {steps.map((step, index) => {
@@ -23,16 +38,47 @@ export default function PlanFields({ form, lockedIds }: { form: ApiForm<CaseValu
         return (
           <Panel key={step.key}>
             <View className="-my-2 -mr-2 flex-row items-center">
-              <Words size="strong" className="flex-1">{t("Step {{number}}", { number })}</Words>
-              <IconAction icon="arrowUp" label={t("Move step {{number}} up", { number })} disabled={index === 0} onPress={() => swap(index, index - 1)} />
-              <IconAction icon="arrowDown" label={t("Move step {{number}} down", { number })} disabled={number === steps.length} onPress={() => swap(index, number)} />
-              <IconAction icon="trashCanOutline" label={t("Remove step {{number}}", { number })} disabled={locked} onPress={() => remove(index)} />
+              <Words size="strong" className="flex-1">
+                {t("Step {{number}}", { number })}
+              </Words>
+              <IconAction
+                icon="arrowUp"
+                label={t("Move step {{number}} up", { number })}
+                disabled={index === 0}
+                onPress={() => swap(index, index - 1)}
+              />
+              <IconAction
+                icon="arrowDown"
+                label={t("Move step {{number}} down", { number })}
+                disabled={number === steps.length}
+                onPress={() => swap(index, number)}
+              />
+              <IconAction
+                icon="trashCanOutline"
+                label={t("Remove step {{number}}", { number })}
+                disabled={locked}
+                onPress={() => remove(index)}
+              />
             </View>
-            {locked ? <Words>{t("{{step}} has an entry or a note, so it cannot change.", { step: stepName(step) })}</Words> : <StepInputs form={form} at={`planSteps.${index}.`} />}
+            {locked ? (
+              <Words>
+                {t("{{step}} has an entry or a note, so it cannot change.", {
+                  step: stepName(step),
+                })}
+              </Words>
+            ) : (
+              <StepInputs form={form} at={`planSteps.${index}.`} />
+            )}
           </Panel>
         );
       })}
-      <ActionButton kind="outline" icon="plus" label={t("Add a step")} disabled={steps.length >= LIMITS.planSteps} onPress={() => append(BLANK_STEP)} />
+      <ActionButton
+        kind="outline"
+        icon="plus"
+        label={t("Add a step")}
+        disabled={steps.length >= LIMITS.planSteps}
+        onPress={() => append(BLANK_STEP)}
+      />
     </Section>
   );
 }

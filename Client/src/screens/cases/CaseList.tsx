@@ -1,4 +1,8 @@
-import { ATTENTIONS, CASE_STATUSES, type CaseFilters } from "@chairtime/contract";
+import {
+  ATTENTIONS,
+  CASE_STATUSES,
+  type CaseFilters,
+} from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import ActionButton from "../../components/buttons/ActionButton";
@@ -18,19 +22,38 @@ import { t } from "../../translations/i18n";
 import CaseRow from "./CaseRow";
 import MoreFilters, { NO_MORE_FILTERS } from "./MoreFilters";
 
-const STATES = [{ value: "" as const, label: t("status.all") }, ...(["active", ...CASE_STATUSES] as const).map((value) => ({ value, label: t(`status.${value}`) }))];
-const NEEDS = [{ value: "" as const, label: t("Any need") }, ...ATTENTIONS.map((value) => ({ value, label: t(`attention.${value}`) }))];
+const STATES = [
+  { value: "" as const, label: t("status.all") },
+  ...(["active", ...CASE_STATUSES] as const).map((value) => ({
+    value,
+    label: t(`status.${value}`),
+  })),
+];
+const NEEDS = [
+  { value: "" as const, label: t("Any need") },
+  ...ATTENTIONS.map((value) => ({ value, label: t(`attention.${value}`) })),
+];
 
 export default function CaseList(): ReactElement {
   const [{ role }, { open }] = [useViewer(), usePanes()];
   const [typed, setTyped] = useState("");
   const [status, setStatus] = useState<(typeof STATES)[number]["value"]>("");
-  const [attention, setAttention] = useState<(typeof NEEDS)[number]["value"]>("");
+  const [attention, setAttention] =
+    useState<(typeof NEEDS)[number]["value"]>("");
   const [more, setMore] = useState(NO_MORE_FILTERS);
   const [choosing, setChoosing] = useState(false);
 
-  const narrower = { discipline: more.discipline || undefined, studentId: more.student[0]?.id, preceptorId: more.preceptor[0]?.id };
-  const query: CaseFilters = { q: useDebounced(typed).trim() || undefined, status: status || undefined, attention: attention || undefined, ...narrower };
+  const narrower = {
+    discipline: more.discipline || undefined,
+    studentId: more.student[0]?.id,
+    preceptorId: more.preceptor[0]?.id,
+  };
+  const query: CaseFilters = {
+    q: useDebounced(typed).trim() || undefined,
+    status: status || undefined,
+    attention: attention || undefined,
+    ...narrower,
+  };
   const cases = usePagedList("listCases", query);
   const moreCount = Object.values(narrower).filter(Boolean).length;
   const isAdmin = role === "admin";
@@ -44,19 +67,51 @@ export default function CaseList(): ReactElement {
   }
 
   const empty = Object.values(query).some(Boolean) ? (
-    <Placeholder icon="magnify" title={t("No case matches")} action={{ label: t("Clear the filters"), onPress: clear }} />
+    <Placeholder
+      icon="magnify"
+      title={t("No case matches")}
+      action={{ label: t("Clear the filters"), onPress: clear }}
+    />
   ) : (
-    <Placeholder icon="toothOutline" title={t("No cases yet")} text={isAdmin ? undefined : t("Cases appear here once an administrator assigns them.")} action={isAdmin && { label: t("Create first case"), onPress: create }} />
+    <Placeholder
+      icon="toothOutline"
+      title={t("No cases yet")}
+      text={
+        isAdmin
+          ? undefined
+          : t("Cases appear here once an administrator assigns them.")
+      }
+      action={isAdmin && { label: t("Create first case"), onPress: create }}
+    />
   );
   const actions = (
     <>
-      {isAdmin && <ActionButton icon="plus" label={t("Case")} spokenLabel={t("New case")} onPress={create} />}
+      {isAdmin && (
+        <ActionButton
+          icon="plus"
+          label={t("Case")}
+          spokenLabel={t("New case")}
+          onPress={create}
+        />
+      )}
       <ActionMenu
         title={t("List actions")}
         items={[
-          { icon: "download", label: t("Export this list"), onPress: () => downloadCsv("exportCases", { query }, "cases.csv") },
-          isAdmin && { icon: "fileUploadOutline", label: t("Import cases"), onPress: () => open({ name: "Import", params: { kind: "cases" } }) },
-          isAdmin && { icon: "accountSwitchOutline", label: t("Hand over a student's cases"), onPress: () => open({ name: "Handover" }) },
+          {
+            icon: "download",
+            label: t("Export this list"),
+            onPress: () => downloadCsv("exportCases", { query }, "cases.csv"),
+          },
+          isAdmin && {
+            icon: "fileUploadOutline",
+            label: t("Import cases"),
+            onPress: () => open({ name: "Import", params: { kind: "cases" } }),
+          },
+          isAdmin && {
+            icon: "accountSwitchOutline",
+            label: t("Hand over a student's cases"),
+            onPress: () => open({ name: "Handover" }),
+          },
         ]}
       />
     </>
@@ -64,14 +119,43 @@ export default function CaseList(): ReactElement {
 
   return (
     <Page fixed title={t("Cases")} actions={actions}>
-      <SearchBox label={t("Search by case code")} value={typed} onChange={setTyped} />
+      <SearchBox
+        label={t("Search by case code")}
+        value={typed}
+        onChange={setTyped}
+      />
       <View className="flex-row flex-wrap gap-2">
-        <OptionFilter name={t("State")} options={STATES} value={status} onChoose={(value) => setStatus(value)} />
-        <OptionFilter name={t("Needs attention")} options={NEEDS} value={attention} onChoose={(value) => setAttention(value)} />
-        <FilterButton name={t("More filters")} icon="filterVariant" value={moreCount > 0 ? String(moreCount) : ""} onPress={() => setChoosing(true)} />
+        <OptionFilter
+          name={t("State")}
+          options={STATES}
+          value={status}
+          onChoose={(value) => setStatus(value)}
+        />
+        <OptionFilter
+          name={t("Needs attention")}
+          options={NEEDS}
+          value={attention}
+          onChoose={(value) => setAttention(value)}
+        />
+        <FilterButton
+          name={t("More filters")}
+          icon="filterVariant"
+          value={moreCount > 0 ? String(moreCount) : ""}
+          onPress={() => setChoosing(true)}
+        />
       </View>
-      <PagedRows reading={cases} row={(summary) => <CaseRow summary={summary} />} empty={empty} />
-      {choosing && <MoreFilters values={more} onApply={setMore} onClose={() => setChoosing(false)} />}
+      <PagedRows
+        reading={cases}
+        row={(summary) => <CaseRow summary={summary} />}
+        empty={empty}
+      />
+      {choosing && (
+        <MoreFilters
+          values={more}
+          onApply={setMore}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </Page>
   );
 }

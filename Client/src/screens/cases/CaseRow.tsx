@@ -1,4 +1,8 @@
-import { type CaseSummary, completionRefusal } from "@chairtime/contract";
+import {
+  type CaseSummary,
+  completionRefusal,
+  endedCaseRefusal,
+} from "@chairtime/contract";
 import type { ReactElement } from "react";
 import LinkRow from "../../components/cards/LinkRow";
 import StatusChip, { type Status } from "../../components/cards/StatusChip";
@@ -9,7 +13,11 @@ import { t } from "../../translations/i18n";
 /** What the case waits for matters more in a list than its state. */
 function headlineOf(summary: CaseSummary): Status {
   if (summary.status === "transferred") return "transferred";
-  if (summary.toReviewCount > 0) return "submitted";
+  if (
+    summary.toReviewCount + summary.proposedCount > 0 &&
+    !endedCaseRefusal(summary)
+  )
+    return "submitted";
   return completionRefusal(summary) ? summary.status : "ready";
 }
 

@@ -16,9 +16,21 @@ interface Values {
   preceptor: Person[];
 }
 
-export const NO_MORE_FILTERS: Values = { discipline: "", student: [], preceptor: [] };
+export const NO_MORE_FILTERS: Values = {
+  discipline: "",
+  student: [],
+  preceptor: [],
+};
 
-export default function MoreFilters({ values, onApply, onClose }: { values: Values; onApply(values: Values): void; onClose(): void }): ReactElement {
+export default function MoreFilters({
+  values,
+  onApply,
+  onClose,
+}: {
+  values: Values;
+  onApply(values: Values): void;
+  onClose(): void;
+}): ReactElement {
   const { role } = useViewer();
   const { control, getValues } = useForm({ defaultValues: values });
   const disciplines = useRead("listDisciplines", {}).data?.items ?? [];
@@ -28,15 +40,46 @@ export default function MoreFilters({ values, onApply, onClose }: { values: Valu
   };
   const footer = (
     <ButtonRow>
-      <ActionButton grow kind="outline" label={t("Clear")} onPress={() => apply(NO_MORE_FILTERS)} />
-      <ActionButton grow label={t("Show cases")} onPress={() => apply(getValues())} />
+      <ActionButton
+        grow
+        kind="outline"
+        label={t("Clear")}
+        onPress={() => apply(NO_MORE_FILTERS)}
+      />
+      <ActionButton
+        grow
+        label={t("Show cases")}
+        onPress={() => apply(getValues())}
+      />
     </ButtonRow>
   );
   return (
     <Sheet title={t("More filters")} onClose={onClose} footer={footer}>
-      <SelectField control={control} name="discipline" label={t("Discipline")} options={[{ value: "", label: t("Any") }, ...disciplines.map((value) => ({ value, label: value }))]} />
-      {role !== "student" && <PeopleField control={control} name="student" label={t("Student")} role="student" formerToo />}
-      <PeopleField control={control} name="preceptor" label={t("Preceptor")} role="preceptor" formerToo />
+      <SelectField
+        control={control}
+        name="discipline"
+        label={t("Discipline")}
+        options={[
+          { value: "", label: t("Any") },
+          ...disciplines.map((value) => ({ value, label: value })),
+        ]}
+      />
+      {role !== "student" && (
+        <PeopleField
+          control={control}
+          name="student"
+          label={t("Student")}
+          role="student"
+          formerToo
+        />
+      )}
+      <PeopleField
+        control={control}
+        name="preceptor"
+        label={t("Preceptor")}
+        role="preceptor"
+        formerToo
+      />
     </Sheet>
   );
 }

@@ -15,9 +15,8 @@ import ClinicFilter from "../../components/planning/ClinicFilter";
 import Loaded from "../../components/states/Loaded";
 import Placeholder from "../../components/states/Placeholder";
 import { useToday } from "../../provider/viewer";
-import { announceFailure } from "../../services/announcements";
-import { readOnce, useRead, useWholeList } from "../../services/api/reads";
-import { saveFile } from "../../services/files/saveFile";
+import { useRead, useWholeList } from "../../services/api/reads";
+import { downloadCsv } from "../../services/files/downloadCsv";
 import { t } from "../../translations/i18n";
 import UseChart from "./UseChart";
 
@@ -40,17 +39,8 @@ export default function ChairUse(): ReactElement {
     clinicId,
   };
   const report = useRead("getChairUse", { query }, { keepPrevious: true });
-  // Decoding the reply drops the byte order mark that Excel needs.
   const download = (): void =>
-    void readOnce("exportChairUse", { query })
-      .then((csv) =>
-        saveFile(
-          `chair-use-${query.from}.csv`,
-          csv.replace(/^\uFEFF?/, "\uFEFF"),
-          "text/csv",
-        ),
-      )
-      .catch(announceFailure);
+    downloadCsv("exportChairUse", { query }, `chair-use-${query.from}.csv`);
 
   return (
     <Pane

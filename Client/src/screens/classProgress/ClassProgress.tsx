@@ -20,19 +20,52 @@ export default function ClassProgress(): ReactElement {
   const [year, setYear] = useState("");
   const query = { cohortYear: Number(year) || undefined };
   const grid = useRead("getClassGrid", { query }, { keepPrevious: true });
-  const years = (grid.data?.cohortYears ?? []).map((each) => ({ value: String(each), label: t("Class of {{year}}", { year: each }) }));
+  const years = (grid.data?.cohortYears ?? []).map((each) => ({
+    value: String(each),
+    label: t("Class of {{year}}", { year: each }),
+  }));
   return (
-    <Frame fixed title={t("Students")} actions={<IconAction icon="download" label={t("Export CSV")} onPress={() => downloadCsv("exportClassGrid", { query }, "class-progress.csv")} />}>
+    <Frame
+      fixed
+      title={t("Students")}
+      actions={
+        <IconAction
+          icon="download"
+          label={t("Export CSV")}
+          onPress={() =>
+            downloadCsv("exportClassGrid", { query }, "class-progress.csv")
+          }
+        />
+      }
+    >
       <View className="flex-row gap-2">
         <View className="flex-1">
-          <SearchBox label={t("Search by name")} value={typed} onChange={setTyped} />
+          <SearchBox
+            label={t("Search by name")}
+            value={typed}
+            onChange={setTyped}
+          />
         </View>
-        <OptionFilter name={t("Class")} options={[{ value: "", label: t("All classes") }, ...years]} value={year} onChoose={setYear} />
+        <OptionFilter
+          name={t("Class")}
+          options={[{ value: "", label: t("All classes") }, ...years]}
+          value={year}
+          onChoose={setYear}
+        />
       </View>
       <Loaded reading={grid}>
         {({ categories, items }) => {
-          const students = items.filter(({ fullName }) => fullName.toLowerCase().includes(typed.trim().toLowerCase()));
-          return students.length > 0 ? <ClassTable categories={categories} students={students} /> : <Placeholder icon="accountGroupOutline" title={typed ? t("Nobody has that name.") : t("No students yet")} />;
+          const students = items.filter(({ fullName }) =>
+            fullName.toLowerCase().includes(typed.trim().toLowerCase()),
+          );
+          return students.length > 0 ? (
+            <ClassTable categories={categories} students={students} />
+          ) : (
+            <Placeholder
+              icon="accountGroupOutline"
+              title={typed ? t("Nobody has that name.") : t("No students yet")}
+            />
+          );
         }}
       </Loaded>
     </Frame>

@@ -11,7 +11,16 @@ import { useRead } from "../../services/api/reads";
 import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import EntryFields from "./EntryFields";
-import { ENTRY_MAPPING, entryBody, shownTime } from "./entryValues";
+import {
+  ENTRY_MAPPING,
+  entryBody,
+  type EntryValues,
+  PLAIN_ENTRY,
+  shownTime,
+} from "./entryValues";
+import { showStep } from "../../components/steps/stepValues";
+import { startUploads } from "../../services/photos/uploads";
+import { useRecentDuties, visitsOf } from "./useVisits";
 
 function Form({ entry }: { entry: ProcedureEntry }): ReactElement {
   const [{ zone }, finish] = [useViewer(), useFinish(t("Sent for review"))];
@@ -20,10 +29,15 @@ function Form({ entry }: { entry: ProcedureEntry }): ReactElement {
     { id: entry.caseId },
     { enabled: entry.caseAvailable },
   ).data;
-  const form = useApiForm({
+  const duties = useRecentDuties().data;
+  const form = useApiForm<"resubmitEntry", EntryValues>({
     ...ENTRY_MAPPING,
     endpoint: "resubmitEntry",
     defaults: {
+      ...PLAIN_ENTRY,
+      differed: entry.changedStep !== null,
+      actualStep: showStep(entry.changedStep ?? entry),
+      competencyAttempt: entry.competencyAttempt,
       planStepId: entry.planStepId,
       sessionId: entry.sessionId ?? "",
       notes: entry.notes,
@@ -34,7 +48,13 @@ function Form({ entry }: { entry: ProcedureEntry }): ReactElement {
       id: entry.id,
       body: { ...entryBody(values, zone), version },
     }),
-    onSaved: () => finish(),
+    onSaved(): void {
+      startUploads(form.getValues("photos"), {
+        caseId: entry.caseId,
+        entryId: entry.id,
+      });
+      finish();
+    },
   });
   return (
     <EditorPane
@@ -50,7 +70,11 @@ function Form({ entry }: { entry: ProcedureEntry }): ReactElement {
           text={`${entry.reviewerName}: “${entry.reviewComment}”`}
         />
       ) : null}
-      <EntryFields form={form} detail={detail} />
+      <EntryFields
+        form={form}
+        detail={detail}
+        visits={detail ? visitsOf(detail, duties) : []}
+      />
     </EditorPane>
   );
 }

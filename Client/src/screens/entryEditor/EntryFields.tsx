@@ -18,7 +18,12 @@ import { useViewer } from "../../provider/viewer";
 import { serverNow } from "../../services/clock";
 import { dots, stepName, whenOf, zoneName } from "../../services/wording";
 import { t } from "../../translations/i18n";
-import { type EntryValues, loggableSteps, timeOfVisit, UNPLANNED } from "./entryValues";
+import {
+  type EntryValues,
+  loggableSteps,
+  timeOfVisit,
+  UNPLANNED,
+} from "./entryValues";
 
 interface Props {
   form: ApiForm<EntryValues>;
@@ -29,10 +34,18 @@ interface Props {
   isNew?: boolean;
 }
 
-export default function EntryFields({ form, detail, visits, isNew }: Props): ReactElement {
+export default function EntryFields({
+  form,
+  detail,
+  visits,
+  isNew,
+}: Props): ReactElement {
   const { control } = form;
   const { zone } = useViewer();
-  const [planStepId, unfinished, differed] = useWatch({ control, name: ["planStepId", "unfinished", "differed"] });
+  const [planStepId, unfinished, differed] = useWatch({
+    control,
+    name: ["planStepId", "unfinished", "differed"],
+  });
   const photos = useController({ control, name: "photos" }).field;
   const [addingPhotos, setAddingPhotos] = useState(false);
   const steps = detail ? loggableSteps(detail) : [];
@@ -44,37 +57,121 @@ export default function EntryFields({ form, detail, visits, isNew }: Props): Rea
   }
 
   function followVisit(sessionId: string): void {
-    const { date, time } = timeOfVisit(visits.find((visit) => visit.sessionId === sessionId), serverNow(), zone);
+    const { date, time } = timeOfVisit(
+      visits.find((visit) => visit.sessionId === sessionId),
+      serverNow(),
+      zone,
+    );
     form.setValue("date", date);
     form.setValue("time", time);
   }
 
-  const stepOptions = steps.map((step) => ({ value: step.id, label: stepName(step), detail: dots(step.category, step.state === "proposed" && t("proposed")) }));
-  const visitOptions = visits.map((visit) => ({ value: visit.sessionId, label: whenOf(visit, zone), detail: dots(visit.clinicName, !visit.caseId && t("on duty")) }));
+  const stepOptions = steps.map((step) => ({
+    value: step.id,
+    label: stepName(step),
+    detail: dots(step.category, step.state === "proposed" && t("proposed")),
+  }));
+  const visitOptions = visits.map((visit) => ({
+    value: visit.sessionId,
+    label: whenOf(visit, zone),
+    detail: dots(visit.clinicName, !visit.caseId && t("on duty")),
+  }));
 
   return (
     <>
-      {detail && <RadioField control={control} name="planStepId" label={t("Plan step")} options={isNew ? [...stepOptions, { value: UNPLANNED, label: t("Something not in the plan") }] : stepOptions} onChosen={followStep} />}
-      <TextField control={control} name="notes" label={t("What you did")} clinical multiline />
-      {isNew && <CheckField control={control} name="unfinished" label={t("The step is not finished yet")} hint={t("Saves a progress note: no signature, no credit.")} />}
+      {detail && (
+        <RadioField
+          control={control}
+          name="planStepId"
+          label={t("Plan step")}
+          options={
+            isNew
+              ? [
+                  ...stepOptions,
+                  { value: UNPLANNED, label: t("Something not in the plan") },
+                ]
+              : stepOptions
+          }
+          onChosen={followStep}
+        />
+      )}
+      <TextField
+        control={control}
+        name="notes"
+        label={t("What you did")}
+        clinical
+        multiline
+      />
+      {isNew && (
+        <CheckField
+          control={control}
+          name="unfinished"
+          label={t("The step is not finished yet")}
+          hint={t("Saves a progress note: no signature, no credit.")}
+        />
+      )}
       {!unfinished && (
         <>
-          {!unplanned && <CheckField control={control} name="differed" label={t("The work differed from the plan")} hint={t("One signature accepts the work and the change.")} />}
+          {!unplanned && (
+            <CheckField
+              control={control}
+              name="differed"
+              label={t("The work differed from the plan")}
+              hint={t("One signature accepts the work and the change.")}
+            />
+          )}
           {(unplanned || differed) && (
             <Panel>
-              <StepInputs form={form} at="actualStep." withoutPhase={!unplanned} />
+              <StepInputs
+                form={form}
+                at="actualStep."
+                withoutPhase={!unplanned}
+              />
             </Panel>
           )}
-          <CheckField control={control} name="competencyAttempt" label={t("This is a competency attempt")} />
+          <CheckField
+            control={control}
+            name="competencyAttempt"
+            label={t("This is a competency attempt")}
+          />
         </>
       )}
-      {detail && (addingPhotos ? <PhotoPicker photos={photos.value} onChange={photos.onChange} /> : <ActionButton kind="outline" icon="cameraOutline" label={t("Add photo")} onPress={() => setAddingPhotos(true)} />)}
+      {detail &&
+        (addingPhotos ? (
+          <PhotoPicker photos={photos.value} onChange={photos.onChange} />
+        ) : (
+          <ActionButton
+            kind="outline"
+            icon="cameraOutline"
+            label={t("Add photo")}
+            onPress={() => setAddingPhotos(true)}
+          />
+        ))}
       {detail && (
-        <SelectField control={control} name="sessionId" label={t("Visit")} hint={unfinished ? undefined : t("That session's preceptors are asked to sign.")} options={[...visitOptions, { value: "", label: t("Not in a booked session") }]} onChosen={followVisit} />
+        <SelectField
+          control={control}
+          name="sessionId"
+          label={t("Visit")}
+          hint={
+            unfinished
+              ? undefined
+              : t("That session's preceptors are asked to sign.")
+          }
+          options={[
+            ...visitOptions,
+            { value: "", label: t("Not in a booked session") },
+          ]}
+          onChosen={followVisit}
+        />
       )}
       <Columns least={160}>
         <DateField control={control} name="date" label={t("Date")} />
-        <TimeField control={control} name="time" label={t("Time")} hint={zoneName(zone)} />
+        <TimeField
+          control={control}
+          name="time"
+          label={t("Time")}
+          hint={zoneName(zone)}
+        />
       </Columns>
     </>
   );

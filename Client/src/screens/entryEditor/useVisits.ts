@@ -1,4 +1,9 @@
-import { type Booking, type CaseDetail, isLive, shiftDay } from "@chairtime/contract";
+import {
+  type Booking,
+  type CaseDetail,
+  isLive,
+  shiftDay,
+} from "@chairtime/contract";
 import { useToday } from "../../provider/viewer";
 import { type Reading, useWholeList } from "../../services/api/reads";
 
@@ -7,9 +12,18 @@ const DUTY_DAYS = 7;
 /** The student's duties of the past week. Work on any of their cases may have been done on one. */
 export function useRecentDuties(): Reading<Booking[]> {
   const today = useToday();
-  return useWholeList("listBookings", { duty: "true", from: shiftDay(today, -DUTY_DAYS), to: today });
+  return useWholeList("listBookings", {
+    duty: "true",
+    from: shiftDay(today, -DUTY_DAYS),
+    to: today,
+  });
 }
 
-export function visitsOf(detail: CaseDetail, duties: Booking[] = []): Booking[] {
-  return [...detail.visits, ...duties.filter(isLive)].sort((one, other) => one.start.localeCompare(other.start));
+export function visitsOf(
+  detail: CaseDetail,
+  duties: Booking[] = [],
+): Booking[] {
+  return [...detail.visits, ...duties.filter(isLive)].sort((one, other) =>
+    one.start.localeCompare(other.start),
+  );
 }

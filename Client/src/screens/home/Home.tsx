@@ -26,13 +26,26 @@ function Groups({ home }: { home: HomeData }): ReactElement {
   const { today, notices } = home;
   const todayGroup = (
     <RowGroup title={t("Today")}>
-      {today.map((session) => <SessionRow key={session.id} session={session} />)}
-      {today.length === 0 && <Row icon="calendarBlankOutline" title={t("No sessions today")} />}
+      {today.map((session) => (
+        <SessionRow key={session.id} session={session} />
+      ))}
+      {today.length === 0 && (
+        <Row icon="calendarBlankOutline" title={t("No sessions today")} />
+      )}
     </RowGroup>
   );
   const noticeGroup = (
-    <RowGroup title={t("Notices")} aside={notices.count > 0 ? t("{{unread}} unread", { unread: notices.count }) : undefined}>
-      {notices.items.slice(0, NOTICE_ROWS).map((notice) => <NoticeRow key={notice.id} notice={notice} />)}
+    <RowGroup
+      title={t("Notices")}
+      aside={
+        notices.count > 0
+          ? t("{{unread}} unread", { unread: notices.count })
+          : undefined
+      }
+    >
+      {notices.items.slice(0, NOTICE_ROWS).map((notice) => (
+        <NoticeRow key={notice.id} notice={notice} />
+      ))}
       <LinkRow title={t("All notices")} to={{ name: "Notices" }} />
     </RowGroup>
   );
@@ -67,8 +80,19 @@ function Groups({ home }: { home: HomeData }): ReactElement {
 export default function Home(): ReactElement {
   const [{ user }, today] = [useViewer(), useToday()];
   return (
-    <Page title={t("Home")} actions={<Words size="small" tone="muted" className="shrink text-right">{`${user.fullName}\n${formatDay(today, "EEEE, MMMM d")}`}</Words>}>
-      <Loaded reading={useRead("getHome", {}, { polled: true })}>{(home) => <Groups home={home} />}</Loaded>
+    <Page
+      title={t("Home")}
+      actions={
+        <Words
+          size="small"
+          tone="muted"
+          className="shrink text-right"
+        >{`${user.fullName}\n${formatDay(today, "EEEE, MMMM d")}`}</Words>
+      }
+    >
+      <Loaded reading={useRead("getHome", {}, { polled: true })}>
+        {(home) => <Groups home={home} />}
+      </Loaded>
     </Page>
   );
 }

@@ -1,4 +1,8 @@
-import { type Home, STUCK_ENTRY_DAYS, STUCK_REQUEST_HOURS } from "@chairtime/contract";
+import {
+  type Home,
+  STUCK_ENTRY_DAYS,
+  STUCK_REQUEST_HOURS,
+} from "@chairtime/contract";
 import type { ReactElement } from "react";
 import LinkRow from "../../components/cards/LinkRow";
 import Row from "../../components/cards/Row";
@@ -12,29 +16,69 @@ import QueueRow from "../queue/QueueRow";
 const ROWS = 8;
 const STUCK_ROWS = 3;
 const NONE = { count: 0, items: [] };
-const EMPTY_QUEUE = { requests: NONE, entries: NONE, proposals: NONE, cases: NONE };
+const EMPTY_QUEUE = {
+  requests: NONE,
+  entries: NONE,
+  proposals: NONE,
+  cases: NONE,
+};
 
 export default function StaffWaiting({ home }: { home: Home }): ReactElement {
   const isAdmin = useViewer().role === "admin";
   const count = queueCount(home);
-  const stuckRequests = queueItems({ ...EMPTY_QUEUE, requests: home.stuckRequests }).slice(0, STUCK_ROWS);
-  const stuckEntries = isAdmin ? queueItems({ ...EMPTY_QUEUE, entries: home.entries }).slice(0, STUCK_ROWS) : [];
+  const stuckRequests = queueItems({
+    ...EMPTY_QUEUE,
+    requests: home.stuckRequests,
+  }).slice(0, STUCK_ROWS);
+  const stuckEntries = isAdmin
+    ? queueItems({ ...EMPTY_QUEUE, entries: home.entries }).slice(0, STUCK_ROWS)
+    : [];
   const shownAbove = [...stuckRequests, ...stuckEntries].map(({ id }) => id);
-  const waiting = queueItems(home).filter(({ id }) => !shownAbove.includes(id)).slice(0, ROWS);
+  const waiting = queueItems(home)
+    .filter(({ id }) => !shownAbove.includes(id))
+    .slice(0, ROWS);
   return (
     <>
-      <RowGroup title={t("Undecided within {{hours}} hours of the session", { hours: STUCK_REQUEST_HOURS })} aside={String(home.stuckRequests.count)}>
-        {stuckRequests.map((item) => <QueueRow key={item.id} item={item} />)}
+      <RowGroup
+        title={t("Undecided within {{hours}} hours of the session", {
+          hours: STUCK_REQUEST_HOURS,
+        })}
+        aside={String(home.stuckRequests.count)}
+      >
+        {stuckRequests.map((item) => (
+          <QueueRow key={item.id} item={item} />
+        ))}
       </RowGroup>
-      <RowGroup title={t("Unsigned for {{days}} days, or with no supervisor", { days: STUCK_ENTRY_DAYS })} aside={String(home.entries.count)}>
-        {stuckEntries.map((item) => <QueueRow key={item.id} item={item} />)}
+      <RowGroup
+        title={t("Unsigned for {{days}} days, or with no supervisor", {
+          days: STUCK_ENTRY_DAYS,
+        })}
+        aside={String(home.entries.count)}
+      >
+        {stuckEntries.map((item) => (
+          <QueueRow key={item.id} item={item} />
+        ))}
       </RowGroup>
-      <RowGroup title={t("Handovers not confirmed")} aside={String(home.stuckHandovers.count)}>
-        {home.stuckHandovers.items.slice(0, STUCK_ROWS).map((summary) => <CaseRow key={summary.id} summary={summary} />)}
+      <RowGroup
+        title={t("Handovers not confirmed")}
+        aside={String(home.stuckHandovers.count)}
+      >
+        {home.stuckHandovers.items.slice(0, STUCK_ROWS).map((summary) => (
+          <CaseRow key={summary.id} summary={summary} />
+        ))}
       </RowGroup>
-      <RowGroup title={t("Waiting for you")} aside={count > 0 ? String(count) : undefined}>
-        {waiting.map((item) => <QueueRow key={item.id} item={item} />)}
-        {count === 0 ? <Row icon="checkCircleOutline" title={t("Nothing waits for you")} /> : <LinkRow title={t("The whole queue")} to={{ name: "WholeQueue" }} />}
+      <RowGroup
+        title={t("Waiting for you")}
+        aside={count > 0 ? String(count) : undefined}
+      >
+        {waiting.map((item) => (
+          <QueueRow key={item.id} item={item} />
+        ))}
+        {count === 0 ? (
+          <Row icon="checkCircleOutline" title={t("Nothing waits for you")} />
+        ) : (
+          <LinkRow title={t("The whole queue")} to={{ name: "WholeQueue" }} />
+        )}
       </RowGroup>
     </>
   );

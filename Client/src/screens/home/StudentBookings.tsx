@@ -10,19 +10,44 @@ import { t } from "../../translations/i18n";
 
 const COMING_ROWS = 5;
 
-export default function StudentBookings({ home: { requests, waitlist, upcoming } }: { home: Home }): ReactElement {
+export default function StudentBookings({
+  home: { requests, waitlist, upcoming },
+}: {
+  home: Home;
+}): ReactElement {
   const { zone } = useViewer();
   return (
     <>
       <RowGroup title={t("Waiting for an answer")}>
-        {requests.items.map((booking) => <BookingRow key={booking.id} booking={booking} />)}
+        {requests.items.map((booking) => (
+          <BookingRow key={booking.id} booking={booking} />
+        ))}
         {waitlist.map((place) => (
-          <LinkRow key={place.id} title={whenOf(place, zone)} subtitle={place.clinicName} trailing={<StatusChip status="waitlisted" label={t("Waitlist · no. {{waitlistPosition}}", { waitlistPosition: place.position })} />} to={{ name: "Session", params: { id: place.sessionId } }} />
+          <LinkRow
+            key={place.id}
+            title={whenOf(place, zone)}
+            subtitle={place.clinicName}
+            trailing={
+              <StatusChip
+                status="waitlisted"
+                label={t("Waitlist · no. {{waitlistPosition}}", {
+                  waitlistPosition: place.position,
+                })}
+              />
+            }
+            to={{ name: "Session", params: { id: place.sessionId } }}
+          />
         ))}
       </RowGroup>
       <RowGroup title={t("Coming up")}>
-        {upcoming.items.slice(0, COMING_ROWS).map((booking) => <BookingRow key={booking.id} booking={booking} />)}
-        <LinkRow icon="calendarSearch" title={t("Find a free chair")} to={{ name: "OpenSlots" }} />
+        {upcoming.items.slice(0, COMING_ROWS).map((booking) => (
+          <BookingRow key={booking.id} booking={booking} />
+        ))}
+        <LinkRow
+          icon="calendarSearch"
+          title={t("Find a free chair")}
+          to={{ name: "OpenSlots" }}
+        />
       </RowGroup>
     </>
   );

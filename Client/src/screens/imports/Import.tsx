@@ -1,4 +1,10 @@
-import { IMPORT_COLUMNS, type ImportColumn, type ImportKind, type ImportReport, LIMITS } from "@chairtime/contract";
+import {
+  IMPORT_COLUMNS,
+  type ImportColumn,
+  type ImportKind,
+  type ImportReport,
+  LIMITS,
+} from "@chairtime/contract";
 import { getDocumentAsync } from "expo-document-picker";
 import { type ReactElement, useState } from "react";
 import ActionButton from "../../components/buttons/ActionButton";
@@ -16,36 +22,68 @@ import type { PickedFile } from "../../services/files/pickedFile";
 import { t } from "../../translations/i18n";
 import ImportPreview from "./ImportPreview";
 
-const ENDPOINTS = { procedures: "importProcedures", cases: "importCases", credit: "importCredit" } as const;
+const ENDPOINTS = {
+  procedures: "importProcedures",
+  cases: "importCases",
+  credit: "importCredit",
+} as const;
 
 function Importing({ kind }: { kind: ImportKind }): ReactElement {
   const { finish } = usePanes();
-  const [preview, save] = [useWrite(ENDPOINTS[kind], { refreshes: false }), useWrite(ENDPOINTS[kind])];
-  const [state, setState] = useState<{ file?: PickedFile; report?: ImportReport; failure?: string }>({});
+  const [preview, save] = [
+    useWrite(ENDPOINTS[kind], { refreshes: false }),
+    useWrite(ENDPOINTS[kind]),
+  ];
+  const [state, setState] = useState<{
+    file?: PickedFile;
+    report?: ImportReport;
+    failure?: string;
+  }>({});
   const { file, report, failure } = state;
   const columns: ImportColumn[] = Object.values(IMPORT_COLUMNS[kind]);
-  const fail = (error: Error): void => setState((before) => ({ ...before, failure: error.message }));
+  const fail = (error: Error): void =>
+    setState((before) => ({ ...before, failure: error.message }));
 
   async function choose(): Promise<void> {
     const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
     if (!asset) return;
     const picked = { uri: asset.uri, name: asset.name };
     setState({ file: picked });
-    if ((asset.size ?? 0) > LIMITS.uploadBytes) throw new Error(t("This file is larger than 10 MB."));
-    setState({ file: picked, report: await preview.send({ query: { preview: "true" }, file: picked }) });
+    if ((asset.size ?? 0) > LIMITS.uploadBytes)
+      throw new Error(t("This file is larger than 10 MB."));
+    setState({
+      file: picked,
+      report: await preview.send({ query: { preview: "true" }, file: picked }),
+    });
   }
 
   async function importRows(): Promise<void> {
-    const { created, updated } = await save.send({ query: { skipErrors: report?.errorCount ? "true" : "false" }, file });
-    announce(t("Imported: {{created}} new, {{updated}} updated", { created, updated }));
+    const { created, updated } = await save.send({
+      query: { skipErrors: report?.errorCount ? "true" : "false" },
+      file,
+    });
+    announce(
+      t("Imported: {{created}} new, {{updated}} updated", { created, updated }),
+    );
     finish();
   }
 
-  const template = [columns.map(({ heading }) => heading), columns.map(({ example }) => example)].map((row) => `${row.join(",")}\r\n`).join("");
+  const template = [
+    columns.map(({ heading }) => heading),
+    columns.map(({ example }) => example),
+  ]
+    .map((row) => `${row.join(",")}\r\n`)
+    .join("");
   const footer = report && (
     <ActionButton
-      label={report.errorCount > 0 ? t("Import, leaving those out") : t("Import")}
-      reason={report.created + report.updated === 0 ? t("This file has nothing new to import.") : undefined}
+      label={
+        report.errorCount > 0 ? t("Import, leaving those out") : t("Import")
+      }
+      reason={
+        report.created + report.updated === 0
+          ? t("This file has nothing new to import.")
+          : undefined
+      }
       busy={save.pending}
       onPress={() => void importRows().catch(fail)}
     />
@@ -57,13 +95,41 @@ function Importing({ kind }: { kind: ImportKind }): ReactElement {
         <>
           <Words>{t(`importHelp.${kind}`)}</Words>
           <Words tone="muted">
-            {t("Columns: {{columns}}. CSV or .xlsx, up to 20,000 rows and 10 MB. Nothing is saved until you have seen the preview.", { columns: columns.map(({ heading, required }) => (required ? heading : t("{{heading}} (optional)", { heading }))).join(", ") })}
+            {t(
+              "Columns: {{columns}}. CSV or .xlsx, up to 20,000 rows and 10 MB. Nothing is saved until you have seen the preview.",
+              {
+                columns: columns
+                  .map(({ heading, required }) =>
+                    required
+                      ? heading
+                      : t("{{heading}} (optional)", { heading }),
+                  )
+                  .join(", "),
+              },
+            )}
           </Words>
         </>
       )}
       <ButtonRow>
-        <ActionButton grow kind="outline" icon="download" label={t("Template")} onPress={() => void saveCsv(`${kind}-template.csv`, template).catch(announceFailure)} />
-        <ActionButton grow kind={report ? "outline" : "main"} icon="fileUploadOutline" label={t("Choose a file")} busy={preview.pending} onPress={() => void choose().catch(fail)} />
+        <ActionButton
+          grow
+          kind="outline"
+          icon="download"
+          label={t("Template")}
+          onPress={() =>
+            void saveCsv(`${kind}-template.csv`, template).catch(
+              announceFailure,
+            )
+          }
+        />
+        <ActionButton
+          grow
+          kind={report ? "outline" : "main"}
+          icon="fileUploadOutline"
+          label={t("Choose a file")}
+          busy={preview.pending}
+          onPress={() => void choose().catch(fail)}
+        />
       </ButtonRow>
       {failure ? <Callout kind="error" text={failure} /> : null}
       {report && <ImportPreview report={report} />}
@@ -71,6 +137,14 @@ function Importing({ kind }: { kind: ImportKind }): ReactElement {
   );
 }
 
-export default function Import({ params: { kind } }: ScreenProps<"Import">): ReactElement {
-  return Object.hasOwn(ENDPOINTS, kind) ? <Importing kind={kind} /> : <Pane title={t("Import")}><NotAvailable /></Pane>;
+export default function Import({
+  params: { kind },
+}: ScreenProps<"Import">): ReactElement {
+  return Object.hasOwn(ENDPOINTS, kind) ? (
+    <Importing kind={kind} />
+  ) : (
+    <Pane title={t("Import")}>
+      <NotAvailable />
+    </Pane>
+  );
 }

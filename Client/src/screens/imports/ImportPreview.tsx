@@ -8,7 +8,19 @@ import RowGroup from "../../components/cards/RowGroup";
 import Callout from "../../components/states/Callout";
 import { t } from "../../translations/i18n";
 
-export default function ImportPreview({ report: { created, updated, unchanged, errorCount, errors, sample, ignoredColumns } }: { report: ImportReport }): ReactElement {
+export default function ImportPreview({
+  report: {
+    created,
+    updated,
+    unchanged,
+    errorCount,
+    errors,
+    sample,
+    ignoredColumns,
+  },
+}: {
+  report: ImportReport;
+}): ReactElement {
   return (
     <>
       <Panel>
@@ -16,15 +28,45 @@ export default function ImportPreview({ report: { created, updated, unchanged, e
           <Figure value={created} label={t("new")} />
           <Figure value={updated} label={t("updated")} />
           <Figure value={unchanged} label={t("already there")} />
-          <Figure value={errorCount} label={t("errors", { count: errorCount })} />
+          <Figure
+            value={errorCount}
+            label={t("errors", { count: errorCount })}
+          />
         </View>
       </Panel>
-      {ignoredColumns.length > 0 && <Callout kind="warning" text={t("These columns are not used: {{columns}}.", { columns: ignoredColumns.join(", ") })} />}
-      <RowGroup title={t("Fix these and choose the file again, or leave them out")} aside={errorCount > errors.length ? t("first {{shown}}", { shown: errors.length }) : undefined}>
-        {errors.map(({ line, column, message }, index) => <Row key={index} icon="alertCircleOutline" title={t("Line {{line}}, {{column}}", { line, column })} subtitle={message} />)}
+      {ignoredColumns.length > 0 && (
+        <Callout
+          kind="warning"
+          text={t("These columns are not used: {{columns}}.", {
+            columns: ignoredColumns.join(", "),
+          })}
+        />
+      )}
+      <RowGroup
+        title={t("Fix these and choose the file again, or leave them out")}
+        aside={
+          errorCount > errors.length
+            ? t("first {{shown}}", { shown: errors.length })
+            : undefined
+        }
+      >
+        {errors.map(({ line, column, message }, index) => (
+          <Row
+            key={index}
+            icon="alertCircleOutline"
+            title={t("Line {{line}}, {{column}}", { line, column })}
+            subtitle={message}
+          />
+        ))}
       </RowGroup>
       <RowGroup title={t("The first records, as they were read")}>
-        {sample.map((record, index) => <Row key={index} title={record.split("\n")[0] ?? ""} subtitle={record.split("\n")[1]} />)}
+        {sample.map((record, index) => (
+          <Row
+            key={index}
+            title={record.split("\n")[0] ?? ""}
+            subtitle={record.split("\n")[1]}
+          />
+        ))}
       </RowGroup>
     </>
   );

@@ -11,9 +11,11 @@ import { useViewer } from "../../provider/viewer";
 import { signOut } from "../../services/signOut";
 import { personDetail } from "../../services/wording";
 import { t } from "../../translations/i18n";
+import { usePanes } from "../../routes/panes";
 
 export default function More(): ReactElement {
   const { user, role, school } = useViewer();
+  const { split } = usePanes();
   return (
     <Page title={t("More")}>
       <RowGroup>
@@ -31,6 +33,27 @@ export default function More(): ReactElement {
         </View>
       </RowGroup>
       <RowGroup title={t("School")}>
+        {!split && role === "preceptor" && (
+          <LinkRow
+            icon="viewGridOutline"
+            title={t("Chairs")}
+            to={{ name: "TodaysChairs" }}
+          />
+        )}
+        {!split && role === "admin" && (
+          <LinkRow
+            icon="clipboardCheckOutline"
+            title={t("Queue")}
+            to={{ name: "WholeQueue" }}
+          />
+        )}
+        {!split && role !== "student" && (
+          <LinkRow
+            icon="accountGroupOutline"
+            title={t("Students")}
+            to={{ name: "ClassProgress" }}
+          />
+        )}
         <LinkRow
           icon="bellOutline"
           title={t("Notices")}
@@ -55,13 +78,6 @@ export default function More(): ReactElement {
             icon="printerOutline"
             title={t("Day sheet")}
             to={{ name: "DaySheet" }}
-          />
-        )}
-        {role === "admin" && (
-          <LinkRow
-            icon="chartBoxOutline"
-            title={t("Student progress")}
-            to={{ name: "FindStudent" }}
           />
         )}
         <LinkRow

@@ -41,6 +41,23 @@ export default function Planning(): ReactElement {
           to={{ name: "TimeAway" }}
         />
       </RowGroup>
+      <RowGroup title={t("Curriculum")}>
+        <LinkRow
+          icon="chartBoxOutline"
+          title={t("Requirements")}
+          to={{ name: "Requirements" }}
+        />
+        <LinkRow
+          icon="formatListChecks"
+          title={t("Procedure list")}
+          to={{ name: "Procedures" }}
+        />
+        <LinkRow
+          icon="fileUploadOutline"
+          title={t("import.credit")}
+          to={{ name: "Import", params: { kind: "credit" } }}
+        />
+      </RowGroup>
       <RowGroup title={t("School")}>
         <LinkRow
           icon="chartBar"

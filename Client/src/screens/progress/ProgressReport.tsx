@@ -9,6 +9,8 @@ import CompetencyChart from "../../components/progress/CompetencyChart";
 import Loaded from "../../components/states/Loaded";
 import { useRead } from "../../services/api/reads";
 import { t } from "../../translations/i18n";
+import ActionButton from "../../components/buttons/ActionButton";
+import { downloadCsv } from "../../services/files/downloadCsv";
 
 const RECENT_ENTRIES = 10;
 
@@ -52,7 +54,19 @@ export default function ProgressReport({
                   />
                 </View>
               </Panel>
-              <CompetencyChart items={items} />
+              <CompetencyChart studentId={studentId} items={items} />
+              <ActionButton
+                kind="outline"
+                icon="download"
+                label={t("Export the procedure log")}
+                onPress={() =>
+                  downloadCsv(
+                    "exportProcedureLog",
+                    { id: studentId },
+                    "procedure-log.csv",
+                  )
+                }
+              />
             </>
             {recent.length > 0 && (
               <RowGroup title={t("Latest entries")}>

@@ -8,22 +8,66 @@ import { dots, waitedFor, whenOf, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import type { QueueItem } from "./queueItems";
 
-function describe(item: QueueItem, zone: string): Pick<RowProps, "icon" | "title" | "subtitle"> {
+function describe(
+  item: QueueItem,
+  zone: string,
+): Pick<RowProps, "icon" | "title" | "subtitle"> {
   switch (item.kind) {
     case "request":
-      return { icon: "seatReclineExtra", title: t("{{name}} asks for a chair", { name: item.booking.studentName }), subtitle: dots(whenOf(item.booking, zone), item.booking.clinicName) };
+      return {
+        icon: "seatReclineExtra",
+        title: t("{{name}} asks for a chair", {
+          name: item.booking.studentName,
+        }),
+        subtitle: dots(whenOf(item.booking, zone), item.booking.clinicName),
+      };
     case "entry":
-      return { icon: "clipboardTextOutline", title: workName(item.entry), subtitle: dots(t("Entry"), item.entry.studentName, item.entry.caseCode) };
+      return {
+        icon: "clipboardTextOutline",
+        title: workName(item.entry),
+        subtitle: dots(t("Entry"), item.entry.studentName, item.entry.caseCode),
+      };
     case "proposal":
-      return { icon: "plus", title: t("proposedSteps", { count: item.summary.proposedCount }), subtitle: dots(item.summary.studentName, item.summary.caseCode) };
+      return {
+        icon: "plus",
+        title: t("proposedSteps", { count: item.summary.proposedCount }),
+        subtitle: dots(item.summary.studentName, item.summary.caseCode),
+      };
     case "case":
-      return { icon: "checkCircleOutline", title: t("{{caseCode}} is ready to confirm", { caseCode: item.summary.caseCode }), subtitle: item.summary.studentName };
+      return {
+        icon: "checkCircleOutline",
+        title: t("{{caseCode}} is ready to confirm", {
+          caseCode: item.summary.caseCode,
+        }),
+        subtitle: item.summary.studentName,
+      };
   }
 }
 
 /** With `selection`, a tap ticks the row rather than opening it. */
-export default function QueueRow({ item, selection }: { item: QueueItem; selection?: { checked: boolean; toggle(): void } }): ReactElement {
+export default function QueueRow({
+  item,
+  selection,
+}: {
+  item: QueueItem;
+  selection?: { checked: boolean; toggle(): void };
+}): ReactElement {
   const [{ zone }, now] = [useViewer(), useNow()];
-  const row = { ...describe(item, zone), trailing: <Words size="tiny" tone="mutedOnCard">{waitedFor(item.since, now)}</Words> };
-  return selection ? <Row {...row} choice={{ role: "checkbox", checked: selection.checked }} onPress={selection.toggle} /> : <LinkRow {...row} to={item.to} />;
+  const row = {
+    ...describe(item, zone),
+    trailing: (
+      <Words size="tiny" tone="mutedOnCard">
+        {waitedFor(item.since, now)}
+      </Words>
+    ),
+  };
+  return selection ? (
+    <Row
+      {...row}
+      choice={{ role: "checkbox", checked: selection.checked }}
+      onPress={selection.toggle}
+    />
+  ) : (
+    <LinkRow {...row} to={item.to} />
+  );
 }

@@ -1,4 +1,8 @@
-import { type Booking, decisionRefusal, type SessionDetail } from "@chairtime/contract";
+import {
+  type Booking,
+  decisionRefusal,
+  type SessionDetail,
+} from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { useApproveMany } from "../../components/booking/useApproveMany";
 import ActionButton from "../../components/buttons/ActionButton";
@@ -27,34 +31,103 @@ function requestsIn(session?: SessionDetail): Booking[] {
 function Shown({ booking }: { booking: Booking }): ReactElement {
   const [{ zone }, now] = [useViewer(), useNow()];
   const { caseId, sessionId, studentId, plannedSteps } = booking;
-  const patientCase = useRead("getCase", { id: caseId ?? "" }, { enabled: caseId !== null }).data;
+  const patientCase = useRead(
+    "getCase",
+    { id: caseId ?? "" },
+    { enabled: caseId !== null },
+  ).data;
   const session = useRead("getSession", { id: sessionId }).data;
   const progress = useRead("getProgress", { id: studentId }).data?.items ?? [];
   const { approve, pending, sheet } = useApproveMany();
-  const steps = plannedSteps.length > 0 ? plannedSteps : (patientCase?.openSteps.slice(0, 1) ?? []);
-  const relevant = progress.filter(({ category }) => steps.some((step) => step.category === category));
-  const [refusal, others] = [decisionRefusal(booking, now), requestsIn(session)];
+  const steps =
+    plannedSteps.length > 0
+      ? plannedSteps
+      : (patientCase?.openSteps.slice(0, 1) ?? []);
+  const relevant = progress.filter(({ category }) =>
+    steps.some((step) => step.category === category),
+  );
+  const [refusal, others] = [
+    decisionRefusal(booking, now),
+    requestsIn(session),
+  ];
 
   return (
-    <Pane title={booking.studentName} chip={<StatusChip status={booking.status} />} subtitle={dots(whenOf(booking, zone), booking.clinicName, t("chair {{chair}}", { chair: booking.chairNumber }))} footer={!refusal && <RequestButtons booking={booking} />}>
+    <Pane
+      title={booking.studentName}
+      chip={<StatusChip status={booking.status} />}
+      subtitle={dots(
+        whenOf(booking, zone),
+        booking.clinicName,
+        t("chair {{chair}}", { chair: booking.chairNumber }),
+      )}
+      footer={!refusal && <RequestButtons booking={booking} />}
+    >
       {refusal && <Callout text={refusal.detail} />}
       {booking.note ? <Words>{`“${booking.note}”`}</Words> : null}
-      <RowGroup>{patientCase && <LinkRow icon="toothOutline" title={dots(patientCase.caseCode, patientCase.discipline)} subtitle={patientCase.chiefComplaint} to={{ name: "Case", params: { id: patientCase.id } }} />}</RowGroup>
-      <RowGroup title={plannedSteps.length > 0 ? t("Planned for this visit") : t("Next in the plan")}>{steps.map((step) => <Row key={step.id} title={stepName(step)} subtitle={step.category} />)}</RowGroup>
+      <RowGroup>
+        {patientCase && (
+          <LinkRow
+            icon="toothOutline"
+            title={dots(patientCase.caseCode, patientCase.discipline)}
+            subtitle={patientCase.chiefComplaint}
+            to={{ name: "Case", params: { id: patientCase.id } }}
+          />
+        )}
+      </RowGroup>
+      <RowGroup
+        title={
+          plannedSteps.length > 0
+            ? t("Planned for this visit")
+            : t("Next in the plan")
+        }
+      >
+        {steps.map((step) => (
+          <Row key={step.id} title={stepName(step)} subtitle={step.category} />
+        ))}
+      </RowGroup>
       {relevant.length > 0 && (
         <Section title={t("Progress")}>
           <CompetencyChart studentId={studentId} items={relevant} />
         </Section>
       )}
       <RowGroup>
-        <LinkRow icon="calendarOutline" title={t("Open the session")} subtitle={session && t("{{bookedCount}} of {{capacity}} slots booked", { bookedCount: session.bookedCount, capacity: session.capacity })} to={{ name: "Session", params: { id: sessionId } }} />
+        <LinkRow
+          icon="calendarOutline"
+          title={t("Open the session")}
+          subtitle={
+            session &&
+            t("{{bookedCount}} of {{capacity}} slots booked", {
+              bookedCount: session.bookedCount,
+              capacity: session.capacity,
+            })
+          }
+          to={{ name: "Session", params: { id: sessionId } }}
+        />
       </RowGroup>
-      {others.length > 1 && <ActionButton kind="outline" label={t("Approve all {{number}} in this session", { number: others.length })} busy={pending} onPress={() => approve(others)} />}
+      {others.length > 1 && (
+        <ActionButton
+          kind="outline"
+          label={t("Approve all {{number}} in this session", {
+            number: others.length,
+          })}
+          busy={pending}
+          onPress={() => approve(others)}
+        />
+      )}
       {sheet}
     </Pane>
   );
 }
 
-export default function Request({ params: { id } }: ScreenProps<"Request">): ReactElement {
-  return <LoadedPane title={t("Request")} reading={useRead("getBooking", { id }, { polled: true })}>{(booking) => <Shown booking={booking} />}</LoadedPane>;
+export default function Request({
+  params: { id },
+}: ScreenProps<"Request">): ReactElement {
+  return (
+    <LoadedPane
+      title={t("Request")}
+      reading={useRead("getBooking", { id }, { polled: true })}
+    >
+      {(booking) => <Shown booking={booking} />}
+    </LoadedPane>
+  );
 }

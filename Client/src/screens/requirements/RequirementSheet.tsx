@@ -14,23 +14,47 @@ import { useAction } from "../../services/api/useAction";
 import { readTypedNumber } from "../../services/typedTime";
 import { t } from "../../translations/i18n";
 
-export default function RequirementSheet({ requirement, onClose }: { requirement?: Requirement; onClose(): void }): ReactElement {
+export default function RequirementSheet({
+  requirement,
+  onClose,
+}: {
+  requirement?: Requirement;
+  onClose(): void;
+}): ReactElement {
   const categories = useWholeList("listCategories").data ?? [];
   const remove = useAction("removeRequirement", t("Requirement removed"));
-  const form = useApiForm<"createRequirement" | "editRequirement", Record<"category" | "requiredCount" | "cohortYear", string>>({
+  const form = useApiForm<
+    "createRequirement" | "editRequirement",
+    Record<"category" | "requiredCount" | "cohortYear", string>
+  >({
     endpoint: requirement ? "editRequirement" : "createRequirement",
-    defaults: { category: requirement?.category ?? "", requiredCount: String(requirement?.requiredCount ?? ""), cohortYear: String(requirement?.cohortYear ?? "") },
+    defaults: {
+      category: requirement?.category ?? "",
+      requiredCount: String(requirement?.requiredCount ?? ""),
+      cohortYear: String(requirement?.cohortYear ?? ""),
+    },
     version: requirement?.version,
     toCall({ category, requiredCount, cohortYear }, version) {
-      const body = { category, requiredCount: readTypedNumber(requiredCount), cohortYear: Number(cohortYear) || null };
-      return requirement ? { id: requirement.id, body: { ...body, version } } : { body };
+      const body = {
+        category,
+        requiredCount: readTypedNumber(requiredCount),
+        cohortYear: Number(cohortYear) || null,
+      };
+      return requirement
+        ? { id: requirement.id, body: { ...body, version } }
+        : { body };
     },
     onSaved() {
       announce(t("Requirement saved"));
       onClose();
     },
   });
-  const classes = classOptions(requirement?.cohortYear ? [requirement.cohortYear] : []).map(({ label }) => ({ value: label, label: t("Class of {{year}}", { year: label }) }));
+  const classes = classOptions(
+    requirement?.cohortYear ? [requirement.cohortYear] : [],
+  ).map(({ label }) => ({
+    value: label,
+    label: t("Class of {{year}}", { year: label }),
+  }));
   const removeButton = requirement && (
     <ActionButton
       grow
@@ -43,10 +67,30 @@ export default function RequirementSheet({ requirement, onClose }: { requirement
     />
   );
   return (
-    <Sheet title={requirement ? t("Edit requirement") : t("New requirement")} onClose={onClose} footer={<SubmitBar form={form} label={t("Save")} beside={removeButton} />}>
-      <CategoryField control={form.control} name="category" label={t("Category")} categories={categories} />
-      <TextField control={form.control} name="requiredCount" label={t("Required count")} inputMode="numeric" />
-      <SelectField control={form.control} name="cohortYear" label={t("Applies to")} hint={t("A class's own count replaces the general one.")} options={[{ value: "", label: t("Every class") }, ...classes]} />
+    <Sheet
+      title={requirement ? t("Edit requirement") : t("New requirement")}
+      onClose={onClose}
+      footer={<SubmitBar form={form} label={t("Save")} beside={removeButton} />}
+    >
+      <CategoryField
+        control={form.control}
+        name="category"
+        label={t("Category")}
+        categories={categories}
+      />
+      <TextField
+        control={form.control}
+        name="requiredCount"
+        label={t("Required count")}
+        inputMode="numeric"
+      />
+      <SelectField
+        control={form.control}
+        name="cohortYear"
+        label={t("Applies to")}
+        hint={t("A class's own count replaces the general one.")}
+        options={[{ value: "", label: t("Every class") }, ...classes]}
+      />
     </Sheet>
   );
 }

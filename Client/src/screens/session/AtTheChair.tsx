@@ -1,4 +1,11 @@
-import { type Booking, callRefusal, CHECK_KINDS, formatClock, schoolClock, type SessionDetail } from "@chairtime/contract";
+import {
+  type Booking,
+  callRefusal,
+  CHECK_KINDS,
+  formatClock,
+  schoolClock,
+  type SessionDetail,
+} from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import OutcomeSheet from "../../components/booking/OutcomeSheet";
 import ActionButton from "../../components/buttons/ActionButton";
@@ -17,26 +24,65 @@ import { dots, waitedFor } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
 /** The student's side of a visit: calling for checks, logging the work, and saying how it ended. */
-export default function AtTheChair({ session, booking }: { session: SessionDetail; booking: Booking }): ReactElement {
+export default function AtTheChair({
+  session,
+  booking,
+}: {
+  session: SessionDetail;
+  booking: Booking;
+}): ReactElement {
   const [{ zone }, now] = [useViewer(), useNow()];
-  const [call, withdraw] = [useAction("callForCheck"), useAction("withdrawCall")];
+  const [call, withdraw] = [
+    useAction("callForCheck"),
+    useAction("withdrawCall"),
+  ];
   const [ending, setEnding] = useState(false);
   const { id, caseId, outcome } = booking;
   const calls = session.calls.filter(({ bookingId }) => bookingId === id);
   const waiting = calls.find(({ status }) => status === "waiting");
-  const answered = calls.filter(({ status }) => status === "passed" || status === "not_yet").reverse();
+  const answered = calls
+    .filter(({ status }) => status === "passed" || status === "not_yet")
+    .reverse();
 
   return (
     <>
       {waiting && (
-        <Callout kind="warning" text={t("{{check}} called {{waited}} ago. You are no. {{position}} in line.", { check: t(`check.${waiting.kind}`), waited: waitedFor(waiting.createdAt, now), position: waiting.position ?? 1 })}>
-          <ActionButton kind="outline" label={t("Take the call back")} busy={withdraw.pending} onPress={() => withdraw.run({ id: waiting.id })} />
+        <Callout
+          kind="warning"
+          text={t(
+            "{{check}} called {{waited}} ago. You are no. {{position}} in line.",
+            {
+              check: t(`check.${waiting.kind}`),
+              waited: waitedFor(waiting.createdAt, now),
+              position: waiting.position ?? 1,
+            },
+          )}
+        >
+          <ActionButton
+            kind="outline"
+            label={t("Take the call back")}
+            busy={withdraw.pending}
+            onPress={() => withdraw.run({ id: waiting.id })}
+          />
         </Callout>
       )}
       {!waiting && !callRefusal(booking, now) && (
         <Section title={t("Call a preceptor")}>
           <ButtonRow>
-            {CHECK_KINDS.map((kind) => <ActionButton key={kind} grow kind={(kind === "start") === (calls.length === 0) ? "main" : "outline"} label={t(`check.${kind}`)} disabled={call.pending} onPress={() => call.run({ id, body: { kind } })} />)}
+            {CHECK_KINDS.map((kind) => (
+              <ActionButton
+                key={kind}
+                grow
+                kind={
+                  (kind === "start") === (calls.length === 0)
+                    ? "main"
+                    : "outline"
+                }
+                label={t(`check.${kind}`)}
+                disabled={call.pending}
+                onPress={() => call.run({ id, body: { kind } })}
+              />
+            ))}
           </ButtonRow>
         </Section>
       )}
@@ -44,20 +90,55 @@ export default function AtTheChair({ session, booking }: { session: SessionDetai
         {answered.map((check) => (
           <Row
             key={check.id}
-            icon={check.status === "passed" ? "checkCircleOutline" : "undoVariant"}
+            icon={
+              check.status === "passed" ? "checkCircleOutline" : "undoVariant"
+            }
             title={`${t(`check.${check.kind}`)}: ${check.status === "passed" ? t("passed") : t("not yet")}`}
-            subtitle={dots(check.comment && `“${check.comment}”`, check.answeredByName, check.answeredAt && formatClock(schoolClock(check.answeredAt, zone)))}
+            subtitle={dots(
+              check.comment && `“${check.comment}”`,
+              check.answeredByName,
+              check.answeredAt &&
+                formatClock(schoolClock(check.answeredAt, zone)),
+            )}
           />
         ))}
       </RowGroup>
       <UploadList caseId={caseId ?? undefined} />
       <RowGroup>
-        {session.entries.map((entry) => <EntryRow key={entry.id} entry={entry} />)}
-        {caseId ? <LinkRow icon="clipboardTextOutline" title={t("Log a procedure")} to={{ name: "NewEntry", params: { caseId, sessionId: session.id } }} /> : null}
-        <Row icon="checkCircleOutline" title={outcome ? t("Visit ended: {{outcome}}", { outcome: t(`outcome.${outcome}`) }) : t("End the visit")} onPress={outcome === "student_absent" ? undefined : () => setEnding(true)} />
-        {outcome && caseId ? <LinkRow icon="calendarSearch" title={t("Book again")} to={{ name: "OpenSlots", params: { caseId } }} /> : null}
+        {session.entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+        {caseId ? (
+          <LinkRow
+            icon="clipboardTextOutline"
+            title={t("Log a procedure")}
+            to={{ name: "NewEntry", params: { caseId, sessionId: session.id } }}
+          />
+        ) : null}
+        <Row
+          icon="checkCircleOutline"
+          title={
+            outcome
+              ? t("Visit ended: {{outcome}}", {
+                  outcome: t(`outcome.${outcome}`),
+                })
+              : t("End the visit")
+          }
+          onPress={
+            outcome === "student_absent" ? undefined : () => setEnding(true)
+          }
+        />
+        {outcome && caseId ? (
+          <LinkRow
+            icon="calendarSearch"
+            title={t("Book again")}
+            to={{ name: "OpenSlots", params: { caseId } }}
+          />
+        ) : null}
       </RowGroup>
-      {ending && <OutcomeSheet booking={booking} onClose={() => setEnding(false)} />}
+      {ending && (
+        <OutcomeSheet booking={booking} onClose={() => setEnding(false)} />
+      )}
     </>
   );
 }

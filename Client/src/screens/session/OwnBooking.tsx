@@ -5,6 +5,7 @@ import {
   cutoffOf,
   formatMoment,
   millis,
+  outcomeRefusal,
   type SessionDetail,
 } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
@@ -26,6 +27,7 @@ import { t } from "../../translations/i18n";
 import CancelBookingSheet from "./CancelBookingSheet";
 import SessionPane from "./SessionPane";
 import SwapCaseSheet from "./SwapCaseSheet";
+import AtTheChair from "./AtTheChair";
 
 function standingOf({ status, decidedByName, caseId }: Booking): string {
   if (status === "requested")
@@ -53,7 +55,7 @@ export default function OwnBooking({
   ];
   const { caseId } = booking;
 
-  const footer = !over && (
+  const footer = !over && millis(session.start) > occasion.now && (
     <>
       <Words size="small" tone="muted">
         {refusal?.detail ??
@@ -99,6 +101,9 @@ export default function OwnBooking({
           <Words tone="muted">{`“${booking.note}”`}</Words>
         ) : null}
       </Panel>
+      {!outcomeRefusal(booking, occasion.now) && (
+        <AtTheChair session={session} booking={booking} />
+      )}
       {caseId ? (
         <RowGroup>
           <LinkRow
@@ -107,20 +112,6 @@ export default function OwnBooking({
             subtitle={booking.plannedSteps.map(stepName).join(", ")}
             to={{ name: "Case", params: { id: caseId } }}
           />
-          {millis(session.start) <= occasion.now && (
-            <LinkRow
-              icon="clipboardTextOutline"
-              title={t("Log a procedure")}
-              to={{
-                name: "NewEntry",
-                params: {
-                  caseId,
-                  sessionId: session.id,
-                  stepId: booking.plannedSteps[0]?.id,
-                },
-              }}
-            />
-          )}
           {!over && (
             <Row
               icon="swapHorizontal"

@@ -6,17 +6,40 @@ import ButtonRow from "../../components/layout/ButtonRow";
 import { useAction } from "../../services/api/useAction";
 import { t } from "../../translations/i18n";
 
-export default function RequestButtons({ booking: { id, studentName } }: { booking: Booking }): ReactElement {
-  const approve = useAction("approveBooking", t("Approved for {{studentName}}", { studentName }));
+export default function RequestButtons({
+  booking: { id, studentName },
+}: {
+  booking: Booking;
+}): ReactElement {
+  const approve = useAction(
+    "approveBooking",
+    t("Approved for {{studentName}}", { studentName }),
+  );
   const [declining, setDeclining] = useState(false);
   return (
     <ButtonRow>
-      <ActionButton grow kind="outline" label={t("Decline")} spokenLabel={t("Decline {{studentName}}", { studentName })} onPress={() => setDeclining(true)} />
-      <ActionButton grow kind="approve" icon="check" label={t("Approve")} spokenLabel={t("Approve {{studentName}}", { studentName })} busy={approve.pending} onPress={() => approve.run({ id, body: {} })} />
+      <ActionButton
+        grow
+        kind="outline"
+        label={t("Decline")}
+        spokenLabel={t("Decline {{studentName}}", { studentName })}
+        onPress={() => setDeclining(true)}
+      />
+      <ActionButton
+        grow
+        kind="approve"
+        icon="check"
+        label={t("Approve")}
+        spokenLabel={t("Approve {{studentName}}", { studentName })}
+        busy={approve.pending}
+        onPress={() => approve.run({ id, body: {} })}
+      />
       {declining && (
         <ConfirmSheet
           title={t("Decline this request?")}
-          text={t("{{studentName}} is told, and the chair becomes free.", { studentName })}
+          text={t("{{studentName}} is told, and the chair becomes free.", {
+            studentName,
+          })}
           asks={t("Reason")}
           insists={t("Say why, so that the student knows what to do.")}
           confirm={t("Decline")}

@@ -7,7 +7,7 @@ import { type ReactElement, useState } from "react";
 import ChairMap from "../../components/booking/ChairMap";
 import ActionMenu from "../../components/buttons/ActionMenu";
 import Row from "../../components/cards/Row";
-import StatusChip from "../../components/cards/StatusChip";
+import BookingChip from "../../components/booking/BookingChip";
 import Sheet from "../../components/dialogs/Sheet";
 import { usePanes } from "../../routes/panes";
 import { useAction } from "../../services/api/useAction";
@@ -43,6 +43,11 @@ export default function SeatedRow({
           reason,
           onPress: () => setSheet("chair"),
         },
+        caseId === null && {
+          icon: "plus",
+          label: t("Open a walk-in case"),
+          onPress: () => open({ name: "WalkIn", params: { id } }),
+        },
         caseId !== null && {
           icon: "swapHorizontal",
           label: t("Swap the case"),
@@ -71,7 +76,7 @@ export default function SeatedRow({
           t("Chair {{chair}}", { chair: booking.chairNumber }),
           booking.caseCode ?? t("on duty"),
         )}
-        trailing={<StatusChip status={booking.status} />}
+        trailing={<BookingChip booking={booking} />}
         accessory={menu}
         onPress={
           caseId

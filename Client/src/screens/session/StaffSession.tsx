@@ -1,6 +1,8 @@
 import {
+  DAY_MS,
   freeSlots,
   isLive,
+  millis,
   sessionChangeRefusal,
   type SessionDetail,
   staffingWarning,
@@ -25,6 +27,9 @@ import { endingOf } from "./endingOf";
 import RequestCard from "./RequestCard";
 import SeatedRow from "./SeatedRow";
 import SessionPane from "./SessionPane";
+import { useApproveMany } from "../../components/booking/useApproveMany";
+import LinkRow from "../../components/cards/LinkRow";
+import HandOverSheet from "./HandOverSheet";
 
 export default function StaffSession({
   session,
@@ -37,6 +42,8 @@ export default function StaffSession({
     usePanes(),
   ];
   const [cancelling, setCancelling] = useState(false);
+  const [handingOver, setHandingOver] = useState(false);
+  const many = useApproveMany();
   const [pickedChair, setPickedChair] = useState<number>();
   const takeOff = useAction("leaveWaitlist", t("Taken off the waitlist"));
 
@@ -98,11 +105,37 @@ export default function StaffSession({
           )}
         />
       )}
+      <RowGroup>
+        {inCharge &&
+          session.status === "scheduled" &&
+          millis(session.start) < now + DAY_MS && (
+            <LinkRow
+              icon="viewGridOutline"
+              title={t("Chair board")}
+              subtitle={t("waitingCalls", {
+                count: session.calls.filter(
+                  ({ status }) => status === "waiting",
+                ).length,
+              })}
+              to={{ name: "Board", params: { id: session.id } }}
+            />
+          )}
+      </RowGroup>
       {requests.length > 0 && (
         <Section title={t("Requests")}>
           {requests.map((booking) => (
             <RequestCard key={booking.id} booking={booking} />
           ))}
+          {requests.length > 1 && (
+            <ActionButton
+              kind="outline"
+              label={t("Approve all {{number}} in this session", {
+                number: requests.length,
+              })}
+              busy={many.pending}
+              onPress={() => many.approve(requests)}
+            />
+          )}
         </Section>
       )}
       <RowGroup title={t("Booked")}>
@@ -165,6 +198,21 @@ export default function StaffSession({
             />
           ))}
       </RowGroup>
+      {role === "preceptor" && inCharge && !settled && (
+        <ActionButton
+          kind="outline"
+          icon="accountSwitchOutline"
+          label={t("Hand to a colleague")}
+          onPress={() => setHandingOver(true)}
+        />
+      )}
+      {handingOver && (
+        <HandOverSheet
+          sessionId={session.id}
+          onClose={() => setHandingOver(false)}
+        />
+      )}
+      {many.sheet}
       {cancelling && (
         <CancelSessionSheet
           session={session}

@@ -11,11 +11,19 @@ import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
 function headlineOf({ kind, subject }: TimelineItem): string {
-  const named = kind.startsWith("check_") ? t(`check.${subject}`) : kind === "visit_ended" ? t(`outcome.${subject}`) : subject;
-  return [t(`timeline.${kind}`), named].filter(Boolean).join(kind === "opened" || kind === "transferred" ? " " : ": ");
+  const named = kind.startsWith("check_")
+    ? t(`check.${subject}`)
+    : kind === "visit_ended"
+      ? t(`outcome.${subject}`)
+      : subject;
+  return [t(`timeline.${kind}`), named]
+    .filter(Boolean)
+    .join(kind === "opened" || kind === "transferred" ? " " : ": ");
 }
 
-export default function Timeline({ params: { id } }: ScreenProps<"Timeline">): ReactElement {
+export default function Timeline({
+  params: { id },
+}: ScreenProps<"Timeline">): ReactElement {
   const { zone } = useViewer();
   return (
     <Pane title={t("Timeline")}>
@@ -23,10 +31,20 @@ export default function Timeline({ params: { id } }: ScreenProps<"Timeline">): R
         {({ items }) => (
           <View role="list">
             {items.map((item, index) => (
-              <View key={items.length - index} role="listitem" className="ml-1.5 border-l-2 border-line pb-4 pl-4">
-                <View className={`absolute -left-1.5 top-1.5 size-2.5 rounded-full ${item.kind === "viewed" ? "bg-line" : "bg-underWay"}`} />
-                <Words size={item.kind === "viewed" ? "body" : "strong"}>{headlineOf(item)}</Words>
-                <Words size="small" tone="muted">{dots(item.actorName, formatMoment(item.at, zone))}</Words>
+              <View
+                key={items.length - index}
+                role="listitem"
+                className="ml-1.5 border-l-2 border-line pb-4 pl-4"
+              >
+                <View
+                  className={`absolute -left-1.5 top-1.5 size-2.5 rounded-full ${item.kind === "viewed" ? "bg-line" : "bg-underWay"}`}
+                />
+                <Words size={item.kind === "viewed" ? "body" : "strong"}>
+                  {headlineOf(item)}
+                </Words>
+                <Words size="small" tone="muted">
+                  {dots(item.actorName, formatMoment(item.at, zone))}
+                </Words>
                 {item.text ? <Words size="small">{item.text}</Words> : null}
               </View>
             ))}

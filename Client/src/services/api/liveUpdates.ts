@@ -1,4 +1,10 @@
-import { LIVE_HEARTBEAT_MS, LIVE_PATH, LIVE_SIGNED_OUT, type LiveMessage, type Session } from "@chairtime/contract";
+import {
+  LIVE_HEARTBEAT_MS,
+  LIVE_PATH,
+  LIVE_SIGNED_OUT,
+  type LiveMessage,
+  type Session,
+} from "@chairtime/contract";
 import type { Query } from "@tanstack/react-query";
 import { create } from "zustand";
 import { queryClient } from "./queryClient";
@@ -6,18 +12,40 @@ import { serverAddress } from "./serverAddress";
 
 const REFETCH_GAP_MS = 600;
 const LONGEST_RETRY_MS = 20_000;
-const PERSONAL = ["getHome", "getQueue", "listNotices", "listBookings", "getBooking", "listCases", "listEntries", "getEntry", "getProgress", "listTimeAway", "getDaySheet"];
+const PERSONAL = [
+  "getHome",
+  "getQueue",
+  "listNotices",
+  "listBookings",
+  "getBooking",
+  "listCases",
+  "listEntries",
+  "getEntry",
+  "getProgress",
+  "listTimeAway",
+  "getDaySheet",
+];
 
 export const useLive = create(() => ({ connected: false }));
 
-export function isAffected({ everything, sessions = [], cases = [], mine }: LiveMessage, { queryKey, state }: Query): boolean {
+export function isAffected(
+  { everything, sessions = [], cases = [], mine }: LiveMessage,
+  { queryKey, state }: Query,
+): boolean {
   const [name, call] = queryKey as [string, { id?: string } | undefined];
   if (everything) return true;
-  if (name === "getSession") return Boolean(mine) || sessions.includes(call?.id ?? "");
-  if (name === "listSessions") return ((state.data ?? []) as Session[]).some(({ id }) => sessions.includes(id));
+  if (name === "getSession")
+    return Boolean(mine) || sessions.includes(call?.id ?? "");
+  if (name === "listSessions")
+    return ((state.data ?? []) as Session[]).some(({ id }) =>
+      sessions.includes(id),
+    );
   if (name === "listOpenSlots") return sessions.length > 0;
   // Reading a case goes on its audit trail, so one is read again only if it changed or this user may have lost it.
-  if (name === "getCase" || name === "getTimeline") return cases.includes(call?.id ?? "") || (Boolean(mine) && cases.length === 0);
+  if (name === "getCase" || name === "getTimeline")
+    return (
+      cases.includes(call?.id ?? "") || (Boolean(mine) && cases.length === 0)
+    );
   return Boolean(mine) && PERSONAL.includes(name);
 }
 
@@ -26,14 +54,21 @@ export function followLiveUpdates(token: string): () => void {
   let socket: WebSocket;
   let failures = 0;
   let heard: LiveMessage[] = [];
-  const timers: Partial<Record<"retry" | "silence" | "gap", ReturnType<typeof setTimeout>>> = {};
+  const timers: Partial<
+    Record<"retry" | "silence" | "gap", ReturnType<typeof setTimeout>>
+  > = {};
 
   // The first message acts at once; those that follow closely wait and act together.
   function refetch(): void {
     const messages = heard;
     heard = [];
-    timers.gap = messages.length > 0 ? setTimeout(refetch, REFETCH_GAP_MS) : undefined;
-    if (messages.length > 0) void queryClient.invalidateQueries({ predicate: (query) => messages.some((message) => isAffected(message, query)) });
+    timers.gap =
+      messages.length > 0 ? setTimeout(refetch, REFETCH_GAP_MS) : undefined;
+    if (messages.length > 0)
+      void queryClient.invalidateQueries({
+        predicate: (query) =>
+          messages.some((message) => isAffected(message, query)),
+      });
   }
 
   function hangUp(): void {
@@ -46,7 +81,10 @@ export function followLiveUpdates(token: string): () => void {
   function retry(): void {
     hangUp();
     // Spread out, so that a restarted server is not met by every tablet at once.
-    timers.retry = setTimeout(connect, Math.min(LONGEST_RETRY_MS, 500 * 2 ** failures++) * (0.5 + Math.random()));
+    timers.retry = setTimeout(
+      connect,
+      Math.min(LONGEST_RETRY_MS, 500 * 2 ** failures++) * (0.5 + Math.random()),
+    );
   }
 
   function expectWord(): void {
@@ -55,13 +93,20 @@ export function followLiveUpdates(token: string): () => void {
   }
 
   function connect(): void {
-    socket = new WebSocket(`${serverAddress() || location.origin}${LIVE_PATH}`.replace(/^http/, "ws"));
+    socket = new WebSocket(
+      `${serverAddress() || location.origin}${LIVE_PATH}`.replace(
+        /^http/,
+        "ws",
+      ),
+    );
     expectWord();
     socket.onopen = () => socket.send(token);
     socket.onmessage = ({ data }) => {
       expectWord();
       // Anything may have changed while there was no socket.
-      const message: LiveMessage = useLive.getState().connected ? JSON.parse(String(data)) : { everything: true };
+      const message: LiveMessage = useLive.getState().connected
+        ? JSON.parse(String(data))
+        : { everything: true };
       useLive.setState({ connected: true });
       failures = 0;
       if (Object.keys(message).length > 0) heard.push(message);
@@ -69,7 +114,8 @@ export function followLiveUpdates(token: string): () => void {
     };
     socket.onclose = ({ code }) => {
       // The read's 401 then signs the user out.
-      if (code === LIVE_SIGNED_OUT) void queryClient.invalidateQueries({ queryKey: ["getMe"] });
+      if (code === LIVE_SIGNED_OUT)
+        void queryClient.invalidateQueries({ queryKey: ["getMe"] });
       retry();
     };
   }

@@ -9,11 +9,14 @@ import { createContext, useContext } from "react";
 import type { ApiError } from "./apiError";
 import { queryClient } from "./queryClient";
 import { request } from "./request";
+import { useLive } from "./liveUpdates";
 
 /** False under a screen that is covered or in another tab. Its reads rest, and catch up when it shows again. */
 export const OnScreenContext = createContext(true);
 
 const POLL_MS = 20_000;
+/** With live updates, polling only catches what time itself changes. */
+const LIVE_POLL_MS = 120_000;
 const PAGE_ROWS = 50;
 
 export interface Reading<Data> {
@@ -50,10 +53,13 @@ function useSharedOptions({
   refetchInterval: number | false;
   placeholderData?: typeof keepPreviousData;
 } {
+  const pollMs = useLive(({ connected }) =>
+    connected ? LIVE_POLL_MS : POLL_MS,
+  );
   return {
     enabled,
     subscribed: useContext(OnScreenContext),
-    refetchInterval: polled ? POLL_MS : false,
+    refetchInterval: polled ? pollMs : false,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
 }

@@ -1,5 +1,6 @@
 import {
   type Call,
+  type Endpoint,
   type EndpointName,
   endpoints,
   type ReplyOf,
@@ -10,18 +11,32 @@ import { noteServerDate } from "../clock";
 import { endSignIn, useSignIn } from "../signIn";
 import { toApiError } from "./apiError";
 import { serverAddress } from "./serverAddress";
+import type { Upload } from "../files/pickedFile";
+import { uploadConfig } from "../files/uploadConfig";
 
 const TIMEOUT_MS = 15_000;
+/** Ten megabytes take a while on clinic Wi-Fi. */
+const FILE_TIMEOUT_MS = 120_000;
+
+export type CallWithFile<Name extends EndpointName> =
+  Call<Name> | (Call<Name> & Upload);
+
+function formFields(body: object = {}): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(body).filter(([, value]) => value !== undefined),
+  );
+}
 
 export async function request<Name extends EndpointName>(
   name: Name,
-  call: Call<Name>,
+  call: CallWithFile<Name>,
   {
     signal,
     idempotencyKey,
   }: { signal?: AbortSignal; idempotencyKey?: string } = {},
 ): Promise<ReplyOf<Name>> {
-  const endpoint = endpoints[name];
+  const endpoint: Endpoint = endpoints[name];
+  const { file, onProgress } = call as Upload;
   const { method, path } = splitRoute(endpoint);
   const token =
     endpoint.access === "public" ? null : useSignIn.getState().token;
@@ -36,8 +51,11 @@ export async function request<Name extends EndpointName>(
         Authorization: token ? `Bearer ${token}` : undefined,
         "Idempotency-Key": idempotencyKey,
       },
-      timeout: TIMEOUT_MS,
+      timeout: file || name === "getPicture" ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+      responseType: endpoint.reply === "image/*" ? "blob" : undefined,
       signal,
+      ...(file &&
+        (await uploadConfig(file, formFields(call.body), onProgress))),
     });
     noteServerDate(response.headers.date);
     return response.data;

@@ -14,10 +14,14 @@ function toDataUri(blob: Blob): Promise<string> {
 }
 
 /** Fetched with the bearer token and kept in memory, so that no image cache on a shared device holds it. */
-export function usePicture(size: keyof typeof KEPT_MS, id: string): Reading<string> {
+export function usePicture(
+  size: keyof typeof KEPT_MS,
+  id: string,
+): Reading<string> {
   return useQuery({
     queryKey: [size, id],
-    queryFn: async ({ signal }) => toDataUri((await request(size, { id }, { signal })) as unknown as Blob),
+    queryFn: async ({ signal }) =>
+      toDataUri((await request(size, { id }, { signal })) as unknown as Blob),
     staleTime: "static",
     gcTime: KEPT_MS[size],
   });

@@ -8,6 +8,10 @@ export function saveCsv(fileName: string, csv: string): Promise<void> {
   return saveFile(fileName, csv.replace(/^\uFEFF?/, "\uFEFF"), "text/csv");
 }
 
-export function downloadCsv<Name extends Extract<EndpointName, `export${string}`>>(name: Name, call: Call<Name>, fileName: string): void {
-  request(name, call).then((csv) => saveCsv(fileName, csv as string)).catch(announceFailure);
+export function downloadCsv<
+  Name extends Extract<EndpointName, `export${string}`>,
+>(name: Name, call: Call<Name>, fileName: string): void {
+  request(name, call)
+    .then((csv) => saveCsv(fileName, csv as string))
+    .catch(announceFailure);
 }

@@ -3,11 +3,17 @@ import { File, UploadType } from "expo-file-system";
 import type { PickedFile, Upload } from "./pickedFile";
 
 /** The file goes from disk by the system's own uploader, since Expo's fetch refuses React Native's `{uri}` form parts. */
-export async function uploadConfig(file: PickedFile, fields: Record<string, string>, onProgress: Upload["onProgress"]): Promise<AxiosRequestConfig> {
+export async function uploadConfig(
+  file: PickedFile,
+  fields: Record<string, string>,
+  onProgress: Upload["onProgress"],
+): Promise<AxiosRequestConfig> {
   return {
     data: undefined,
     async adapter(config) {
-      const headers = Object.entries(config.headers.toJSON(true)).filter(([name]) => name.toLowerCase() !== "content-type");
+      const headers = Object.entries(config.headers.toJSON(true)).filter(
+        ([name]) => name.toLowerCase() !== "content-type",
+      );
       const abort = new AbortController();
       const timer = setTimeout(() => abort.abort(), config.timeout);
       const { status, body } = await new File(file.uri)
@@ -17,12 +23,34 @@ export async function uploadConfig(file: PickedFile, fields: Record<string, stri
           parameters: fields,
           headers: Object.fromEntries(headers) as Record<string, string>,
           signal: abort.signal,
-          onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+          onProgress: ({ bytesSent, totalBytes }) =>
+            onProgress?.(bytesSent / totalBytes),
         })
-        .catch((error: Error) => Promise.reject(new AxiosError(error.message, abort.signal.aborted ? "ETIMEDOUT" : "ERR_NETWORK", config)))
+        .catch((error: Error) =>
+          Promise.reject(
+            new AxiosError(
+              error.message,
+              abort.signal.aborted ? "ETIMEDOUT" : "ERR_NETWORK",
+              config,
+            ),
+          ),
+        )
         .finally(() => clearTimeout(timer));
-      const response = { status, statusText: "", data: body, headers: {}, config };
-      if (status >= 300) throw new AxiosError("Upload refused", "ERR_BAD_RESPONSE", config, undefined, response);
+      const response = {
+        status,
+        statusText: "",
+        data: body,
+        headers: {},
+        config,
+      };
+      if (status >= 300)
+        throw new AxiosError(
+          "Upload refused",
+          "ERR_BAD_RESPONSE",
+          config,
+          undefined,
+          response,
+        );
       return response;
     },
   };

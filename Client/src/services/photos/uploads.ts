@@ -12,18 +12,29 @@ export interface PhotoUpload extends PickedPhoto {
 }
 
 /** Outside any screen, so that an upload goes on while the student moves to the next thing. */
-export const useUploads = create<{ uploads: PhotoUpload[] }>(() => ({ uploads: [] }));
+export const useUploads = create<{ uploads: PhotoUpload[] }>(() => ({
+  uploads: [],
+}));
 
-useSignIn.subscribe(({ token }, before) => token !== before.token && useUploads.setState({ uploads: [] }));
+useSignIn.subscribe(
+  ({ token }, before) =>
+    token !== before.token && useUploads.setState({ uploads: [] }),
+);
 
 let inTurn = Promise.resolve();
 
 function update(key: string, changes: Partial<PhotoUpload>): void {
-  useUploads.setState(({ uploads }) => ({ uploads: uploads.map((each) => (each.key === key ? { ...each, ...changes } : each)) }));
+  useUploads.setState(({ uploads }) => ({
+    uploads: uploads.map((each) =>
+      each.key === key ? { ...each, ...changes } : each,
+    ),
+  }));
 }
 
 export function discardUpload(key: string): void {
-  useUploads.setState(({ uploads }) => ({ uploads: uploads.filter((each) => each.key !== key) }));
+  useUploads.setState(({ uploads }) => ({
+    uploads: uploads.filter((each) => each.key !== key),
+  }));
 }
 
 async function send(key: string): Promise<void> {
@@ -31,11 +42,23 @@ async function send(key: string): Promise<void> {
   if (!upload) return;
   const { caseId, entryId, caption, file } = upload;
   try {
-    await sendWrite("addAttachment", { body: { ownerType: "case", ownerId: caseId, entryId, caption }, file, onProgress: (share) => update(key, { share }) }, key);
+    await sendWrite(
+      "addAttachment",
+      {
+        body: { ownerType: "case", ownerId: caseId, entryId, caption },
+        file,
+        onProgress: (share) => update(key, { share }),
+      },
+      key,
+    );
     discardUpload(key);
   } catch (error) {
     // An entry that was signed in the meantime takes no more photos, so a retry puts this one on the case.
-    update(key, { failure: (error as Error).message, ...(error instanceof ApiError && error.code === "entry_locked" && { entryId: undefined }) });
+    update(key, {
+      failure: (error as Error).message,
+      ...(error instanceof ApiError &&
+        error.code === "entry_locked" && { entryId: undefined }),
+    });
   }
 }
 
@@ -44,7 +67,15 @@ export function retryUpload(key: string): void {
   inTurn = inTurn.then(() => send(key));
 }
 
-export function startUploads(photos: PickedPhoto[], owner: Pick<PhotoUpload, "caseId" | "entryId">): void {
-  useUploads.setState(({ uploads }) => ({ uploads: [...uploads, ...photos.map((photo) => ({ ...photo, ...owner, share: 0 }))] }));
+export function startUploads(
+  photos: PickedPhoto[],
+  owner: Pick<PhotoUpload, "caseId" | "entryId">,
+): void {
+  useUploads.setState(({ uploads }) => ({
+    uploads: [
+      ...uploads,
+      ...photos.map((photo) => ({ ...photo, ...owner, share: 0 })),
+    ],
+  }));
   for (const { key } of photos) retryUpload(key);
 }

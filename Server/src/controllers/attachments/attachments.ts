@@ -6,7 +6,7 @@ import {
   type Input,
   type Picture,
 } from "@chairtime/contract";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Services } from "../../config/services";
 import type { Viewer, Write } from "../../context";
 import { attachments } from "../../models";
@@ -65,6 +65,14 @@ export async function sweepPhoto(
   if (records.length === 0) await deletePhoto(settings, id);
 }
 
+/** A signature names a version, so it must not cover a photo that came or went after the preceptor looked. */
+async function touchEntry({ db }: Write, id?: string | null): Promise<void> {
+  if (id)
+    await db.rows(
+      sql`update procedure_entries set version = version where id = ${id} and status = 'submitted'`,
+    );
+}
+
 export async function addAttachment(
   write: Write,
   { ownerId: caseId, entryId, caption }: BodyOf<"addAttachment">,
@@ -73,10 +81,7 @@ export async function addAttachment(
   refuseIf(endedCaseRefusal(await loadLocked(write, caseSummaryView, caseId)));
   if (entryId) {
     const entry = await load(write, entrySummaryView, entryId);
-    if (
-      entry.caseId !== caseId ||
-      (write.actor.role === "student" && entry.studentId !== write.actor.id)
-    )
+    if (entry.caseId !== caseId || entry.studentId !== write.actor.id)
       throw refused(
         "other_entry",
         "Choose one of your entries on this case.",
@@ -97,6 +102,7 @@ export async function addAttachment(
     uploaderId: write.actor.id,
     caption: caption || null,
   });
+  await touchEntry(write, entryId);
   await recordCaseEvent(write, caseId, { kind: "photo_added" });
   return photo.id;
 }
@@ -112,6 +118,7 @@ export async function removeAttachment(
       "Ask a preceptor or an administrator to remove this photo.",
     );
   await write.db.delete(attachments).where(eq(attachments.id, id));
+  await touchEntry(write, photo.entryId);
   await recordCaseEvent(write, photo.ownerId, { kind: "photo_removed" });
 }
 

@@ -8,7 +8,7 @@ import {
 } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
-import { allOf, at, uuid } from "../../utils/sql/fragments";
+import { allOf, at, startsOnDays, uuid } from "../../utils/sql/fragments";
 import type { JsonText } from "../../utils/sql/json";
 import { bookingView } from "../../views/bookings";
 import { bookedCount, standingJson } from "../../views/seating";
@@ -26,6 +26,8 @@ export function listBookings(
     query.sessionId && sql`bookings.session_id = ${query.sessionId}`,
     query.caseId && sql`bookings.case_id = ${query.caseId}`,
     query.status && sql`bookings.status = ${query.status}`,
+    query.duty && "bookings.case_id is null",
+    startsOnDays("bookings", query, viewer.school.timezone),
   );
   return readPage(
     viewer,

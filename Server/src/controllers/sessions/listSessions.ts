@@ -1,12 +1,7 @@
-import {
-  type Input,
-  type Page,
-  schoolSpan,
-  type Session,
-} from "@chairtime/contract";
+import { type Input, type Page, type Session } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
-import { allOf, at } from "../../utils/sql/fragments";
+import { allOf, startsOnDays } from "../../utils/sql/fragments";
 import type { JsonText } from "../../utils/sql/json";
 import { userView } from "../../views/people";
 import { attendedBy, sessionViewOf } from "../../views/sessions";
@@ -16,13 +11,10 @@ export async function listSessions(
   viewer: Viewer,
   { query }: Input<"listSessions">,
 ): Promise<JsonText<Page<Session>>> {
-  const { from, to, clinicId, personId } = query;
-  const zone = viewer.school.timezone;
+  const { clinicId, personId } = query;
   const person = personId ? await load(viewer, userView, personId) : undefined;
   const filters = allOf(
-    from &&
-      sql`sessions.starts_at >= ${at(schoolSpan(from, from, zone).start)}`,
-    to && sql`sessions.starts_at < ${at(schoolSpan(to, to, zone).end)}`,
+    startsOnDays("sessions", query, viewer.school.timezone),
     clinicId && sql`sessions.clinic_id = ${clinicId}`,
     personId && attendedBy(personId),
   );

@@ -1,4 +1,4 @@
-import { LIMITS } from "@chairtime/contract";
+import { LIMITS, schoolSpan } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 
 /** A plain string here is SQL written in this codebase, never a user's text. */
@@ -55,6 +55,19 @@ export function startsWithin(
   span: { start: Date; end: Date },
 ): SQL {
   return sql`${sql.raw(table)}.starts_at >= ${at(span.start)} and ${sql.raw(table)}.starts_at < ${at(span.end)}`;
+}
+
+/** School days, both included. Either end may be open. */
+export function startsOnDays(
+  table: string,
+  { from, to }: { from?: string; to?: string },
+  zone: string,
+): SQL {
+  const start = sql.raw(`${table}.starts_at`);
+  return allOf(
+    from && sql`${start} >= ${at(schoolSpan(from, from, zone).start)}`,
+    to && sql`${start} < ${at(schoolSpan(to, to, zone).end)}`,
+  );
 }
 
 export function endsAfter(table: string, moment: Date): SQL {

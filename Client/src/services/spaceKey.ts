@@ -1,0 +1,4 @@
+/** A device's own keyboard support covers this. */
+export function letSpaceToggle(): (() => void) | undefined {
+  return undefined;
+}
