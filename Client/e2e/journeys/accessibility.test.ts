@@ -21,7 +21,10 @@ const TOURS: Record<Role, Record<string, (app: App) => Promise<void>>> = {
     },
     async Booking(app) {
       await app.row("Dr.", "free").last().click();
-      await app.option("P-").first().click();
+      await app.page
+        .getByRole("radio", { name: "P-", disabled: false })
+        .first()
+        .click();
     },
     async Case(app) {
       await app.tab("Cases").click();

@@ -9,19 +9,21 @@ export interface Letter {
 
 const messages = new Map<string, string>();
 
+/** The headers and the plain part. That is quoted-printable only at times, and a token may itself start with "3D". */
+function readable(message: string): string {
+  const [plain = ""] = message.split("Content-Type: text/html");
+  return plain.includes("Encoding: quoted-printable")
+    ? plain.replaceAll("=\r\n", "").replaceAll("=3D", "=")
+    : plain;
+}
+
 async function messagesIn(folder: string): Promise<string[]> {
   const paths = (await readdir(folder))
     .filter((name) => name.endsWith(".eml"))
     .sort()
     .map((name) => join(folder, name));
   for (const path of paths.filter((each) => !messages.has(each)))
-    // Undoes as much of quoted-printable as a link needs.
-    messages.set(
-      path,
-      (await readFile(path, "utf8"))
-        .replaceAll("=\r\n", "")
-        .replaceAll("=3D", "="),
-    );
+    messages.set(path, readable(await readFile(path, "utf8")));
   return paths.map((path) => messages.get(path) ?? "");
 }
 
