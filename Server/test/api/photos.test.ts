@@ -206,7 +206,9 @@ test("a student removes only their own photo, and none from a signed entry", asy
     ownerId: ana.case.id,
     file: await jpegOfSize(1000),
   });
-  await preceptor.approveEntry(ref(entry));
+  // The photo came after the version that was logged, so a signature cannot name that one.
+  await expect(preceptor.approveEntry(ref(entry))).toBeRefused("stale_version");
+  await preceptor.approveEntry(ref(await preceptor.getEntry({ id: entry.id })));
   for (const { id } of [signed, theirs])
     await expect(ana.removeAttachment({ id })).toBeRefused("staff_only");
   await ana.removeAttachment({ id: own.id });
