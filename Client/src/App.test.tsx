@@ -63,26 +63,22 @@ describe("signing in", () => {
 
 describe("navigation", () => {
   test.each([
-    ["student", "Progress"],
-    ["preceptor", "Students"],
-    ["admin", "Planning"],
+    ["student", ["Cases", "Progress"]],
+    ["preceptor", ["Queue", "Cases"]],
+    ["admin", ["Cases", "Planning"]],
   ] as const)(
-    "gives the %s a %s tab, and no other role's",
+    "gives the %s's phone the tabs %j, and no other role's",
     async (role, own) => {
       await rememberSignIn(role);
       await launch();
       await screen.findByText("All notices");
 
       const tabs = screen.getAllByLabelText(
-        /^(Home|Schedule|Cases|Progress|Students|Planning|More)$/,
+        /^(Home|Schedule|Chairs|Queue|Cases|Progress|Students|Planning|More)(, \d+)?$/,
       );
-      expect(tabs.map(({ props }) => props.accessibilityLabel)).toEqual([
-        "Home",
-        "Schedule",
-        "Cases",
-        own,
-        "More",
-      ]);
+      expect(
+        tabs.map(({ props }) => props.accessibilityLabel.split(",")[0]),
+      ).toEqual(["Home", "Schedule", ...own, "More"]);
     },
   );
 

@@ -31,5 +31,13 @@ jest.mock("expo-linking", () => {
     clearInitialURL: () => getLinkingURL.mockReturnValue(null),
     addEventListener: Linking.addEventListener,
     openURL: Linking.openURL,
+    openSettings: jest.fn(),
   };
+});
+
+// A socket that never connects, as behind a proxy that blocks them. The journeys cover live updates.
+Object.assign(globalThis, {
+  WebSocket: class {
+    close(): void {}
+  },
 });

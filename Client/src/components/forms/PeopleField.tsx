@@ -13,7 +13,7 @@ export function idsOf(people: Person[]): string[] {
   return people.map(({ id }) => id);
 }
 
-/** Holds a list even where only one may be chosen. Tapping someone chosen lets go of them. */
+/** Holds a list even where only one may be chosen. Tapping someone chosen lets go of them, unless the field is `required`. */
 export default function PeopleField<Values extends FieldValues>({
   control,
   name,
@@ -21,12 +21,15 @@ export default function PeopleField<Values extends FieldValues>({
   hint,
   role,
   multiple,
+  required,
   formerToo,
   suggested = [],
   onChosen,
 }: FieldProps<Values, Person[]> & {
   role: Role;
   multiple?: boolean;
+  /** For one person, who can be replaced but not left out. */
+  required?: boolean;
   formerToo?: boolean;
   suggested?: (Person & { detail: string })[];
   onChosen?(): void;
@@ -38,7 +41,7 @@ export default function PeopleField<Values extends FieldValues>({
   function pick({ id, fullName }: Person): void {
     const others = chosen.filter((person) => person.id !== id);
     field.onChange(
-      others.length < chosen.length
+      others.length < chosen.length && !required
         ? others
         : [...(multiple ? chosen : []), { id, fullName }],
     );

@@ -29,10 +29,12 @@ export default function PhotoPicker({
   function pick(source: "camera" | "library"): void {
     setFailed(false);
     pickPhotos(source).then(
-      (picked) =>
-        picked === "denied"
-          ? setDenied(true)
-          : onChange([...photos, ...picked]),
+      (picked) => {
+        if (picked === "denied") return setDenied(true);
+        // The camera worked, so it has been allowed since.
+        if (source === "camera" && picked.length > 0) setDenied(false);
+        onChange([...photos, ...picked]);
+      },
       () => setFailed(true),
     );
   }

@@ -29,6 +29,7 @@ export default function StudentField<Values extends FieldValues>({
     <PeopleField
       {...field}
       role="student"
+      required
       suggested={suggestions.map((each) => ({
         id: each.id,
         fullName: each.fullName,

@@ -59,6 +59,26 @@ function mergeFields<Values extends object>(
   ) as Values;
 }
 
+function idsOf({ planSteps }: CaseValues): string[] {
+  return planSteps.flatMap(({ id }) => id ?? []);
+}
+
+function movedSteps(opened: CaseValues, mine: CaseValues): boolean {
+  const ids = idsOf(mine);
+  return !same(
+    ids,
+    idsOf(opened).filter((id) => ids.includes(id)),
+  );
+}
+
+/** Saved steps take that case's order. New ones keep their places among them. */
+function inOrderOf(other: CaseValues, steps: PlannedValues[]): PlannedValues[] {
+  const saved = idsOf(other).flatMap((id) =>
+    steps.filter((step) => step.id === id),
+  );
+  return steps.map((step) => (step.id && saved.shift()) || step);
+}
+
 /** Lays what this user changed since opening the form over the latest case. Where both changed one field, this user's wins. */
 export function mergeCase(
   opened: CaseValues,
@@ -78,11 +98,14 @@ export function mergeCase(
       ? []
       : [{ ...step, id: undefined }];
   });
+  const planSteps = [
+    ...kept,
+    ...theirs.planSteps.filter(({ id }) => !find(opened, id)),
+  ];
   return {
     ...mergeFields(opened, mine, theirs),
-    planSteps: [
-      ...kept,
-      ...theirs.planSteps.filter(({ id }) => !find(opened, id)),
-    ],
+    planSteps: movedSteps(opened, mine)
+      ? planSteps
+      : inOrderOf(theirs, planSteps),
   };
 }

@@ -104,7 +104,11 @@ function Form(props: {
 }
 
 function OfStudent({ studentId }: { studentId: string }): ReactElement {
-  const cases = useWholeList("listCases", { status: "active", studentId });
+  const cases = useWholeList(
+    "listCases",
+    { status: "active", studentId },
+    { afresh: true },
+  );
   const plans = cases.data?.map(({ openSteps }) =>
     openSteps.map(({ category }) => category),
   );

@@ -53,12 +53,14 @@ export default function SwapPreceptor(): ReactElement {
         name="fromId"
         label={t("Who is away")}
         role="preceptor"
+        required
       />
       <PeopleField
         control={form.control}
         name="toId"
         label={t("Who covers")}
         role="preceptor"
+        required
       />
       <DateRangeFields control={form.control} />
       <SelectField

@@ -68,6 +68,7 @@ export default function BookForStudentSheet({
         name="student"
         label={t("Student")}
         role="student"
+        required
         onChosen={() =>
           form.reset({
             student: form.getValues("student"),

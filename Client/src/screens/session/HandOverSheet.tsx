@@ -45,6 +45,7 @@ export default function HandOverSheet({
         name="toId"
         label={t("Colleague")}
         role="preceptor"
+        required
         hint={t(
           "They take your place, with this session's requests and entries.",
         )}

@@ -180,8 +180,17 @@ export default function BuildTerm({
   params,
 }: ScreenProps<"BuildTerm">): ReactElement {
   const [today, { finish }] = [useToday(), usePanes()];
+  const reading = useCalendarBasics();
+  // A term that was just saved is not yet in the list, and another must not stand in for it meanwhile.
+  const awaited =
+    params?.termId &&
+    (reading.isFetching || reading.error) &&
+    !reading.data?.terms.some(({ id }) => id === params.termId);
   return (
-    <LoadedPane title={t("Add weekly sessions")} reading={useCalendarBasics()}>
+    <LoadedPane
+      title={t("Add weekly sessions")}
+      reading={awaited ? { ...reading, data: undefined } : reading}
+    >
       {(basics) => {
         const term =
           basics.terms.find(({ id, endDate }) =>

@@ -47,6 +47,7 @@ export default function NewTimeAway(): ReactElement {
           name="studentId"
           label={t("Student")}
           role="student"
+          required
         />
       )}
       <TextField

@@ -49,6 +49,25 @@ export function isAffected(
   return Boolean(mine) && PERSONAL.includes(name);
 }
 
+function readAgain(messages: LiveMessage[]): void {
+  const affected = (query: Query): boolean =>
+    messages.some((message) => isAffected(message, query));
+  // Invalidating does not restart a first read, whose answer may be older than the change.
+  for (const first of queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: "fetching" }))
+    if (first.state.data === undefined)
+      first.promise?.then(
+        () =>
+          queryClient.invalidateQueries({
+            predicate: (query) => query === first && affected(query),
+          }),
+        // Its screen shows the failure.
+        () => undefined,
+      );
+  void queryClient.invalidateQueries({ predicate: affected });
+}
+
 /** Keeps a socket open until the returned function is called. Without it, screens still poll. */
 export function followLiveUpdates(token: string): () => void {
   let socket: WebSocket;
@@ -64,11 +83,7 @@ export function followLiveUpdates(token: string): () => void {
     heard = [];
     timers.gap =
       messages.length > 0 ? setTimeout(refetch, REFETCH_GAP_MS) : undefined;
-    if (messages.length > 0)
-      void queryClient.invalidateQueries({
-        predicate: (query) =>
-          messages.some((message) => isAffected(message, query)),
-      });
+    if (messages.length > 0) readAgain(messages);
   }
 
   function hangUp(): void {

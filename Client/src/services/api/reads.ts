@@ -5,7 +5,7 @@ import {
   useInfiniteQuery,
   useQuery,
 } from "@tanstack/react-query";
-import { createContext, useContext } from "react";
+import { createContext, useContext, useId } from "react";
 import type { ApiError } from "./apiError";
 import { queryClient } from "./queryClient";
 import { request } from "./request";
@@ -116,9 +116,17 @@ function wholeList<Name extends ListName>(
 export function useWholeList<Name extends ListName>(
   name: Name,
   query?: Filters<Name>,
-  options: ReadOptions = {},
+  options: ReadOptions & {
+    /** Never starts from what an earlier screen read, for a form that keeps its first rows. */
+    afresh?: boolean;
+  } = {},
 ): Reading<ItemOf<Name>[]> {
-  return useQuery({ ...wholeList(name, query), ...useSharedOptions(options) });
+  const [{ queryKey, queryFn }, reader] = [wholeList(name, query), useId()];
+  return useQuery({
+    queryKey: options.afresh ? [...queryKey, reader] : queryKey,
+    queryFn,
+    ...useSharedOptions(options),
+  });
 }
 
 export function prefetchWholeList<Name extends ListName>(
