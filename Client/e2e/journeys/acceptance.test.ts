@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from "@chairtime/contract";
+import { HOUR_MS } from "@chairtime/contract";
 import { expect } from "vitest";
 import { MONDAY, morningOf } from "../support/calendar";
 import { test } from "../support/journey";
@@ -46,8 +46,11 @@ test("3. Student books a slot", async ({
   ]);
   const home = await open(preceptor);
   await expect(
-    home.row(morningOf(MONDAY), student.fullName, "chair 7", "Requested"),
+    home.row(morningOf(MONDAY), `${student.fullName} asks for a chair`),
   ).toBeVisible();
+  await home.row("asks for a chair").click();
+  await expect(home.text("chair 7")).toBeVisible();
+  await expect(home.text(/^Requested$/)).toBeVisible();
 });
 
 test("4. Last slot taken twice", async ({
@@ -93,11 +96,7 @@ test("5. Cancelling inside the cutoff", async ({
   preceptor,
   patientCase,
 }) => {
-  const start = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS + 10 * HOUR_MS;
-  const session = await school.addSession(clinic, preceptor, {
-    start: new Date(start).toISOString(),
-    end: new Date(start + HOUR_MS).toISOString(),
-  });
+  const session = await school.addSessionSoon(clinic, preceptor, 10 * HOUR_MS);
   await school.book(session, patientCase);
   const app = await open(student, `sessions/${session.id}`);
 
@@ -108,18 +107,12 @@ test("5. Cancelling inside the cutoff", async ({
 
 test("6. Approval completes a plan step", async ({
   open,
+  school,
   student,
   preceptor,
   patientCase,
 }) => {
-  const { id } = await student.api("logEntry", {
-    body: {
-      caseId: patientCase.id,
-      planStepId: patientCase.planSteps[0]!.id,
-      performedAt: new Date().toISOString(),
-      notes: "Bonded and cured.",
-    },
-  });
+  const { id } = await school.logEntry(student, patientCase);
   const own = await open(student, "progress");
   await expect(competencyBar(own, 0)).toBeVisible();
 
@@ -131,7 +124,6 @@ test("6. Approval completes a plan step", async ({
     status: "approved",
     reviewerId: preceptor.id,
   });
-  await own.page.reload();
   await expect(competencyBar(own, 1)).toBeVisible();
   await own.visit(`cases/${patientCase.id}`);
   await expect(planStep(own, "Done")).toBeVisible();
@@ -149,4 +141,26 @@ test("10. Student data isolation", async ({ open, school, patientCase }) => {
   const everything = await app.page.content();
   expect(everything).not.toContain(patientCase.caseCode);
   expect(everything).not.toContain(patientCase.chiefComplaint);
+});
+
+test("12. Photo permission denied", async ({
+  open,
+  student,
+  patientCase: { id },
+}) => {
+  const app = await open(student, `cases/${id}`, { permissions: [] });
+  await app.tap("Add photo");
+  await expect(app.dialog.text("open the site settings")).toBeVisible();
+  await app.dialog.tap("Close");
+
+  await app.tap("Log a procedure");
+  await app.fill({ "What you did": "Bonded and cured." });
+  await app.tap("Add photo");
+  await expect(app.text("open the site settings")).toBeVisible();
+  await app.tap("Submit for review");
+
+  await expect(app.announcement("Sent for review")).toBeVisible();
+  expect((await student.api("getCase", { id })).procedureEntries).toMatchObject(
+    [{ notes: "Bonded and cured." }],
+  );
 });

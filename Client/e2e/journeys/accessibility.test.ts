@@ -31,15 +31,26 @@ const TOURS: Record<Role, Record<string, (app: App) => Promise<void>>> = {
       await app.row("P-").first().click();
       await app.heading("Treatment plan").waitFor();
     },
+    async "Log a procedure"(app) {
+      await app.tap("Log a procedure");
+      await app.option("Something not in the plan").click();
+    },
+    async "Tooth picker"(app) {
+      await app.tap("Pick on the tooth chart");
+      await app.dialog.option(/^Tooth 14$/).click();
+    },
     async Progress(app) {
+      await app.dialog.tap("Close");
       await app.tab("Progress").click();
       await app.text("categories met").waitFor();
     },
   },
   preceptor: {
     Home: (app) => app.row("All notices").waitFor(),
-    async Review(app) {
-      await app.row("P-", "To review").first().click();
+    async "Queue and review"(app) {
+      await app.tab("Queue").click();
+      await app.heading("Queue").waitFor();
+      await app.row("Entry ·", "P-").first().click();
       await app.button("Return").waitFor();
     },
     async Calendar(app) {
@@ -49,6 +60,10 @@ const TOURS: Record<Role, Record<string, (app: App) => Promise<void>>> = {
     async Session(app) {
       await app.row("Clinic A").last().click();
       await app.heading("Chairs").waitFor();
+    },
+    async "Chair board"(app) {
+      await app.visit(`${/sessions\/[\w-]+/.exec(app.page.url())?.[0]}/board`);
+      await app.row("Bookings").waitFor();
     },
     async More(app) {
       await app.tab("More").click();
@@ -70,6 +85,15 @@ const TOURS: Record<Role, Record<string, (app: App) => Promise<void>>> = {
       await app.choose("Clinic", "Oral Surgery");
       await app.heading("Clinic").waitFor({ state: "hidden" });
       await app.text("offered").waitFor();
+    },
+    async "Class grid"(app) {
+      await app.visit("class-progress");
+      await app.row("competencies passed").first().waitFor();
+    },
+    async "Case editor"(app) {
+      await app.tab("Cases").click();
+      await app.tap("New case");
+      await app.field("Procedure code").waitFor();
     },
     async Settings(app) {
       await app.visit("school");

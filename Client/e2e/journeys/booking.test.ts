@@ -152,15 +152,20 @@ test("a booking moves in one step, and stays where the move is refused", async (
   });
   await app.tap("Move");
   await app.choose("Clinic", clinic.name);
-  await app.row(clinic.name, morningOf(TUESDAY)).waitFor();
-  const rival = await school.seatSomeone(target);
+  const rival = await school.addCase(await school.addMember("student"));
+  await app.page.route(
+    "**/bookings/*/move",
+    (route) => school.book(target, rival).then(() => route.continue()),
+    { times: 1 },
+  );
   await app.row(clinic.name, morningOf(TUESDAY)).click();
   await expect(app.announcement("Slot no longer available")).toBeVisible();
   expect(await school.bookingsIn(session)).toMatchObject([
     { status: "approved" },
   ]);
 
-  await school.admin.api("cancelBooking", { id: rival.id, body: {} });
+  const [taken] = await school.bookingsIn(target);
+  await school.admin.api("cancelBooking", { id: taken!.id, body: {} });
   await app.page.reload();
   await app.choose("Clinic", clinic.name);
   await app.row(clinic.name, morningOf(TUESDAY)).click();

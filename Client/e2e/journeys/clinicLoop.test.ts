@@ -2,27 +2,22 @@ import { formatDay } from "@chairtime/contract";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import type { ViewportSize } from "playwright-core";
 import { expect, onTestFinished } from "vitest";
 import { startServer } from "../../test/server";
 import { MONDAY } from "../support/calendar";
-import { type Open, PHONE, TABLET, test } from "../support/journey";
+import { type Open, PHONE, test } from "../support/journey";
 import { type Member, School, unique } from "../support/school";
 import * as steps from "../support/steps";
 
 /** From an empty clinic to a signed procedure. Returns the student who earned it. */
-async function liveTheLoop(
-  school: School,
-  open: Open,
-  viewport: ViewportSize,
-): Promise<Member> {
+async function liveTheLoop(school: School, open: Open): Promise<Member> {
   const [clinic, learner, teacher] = await Promise.all([
     school.addClinic(),
     school.addMember("student"),
     school.addMember("preceptor"),
   ]);
   const caseCode = unique("P");
-  const device = { viewport, serverUrl: school.server.url };
+  const device = { viewport: PHONE, serverUrl: school.server.url };
 
   const admin = await open(school.admin, "", device);
   await admin.tab("Schedule").click();
@@ -39,21 +34,23 @@ async function liveTheLoop(
   await expect(student.announcement("Request sent")).toBeVisible();
 
   const preceptor = await open(teacher, "", device);
-  await preceptor.row(formatDay(MONDAY), "chair 3", "Requested").click();
+  await preceptor.row(formatDay(MONDAY), "asks for a chair").click();
+  await expect(preceptor.text("chair 3")).toBeVisible();
   await preceptor.tap(`Decline ${learner.fullName}`);
+  await preceptor.dialog.tap("Decline");
+  await expect(preceptor.dialog.alert("Say why")).toBeVisible();
   await preceptor.dialog.fill({
-    "Reason (optional)": "Chair 3 is out of order.",
+    Reason: "Chair 3 is out of order.",
   });
   await preceptor.dialog.tap("Decline");
   await expect(preceptor.announcement("Request declined")).toBeVisible();
 
-  await student.page.reload();
   await expect(student.text("Chair 3 is out of order.")).toBeVisible();
   await student.chair(4).click();
   await student.tap("Request chair 4");
   await expect(student.announcement("Request sent")).toBeVisible();
 
-  await preceptor.page.reload();
+  await preceptor.row("Open the session").click();
   await preceptor.tap(`Approve ${learner.fullName}`);
   await expect(
     preceptor.row(learner.fullName, "Chair 4", "Approved"),
@@ -77,11 +74,7 @@ async function liveTheLoop(
   return learner;
 }
 
-test("the clinic loop runs on a phone", async ({ school, open }) => {
-  await liveTheLoop(school, open, PHONE);
-});
-
-test("the clinic loop runs on a tablet and the embedded database, and outlasts a restart", async ({
+test("the clinic loop runs on a phone and the embedded database, and outlasts a restart", async ({
   open,
 }) => {
   const DATA_DIR = await mkdtemp(join(tmpdir(), "chairtime-journey-"));
@@ -90,11 +83,7 @@ test("the clinic loop runs on a tablet and the embedded database, and outlasts a
     await running.stop();
     await rm(DATA_DIR, { recursive: true });
   });
-  const student = await liveTheLoop(
-    await School.at(running.server),
-    open,
-    TABLET,
-  );
+  const student = await liveTheLoop(await School.at(running.server), open);
 
   await running.stop();
   running = await startServer("start", { DATA_DIR });

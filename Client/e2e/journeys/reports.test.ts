@@ -51,7 +51,7 @@ test("chair use shows as a chart, and exports as a CSV that Excel reads", async 
   expect(download.suggestedFilename()).toMatch(/^chair-use-.*\.csv$/);
   expect(csv).toMatch(/^\uFEFF[^\uFEFF]/);
   expect(csv.trim().split(/\r?\n/).slice(1)).toEqual([
-    `${clinic.name},${MONDAY},4,1,0`,
+    `${clinic.name},${MONDAY},4,1,0,0,0,0,0`,
   ]);
 });
 

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import type { Locator, Page } from "playwright-core";
 
 type Name = string | RegExp;
@@ -42,6 +43,10 @@ export class Region {
       .getByText(text)
       .and(this.root.locator(":visible:not([inert] *)"))
       .first();
+  }
+
+  picture(name: string): Locator {
+    return this.root.getByRole("img", { name, exact: true });
   }
 
   alert(text: Name): Locator {
@@ -102,8 +107,32 @@ export class App extends Region {
     await this.page.goto(new URL(path, `${this.serverUrl}/app/`).href);
   }
 
-  tab(name: string): Locator {
-    return this.page.getByRole("tab", { name, exact: true });
+  /** With whatever count it carries, unless one is given. */
+  tab(name: string, count?: number): Locator {
+    return this.page.getByRole("tab", {
+      name: count ? `${name}, ${count}` : new RegExp(`^${name}(, \\d+)?$`),
+      exact: true,
+    });
+  }
+
+  async chooseFiles(
+    button: Locator,
+    ...files: { name: string; mimeType: string; buffer: Buffer }[]
+  ): Promise<void> {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      button.click(),
+    ]);
+    await chooser.setFiles(files);
+  }
+
+  /** The text of the file that a button saves. */
+  async download(button: Locator): Promise<string> {
+    const [file] = await Promise.all([
+      this.page.waitForEvent("download"),
+      button.click(),
+    ]);
+    return readFile(await file.path(), "utf8");
   }
 
   announcement(text: Name): Locator {

@@ -90,10 +90,12 @@ export const test = base.extend<Fixtures>({
           errors.push(error.stack ?? error.message),
         );
         page.on("console", (message) => {
-          // The browser logs every refusal, and those are the app's to show.
+          // The browser logs every refusal and lost connection, and those are the app's to handle.
           if (
             message.type() === "error" &&
-            !message.text().startsWith("Failed to load resource")
+            !/^(Failed to load resource|WebSocket connection to)/.test(
+              message.text(),
+            )
           )
             errors.push(message.text());
         });

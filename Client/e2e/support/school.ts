@@ -3,6 +3,9 @@ import {
   type Booking,
   type CaseDetail,
   type Clinic,
+  HOUR_MS,
+  MINUTE_MS,
+  type ProcedureEntry,
   type Role,
   schoolInstant,
   type Session,
@@ -74,18 +77,21 @@ export class School {
 
   async invite(
     role: Role,
+    classOf = COHORT_YEAR,
   ): Promise<{ fullName: string; email: string; link: string }> {
     const fullName = unique(role === "student" ? "Sam Lee" : "Dr. Kim");
     const email = `${unique(role).toLowerCase()}@journeys.example`;
-    const cohortYear = role === "student" ? COHORT_YEAR : null;
+    const cohortYear = role === "student" ? classOf : null;
     await this.admin.api("inviteUser", {
       body: { role, fullName, email, cohortYear },
     });
     return { fullName, email, ...(await this.letterTo({ email }, "Join")) };
   }
 
-  async addMember(role: Role): Promise<Member> {
-    const [, token = ""] = (await this.invite(role)).link.split("#token=");
+  async addMember(role: Role, classOf?: number): Promise<Member> {
+    const [, token = ""] = (await this.invite(role, classOf)).link.split(
+      "#token=",
+    );
     const { url } = this.server;
     return memberOf(
       url,
@@ -136,6 +142,19 @@ export class School {
     });
   }
 
+  /** An hour's session, by default so near that its students can call for checks. */
+  addSessionSoon(
+    clinic: Clinic,
+    preceptor: Member,
+    aheadMs = 30 * MINUTE_MS,
+  ): Promise<Session> {
+    const start = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS + aheadMs;
+    return this.addSession(clinic, preceptor, {
+      start: new Date(start).toISOString(),
+      end: new Date(start + HOUR_MS).toISOString(),
+    });
+  }
+
   /** Three Monday mornings in a row. */
   async addSeries(
     clinic: Clinic,
@@ -162,6 +181,18 @@ export class School {
     return (
       await this.admin.api("listSessions", { query: { clinicId: clinic.id } })
     ).items;
+  }
+
+  /** Submits the case's first step for review. */
+  logEntry(student: Member, patientCase: CaseDetail): Promise<ProcedureEntry> {
+    return student.api("logEntry", {
+      body: {
+        caseId: patientCase.id,
+        planStepId: patientCase.planSteps[0]!.id,
+        performedAt: new Date().toISOString(),
+        notes: "Bonded and cured.",
+      },
+    });
   }
 
   /** Staff book it, so it is approved. */

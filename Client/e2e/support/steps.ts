@@ -32,6 +32,17 @@ export async function fillSession(
   await app.fill({ Date: typed(MONDAY), Capacity: String(capacity) });
 }
 
+export function fillCase(app: App, caseCode: string): Promise<void> {
+  return app.fill({
+    "Case code": caseCode,
+    Discipline: "Restorative",
+    "Chief complaint": "Sensitive to cold.",
+    "Procedure code": STEP.procedureCode,
+    Description: STEP.description,
+    Category: STEP.category,
+  });
+}
+
 export async function createCase(
   app: App,
   caseCode: string,
@@ -42,14 +53,7 @@ export async function createCase(
   await app.tap("New case");
   await app.choose("Student", student.fullName);
   await app.choose("Preceptor (optional)", preceptor.fullName);
-  await app.fill({
-    "Case code": caseCode,
-    Discipline: "Restorative",
-    "Chief complaint": "Sensitive to cold.",
-    "Procedure code": STEP.procedureCode,
-    Description: STEP.description,
-    Category: STEP.category,
-  });
+  await fillCase(app, caseCode);
   await app.tap("Save case");
   await expect(app.heading(caseCode)).toBeVisible();
 }
@@ -95,7 +99,5 @@ export function planStep(app: App, state: string): Locator {
 }
 
 export function competencyBar(app: App, approved: number): Locator {
-  return app.page.getByRole("progressbar", {
-    name: `${STEP.category}: ${approved} of `,
-  });
+  return app.row(`${STEP.category}: ${approved} of `);
 }
