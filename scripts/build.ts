@@ -63,6 +63,8 @@ await whenStale("server", "Server/dist", ["Server/src"], () =>
   }),
 );
 
+if (process.argv.includes("--server-only")) process.exit(0);
+
 const WEB_INPUTS = [
   "src",
   "public",

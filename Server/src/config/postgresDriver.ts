@@ -1,6 +1,9 @@
 import pg from "pg";
 import { type Connection, type Driver, PARSERS } from "./driver";
 
+// Compiling to machine code costs more than any of the product's statements takes to run.
+export const SESSION_OPTIONS = "-c timezone=UTC -c datestyle=ISO -c jit=off";
+
 const MAX_PREPARED = 1000;
 const MAX_PREPARED_VALUES = 200;
 const statementNames = new Map<string, string>();
@@ -76,13 +79,12 @@ export function openPostgres(url: string): Driver {
   const types = new pg.TypeOverrides();
   for (const [type, parse] of Object.entries(PARSERS))
     types.setTypeParser(Number(type), parse);
-  // Compiling to machine code costs more than any of the product's statements takes to run.
   const pool = new pg.Pool({
     connectionString: url,
     max: 10,
     types,
     connectionTimeoutMillis: 10_000,
-    options: "-c timezone=UTC -c datestyle=ISO -c jit=off",
+    options: SESSION_OPTIONS,
   });
   // A lost connection fails the statement that is using it; without listeners it would also end the process.
   const ignore = (): void => undefined;
