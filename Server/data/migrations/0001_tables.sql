@@ -475,7 +475,7 @@ ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_step_fk" FOREIGN KEY
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_comments" ADD CONSTRAINT "saved_comments_user_fk" FOREIGN KEY ("user_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id","status");--> statement-breakpoint
+CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id","status","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_student" ON "bookings" USING btree ("student_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_case" ON "bookings" USING btree ("case_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_start" ON "bookings" USING btree ("school_id","starts_at");--> statement-breakpoint
@@ -488,9 +488,10 @@ CREATE INDEX "time_away_by_student" ON "time_away" USING btree ("student_id","la
 CREATE INDEX "waitlist_waiting" ON "waitlist_places" USING btree ("school_id","student_id") WHERE "waitlist_places"."lapsed_at" is null;--> statement-breakpoint
 CREATE INDEX "case_events_by_case" ON "case_events" USING btree ("case_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cases_code" ON "cases" USING btree ("school_id",lower("case_code"));--> statement-breakpoint
-CREATE INDEX "cases_by_student" ON "cases" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "cases_by_student" ON "cases" USING btree ("student_id","status","id");--> statement-breakpoint
 CREATE INDEX "cases_by_preceptor" ON "cases" USING btree ("preceptor_id");--> statement-breakpoint
 CREATE INDEX "cases_by_status" ON "cases" USING btree ("school_id","status");--> statement-breakpoint
+CREATE INDEX "cases_active" ON "cases" USING btree ("school_id",lower("case_code")) WHERE "cases"."status" in ('open', 'in_treatment', 'transferred');--> statement-breakpoint
 CREATE UNIQUE INDEX "imported_credits_once" ON "imported_credits" USING btree ("student_id","category_id",lower("source"));--> statement-breakpoint
 CREATE INDEX "plan_steps_under_discussion" ON "plan_steps" USING btree ("school_id","state","case_id") WHERE "plan_steps"."state" in ('proposed', 'returned');--> statement-breakpoint
 CREATE INDEX "plan_steps_open" ON "plan_steps" USING btree ("case_id","category_id","id") WHERE "plan_steps"."state" = 'planned' and not "plan_steps"."done";--> statement-breakpoint
@@ -520,4 +521,5 @@ CREATE INDEX "entries_competencies" ON "procedure_entries" USING btree ("student
 CREATE INDEX "entries_by_student" ON "procedure_entries" USING btree ("student_id","status");--> statement-breakpoint
 CREATE INDEX "entries_by_time" ON "procedure_entries" USING btree ("school_id","performed_at","id");--> statement-breakpoint
 CREATE INDEX "entries_to_review" ON "procedure_entries" USING btree ("school_id","performed_at") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
+CREATE INDEX "entries_to_review_by_case" ON "procedure_entries" USING btree ("case_id","plan_step_id") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "progress_notes_by_case" ON "progress_notes" USING btree ("case_id");

@@ -1,10 +1,11 @@
 -- No student, case or chair is in two live bookings at once. tstzrange is half-open.
+-- The time comes last: the planner also uses these indexes to find one student's or case's bookings.
 ALTER TABLE bookings
-  ADD CONSTRAINT bookings_student_overlap EXCLUDE USING gist (tstzrange(starts_at, ends_at) WITH &&, student_id WITH =)
+  ADD CONSTRAINT bookings_student_overlap EXCLUDE USING gist (student_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
     WHERE (status IN ('requested', 'approved')),
-  ADD CONSTRAINT bookings_case_overlap EXCLUDE USING gist (tstzrange(starts_at, ends_at) WITH &&, case_id WITH =)
+  ADD CONSTRAINT bookings_case_overlap EXCLUDE USING gist (case_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
     WHERE (status IN ('requested', 'approved')),
-  ADD CONSTRAINT bookings_chair_overlap EXCLUDE USING gist (tstzrange(starts_at, ends_at) WITH &&, clinic_id WITH =, chair_number WITH =)
+  ADD CONSTRAINT bookings_chair_overlap EXCLUDE USING gist (clinic_id WITH =, chair_number WITH =, tstzrange(starts_at, ends_at) WITH &&)
     WHERE (status IN ('requested', 'approved'));
 --> statement-breakpoint
 CREATE FUNCTION check_capacity(checked uuid) RETURNS void LANGUAGE plpgsql AS $$

@@ -4,6 +4,7 @@ import { drizzle, type PgRemoteDatabase } from "drizzle-orm/pg-proxy";
 import { migrate } from "drizzle-orm/pg-proxy/migrator";
 import type { Connection, Driver } from "./driver";
 import { MIGRATIONS_DIR } from "./paths";
+import { renderSql } from "./renderSql";
 import type { Settings } from "./settings";
 
 const dialect = new PgDialect({ casing: "snake_case" });
@@ -32,7 +33,7 @@ export function dbOn(connection: Connection): Db {
     connection,
     afterCommit: [],
     rows<Row>(statement: SQL): Promise<Row[]> {
-      const query = dialect.sqlToQuery(statement);
+      const query = renderSql(statement) ?? dialect.sqlToQuery(statement);
       return connection.query(query.sql, query.params) as Promise<Row[]>;
     },
   });

@@ -95,7 +95,7 @@ export const bookings = pgTable(
     sameSchool("bookings_case_fk", t, t.caseId, cases),
     sameSchool("bookings_rotation_fk", t, t.rotationId, rotations),
     sameSchool("bookings_decider_fk", t, t.decidedBy, users),
-    index("bookings_by_session").on(t.sessionId, t.status),
+    index("bookings_by_session").on(t.sessionId, t.status, t.startsAt),
     index("bookings_by_student").on(t.studentId, t.startsAt),
     index("bookings_by_case").on(t.caseId, t.startsAt),
     index("bookings_by_start").on(t.schoolId, t.startsAt),

@@ -41,9 +41,12 @@ export const cases = pgTable(
     uniqueIndex("cases_code").on(t.schoolId, sql`lower(${t.caseCode})`),
     sameSchool("cases_student_fk", t, t.studentId, users),
     sameSchool("cases_preceptor_fk", t, t.preceptorId, users),
-    index("cases_by_student").on(t.studentId),
+    index("cases_by_student").on(t.studentId, t.status, t.id),
     index("cases_by_preceptor").on(t.preceptorId),
     index("cases_by_status").on(t.schoolId, t.status),
+    index("cases_active")
+      .on(t.schoolId, sql`lower(${t.caseCode})`)
+      .where(sql`${t.status} in ('open', 'in_treatment', 'transferred')`),
     oneOf("cases_status", t.status, CASE_STATUSES),
   ],
 );

@@ -89,6 +89,9 @@ export const procedureEntries = pgTable(
     index("entries_to_review")
       .on(t.schoolId, t.performedAt)
       .where(sql`${t.status} = 'submitted'`),
+    index("entries_to_review_by_case")
+      .on(t.caseId, t.planStepId)
+      .where(sql`${t.status} = 'submitted'`),
     oneOf("entries_status", t.status, ENTRY_STATUSES),
     check("entries_not_own_reviewer", sql`${t.reviewerId} <> ${t.studentId}`),
   ],

@@ -16,7 +16,7 @@ export const TO_REVIEW_BY_CATEGORY = sql`select category_id, count(*)::int from 
 export const PLANNED_BY_CATEGORY = sql.raw(`
   select plan_steps.category_id, count(*)::int from cases join plan_steps on plan_steps.case_id = cases.id
   where cases.student_id = users.id and ${ACTIVE_CASE} and ${OPEN_STEP}
-    and not exists (select from procedure_entries logged where logged.plan_step_id = plan_steps.id and logged.status <> 'returned')
+    and not exists (select from procedure_entries logged where logged.case_id = cases.id and logged.plan_step_id = plan_steps.id and logged.status = 'submitted')
   group by 1`);
 /** A class's override wins over the school's general requirement. */
 export const REQUIRED_BY_CATEGORY = sql`

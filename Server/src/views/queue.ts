@@ -14,7 +14,13 @@ import {
   hasActiveSupervisor,
   supervises,
 } from "../policies/supervision";
-import { allOf, at, endsAfter, type Fragment } from "../utils/sql/fragments";
+import {
+  allOf,
+  amongFew,
+  at,
+  endsAfter,
+  type Fragment,
+} from "../utils/sql/fragments";
 import { jsonArray, jsonObject, type Shape } from "../utils/sql/json";
 import { bookingView } from "./bookings";
 import { READY_TO_CONFIRM, STEP_COUNTS, summaryShape } from "./cases";
@@ -64,7 +70,10 @@ function latestEvent(kind: string): string {
 function withStep({ school }: Viewer, condition: string): SQL {
   return allOf(
     ACTIVE_CASE,
-    sql`cases.id in (select case_id from plan_steps where plan_steps.school_id = ${school.id} and ${sql.raw(condition)})`,
+    amongFew(
+      "cases.id",
+      sql`select case_id from plan_steps where plan_steps.school_id = ${school.id} and ${sql.raw(condition)}`,
+    ),
   );
 }
 
@@ -81,7 +90,9 @@ export function undecided({ actor, now }: Viewer): SQL {
   return allOf(
     "bookings.status = 'requested'",
     endsAfter("bookings", now),
-    actor.role === "preceptor" && covers(actor.id, "bookings.session_id"),
+    // `is true` keeps this a filter that runs before the costlier policy. As a join it would run after.
+    actor.role === "preceptor" &&
+      sql`${covers(actor.id, "bookings.session_id")} is true`,
   );
 }
 

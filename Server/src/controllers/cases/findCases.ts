@@ -14,6 +14,7 @@ import type { Viewer } from "../../context";
 import { toCsv } from "../../utils/csv";
 import {
   allOf,
+  amongFew,
   at,
   contains,
   endsAfter,
@@ -33,9 +34,15 @@ function needing(attention: Attention, { now, school }: Viewer): SQL {
   const longAgo = new Date(now.getTime() - IDLE_DAYS * DAY_MS);
   switch (attention) {
     case "to_review":
-      return sql`${sql.raw(ACTIVE_CASE)} and cases.id in (
+      return allOf(
+        ACTIVE_CASE,
+        amongFew(
+          "cases.id",
+          sql`
         select case_id from procedure_entries where school_id = ${school.id} and status = 'submitted'
-        union all select case_id from plan_steps where school_id = ${school.id} and ${sql.raw(PROPOSED_STEP)})`;
+        union all select case_id from plan_steps where school_id = ${school.id} and ${sql.raw(PROPOSED_STEP)}`,
+        ),
+      );
     case "to_confirm":
       return allOf(READY_TO_CONFIRM);
     case "no_visit":

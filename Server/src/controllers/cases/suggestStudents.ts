@@ -1,6 +1,7 @@
 import type { Input, Suggestion } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
+import { uuids } from "../../utils/sql/fragments";
 import {
   ACTIVE_CASE,
   APPROVED_BY_CATEGORY,
@@ -29,19 +30,28 @@ export async function suggestStudents(
   { body: { plans, exceptId } }: Input<"suggestStudents">,
 ): Promise<{ items: Suggestion[][] }> {
   const categories = await categoriesOf(viewer);
-  const students = await viewer.db.rows<Candidate>(sql`
-    select id, full_name as "fullName", cohort_year as "cohortYear", (select count(*) from cases where student_id = users.id and ${sql.raw(ACTIVE_CASE)}) as "caseLoad",
-      ${byCategory(REQUIRED_BY_CATEGORY)} as required,
-      ${byCategory(sumOf(APPROVED_BY_CATEGORY, IMPORTED_BY_CATEGORY, TO_REVIEW_BY_CATEGORY, PLANNED_BY_CATEGORY))} as covered
-    ${activeStudents(viewer)} order by full_name`);
-  const candidates = students.filter(({ id }) => id !== exceptId);
-
-  const items = plans.map((plan) => {
-    const steps = plan.flatMap((name) =>
+  const stepsOfPlans = plans.map((plan) =>
+    plan.flatMap((name) =>
       categories.filter(
         (category) => category.name.toLowerCase() === name.toLowerCase(),
       ),
-    );
+    ),
+  );
+  const planned = uuids([...new Set(stepsOfPlans.flat())].map(({ id }) => id));
+  const covered = sumOf(
+    APPROVED_BY_CATEGORY,
+    IMPORTED_BY_CATEGORY,
+    TO_REVIEW_BY_CATEGORY,
+    PLANNED_BY_CATEGORY,
+  );
+  const students = await viewer.db.rows<Candidate>(sql`
+    select id, full_name as "fullName", cohort_year as "cohortYear", (select count(*) from cases where student_id = users.id and ${sql.raw(ACTIVE_CASE)}) as "caseLoad",
+      ${byCategory(REQUIRED_BY_CATEGORY)} as required,
+      ${byCategory(sql`select * from (${covered}) every where category_id = any(${planned})`)} as covered
+    ${activeStudents(viewer)} order by full_name`);
+  const candidates = students.filter(({ id }) => id !== exceptId);
+
+  const items = stepsOfPlans.map((steps) => {
     const ranked = candidates
       .map((student) => {
         const needs = [...new Set(steps)]

@@ -35,8 +35,13 @@ export function allOf(
   return present.length > 0 ? sql.join(present, sql` and `) : sql`true`;
 }
 
+/** For a short list of ids, which is then read first and looked up by key. As a join, the planner may walk the whole table. */
+export function amongFew(column: string, ids: SQL): SQL {
+  return sql`${sql.raw(column)} = any(array(${ids}))`;
+}
+
 export function contains(column: string, text: string): SQL {
-  return sql`strpos(lower(${sql.raw(column)}), lower(${text})) > 0`;
+  return sql`strpos(lower(${sql.raw(column)}), (select lower(${text}))) > 0`;
 }
 
 export function live(bookings = "bookings"): SQL {
