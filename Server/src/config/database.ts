@@ -4,7 +4,7 @@ import { drizzle, type PgRemoteDatabase } from "drizzle-orm/pg-proxy";
 import { migrate } from "drizzle-orm/pg-proxy/migrator";
 import type { Connection, Driver } from "./driver";
 import { MIGRATIONS_DIR } from "./paths";
-import { renderSql } from "./renderSql";
+import { type Rendered, renderSql } from "./renderSql";
 import type { Settings } from "./settings";
 
 const dialect = new PgDialect({ casing: "snake_case" });
@@ -15,7 +15,13 @@ export type Db = PgRemoteDatabase & {
   /** In a transaction: what to do once it has committed. */
   afterCommit: (() => void)[];
   rows<Row>(statement: SQL): Promise<Row[]>;
+  /** For a statement whose rows nobody reads. It runs before the next one, which fails with its error if it fails. */
+  ahead(statement: SQL): Promise<void>;
 };
+
+function render(statement: SQL): Rendered {
+  return renderSql(statement) ?? dialect.sqlToQuery(statement);
+}
 
 export function dbOn(connection: Connection): Db {
   const builder = drizzle(
@@ -33,8 +39,13 @@ export function dbOn(connection: Connection): Db {
     connection,
     afterCommit: [],
     rows<Row>(statement: SQL): Promise<Row[]> {
-      const query = renderSql(statement) ?? dialect.sqlToQuery(statement);
+      const query = render(statement);
       return connection.query(query.sql, query.params) as Promise<Row[]>;
+    },
+    async ahead(statement: SQL): Promise<void> {
+      const query = render(statement);
+      if (connection.sendAhead) connection.sendAhead(query.sql, query.params);
+      else await connection.query(query.sql, query.params);
     },
   });
 }

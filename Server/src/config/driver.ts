@@ -1,6 +1,8 @@
 /** The little that the product needs from either PostgreSQL client. */
 export interface Connection {
   query(text: string, values: unknown[], rowMode?: "array"): Promise<unknown[]>;
+  /** Where round trips cost: holds a statement back, to run just before the next query or the commit. */
+  sendAhead?(text: string, values: unknown[]): void;
 }
 
 export interface Driver extends Connection {

@@ -46,7 +46,7 @@ export async function once<Outcome>(
   }
 
   const outcome = await act();
-  await db.rows(
+  await db.ahead(
     sql`update idempotency_keys set outcome = ${JSON.stringify(outcome ?? null)}::text::jsonb where ${thisKey}`,
   );
   return { outcome, replayed: false };

@@ -38,7 +38,7 @@ export async function inTransaction<T>(
 
 /** Tells the audit triggers who is writing, and when. */
 export async function stamp(db: Db, now: Date, actorId = ""): Promise<void> {
-  await db.rows(
+  await db.ahead(
     sql`select set_config('chairtime.actor', ${actorId}, true), set_config('chairtime.now', ${now.toISOString()}, true)`,
   );
 }

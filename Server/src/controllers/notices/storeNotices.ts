@@ -32,7 +32,7 @@ export async function storeNotices(work: Work): Promise<void> {
   if (folded.size === 0) return;
 
   const notices = [...folded.values()];
-  await work.db.rows(sql`
+  await work.db.ahead(sql`
     insert into notices (school_id, id, user_id, kind, actor_id, session_id, case_id, subject_id, count)
     select ${work.school.id}, given.*
     from ${rowsOf(notices, `id uuid, "userId" uuid, kind text, "actorId" uuid, "sessionId" uuid, "caseId" uuid, "subjectId" uuid, count int`)}`);

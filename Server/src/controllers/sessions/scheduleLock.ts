@@ -4,7 +4,7 @@ import { settleWaitlists } from "../bookings/settleWaitlists";
 
 /** For writes that only take a slot. Any number run at once, while the schedule holds still. */
 export async function holdSchedule({ db, school }: Work): Promise<void> {
-  await db.rows(
+  await db.ahead(
     sql`select pg_advisory_xact_lock_shared(hashtextextended(${school.id}, 0))`,
   );
 }
