@@ -26,8 +26,8 @@ export function supervises({ actor, now }: Viewer, caseId: string): SQL {
 /** `offset 0` makes the planner ask case by case, and not list every supervised case in the database. */
 export function hasActiveSupervisor(now: Date, caseId: string): SQL {
   return sql`exists (
-    select from ${supervision(now)} join users supervisor on supervisor.id = supervision.preceptor_id
-    where supervision.case_id = ${sql.raw(caseId)} and supervisor.active and supervisor.role = 'preceptor' offset 0)`;
+    select from ${supervision(now)} where supervision.case_id = ${sql.raw(caseId)}
+      and (select supervisor.active and supervisor.role = 'preceptor' from users supervisor where supervisor.id = supervision.preceptor_id) offset 0)`;
 }
 
 export function covers(preceptorId: string, sessionId: string): SQL {
