@@ -1,31 +1,24 @@
-import { LIMITS, type StepFields } from "@chairtime/contract";
+import { LIMITS } from "@chairtime/contract";
 import type { ReactElement } from "react";
-import { type Control, useFieldArray } from "react-hook-form";
+import { useFieldArray } from "react-hook-form";
 import { View } from "react-native";
 import ActionButton from "../../components/buttons/ActionButton";
 import IconAction from "../../components/buttons/IconAction";
 import Panel from "../../components/cards/Panel";
-import TextField from "../../components/forms/TextField";
-import Columns from "../../components/layout/Columns";
+import type { ApiForm } from "../../components/forms/useApiForm";
 import Section from "../../components/layout/Section";
+import StepInputs from "../../components/steps/StepInputs";
+import { BLANK_STEP } from "../../components/steps/stepValues";
 import Words from "../../components/text/Words";
-import { useWholeList } from "../../services/api/reads";
 import { stepName } from "../../services/wording";
 import { t } from "../../translations/i18n";
-import type { CaseValues } from "./CaseForm";
-import CategoryField from "./CategoryField";
-
-export const BLANK_STEP: StepFields = {
-  procedureCode: "",
-  description: "",
-  category: "",
-};
+import type { CaseValues } from "./caseValues";
 
 export default function PlanFields({
-  control,
+  form,
   lockedIds,
 }: {
-  control: Control<CaseValues>;
+  form: ApiForm<CaseValues>;
   lockedIds: string[];
 }): ReactElement {
   const {
@@ -33,8 +26,11 @@ export default function PlanFields({
     append,
     remove,
     swap,
-  } = useFieldArray({ control, name: "planSteps", keyName: "key" });
-  const categories = useWholeList("listCategories").data ?? [];
+  } = useFieldArray({
+    control: form.control,
+    name: "planSteps",
+    keyName: "key",
+  });
   return (
     <Section title={t("Treatment plan")}>
       {steps.map((step, index) => {
@@ -66,32 +62,12 @@ export default function PlanFields({
             </View>
             {locked ? (
               <Words>
-                {t("{{step}} has an entry, so it cannot change.", {
+                {t("{{step}} has an entry or a note, so it cannot change.", {
                   step: stepName(step),
                 })}
               </Words>
             ) : (
-              <Columns least={190}>
-                <TextField
-                  control={control}
-                  name={`planSteps.${index}.procedureCode`}
-                  label={t("Procedure code")}
-                  autoCapitalize="characters"
-                  autoCorrect={false}
-                  tidy={(typed) => typed.trim().toUpperCase()}
-                />
-                <TextField
-                  control={control}
-                  name={`planSteps.${index}.description`}
-                  label={t("Description")}
-                />
-                <CategoryField
-                  control={control}
-                  name={`planSteps.${index}.category`}
-                  label={t("Category")}
-                  categories={categories}
-                />
-              </Columns>
+              <StepInputs form={form} at={`planSteps.${index}.`} />
             )}
           </Panel>
         );

@@ -1,5 +1,9 @@
-import type { CaseDetail } from "@chairtime/contract";
-import type { ReactElement } from "react";
+import type { Booking, CaseDetail } from "@chairtime/contract";
+import { type ReactElement, useState } from "react";
+import { useController, useWatch } from "react-hook-form";
+import ActionButton from "../../components/buttons/ActionButton";
+import Panel from "../../components/cards/Panel";
+import CheckField from "../../components/forms/CheckField";
 import DateField from "../../components/forms/DateField";
 import RadioField from "../../components/forms/RadioField";
 import SelectField from "../../components/forms/SelectField";
@@ -7,24 +11,52 @@ import TextField from "../../components/forms/TextField";
 import TimeField from "../../components/forms/TimeField";
 import type { ApiForm } from "../../components/forms/useApiForm";
 import Columns from "../../components/layout/Columns";
+import PhotoPicker from "../../components/photos/PhotoPicker";
+import StepInputs from "../../components/steps/StepInputs";
+import { BLANK_STEP, showStep } from "../../components/steps/stepValues";
 import { useViewer } from "../../provider/viewer";
 import { serverNow } from "../../services/clock";
-import { stepName, whenOf, zoneName } from "../../services/wording";
+import { dots, stepName, whenOf, zoneName } from "../../services/wording";
 import { t } from "../../translations/i18n";
-import { type EntryValues, loggableSteps, timeOfVisit } from "./entryValues";
+import {
+  type EntryValues,
+  loggableSteps,
+  timeOfVisit,
+  UNPLANNED,
+} from "./entryValues";
 
-/** Without `detail`, as after a transfer, the step and the visit stay as they are. */
+interface Props {
+  form: ApiForm<EntryValues>;
+  /** Without it, as after a transfer, the step and the visit stay as they are. */
+  detail?: CaseDetail;
+  visits: Booking[];
+  /** A first submission can also be a progress note, or add a step. */
+  isNew?: boolean;
+}
+
 export default function EntryFields({
   form,
   detail,
-}: {
-  form: ApiForm<EntryValues>;
-  detail?: CaseDetail;
-}): ReactElement {
+  visits,
+  isNew,
+}: Props): ReactElement {
   const { control } = form;
-  const visits = detail?.visits ?? [];
   const { zone } = useViewer();
-  const followVisit = (sessionId: string): void => {
+  const [planStepId, unfinished, differed] = useWatch({
+    control,
+    name: ["planStepId", "unfinished", "differed"],
+  });
+  const photos = useController({ control, name: "photos" }).field;
+  const [addingPhotos, setAddingPhotos] = useState(false);
+  const steps = detail ? loggableSteps(detail) : [];
+  const unplanned = planStepId === UNPLANNED;
+
+  function followStep(id: string): void {
+    const step = steps.find((each) => each.id === id);
+    form.setValue("actualStep", step ? showStep(step) : BLANK_STEP);
+  }
+
+  function followVisit(sessionId: string): void {
     const { date, time } = timeOfVisit(
       visits.find((visit) => visit.sessionId === sessionId),
       serverNow(),
@@ -32,7 +64,19 @@ export default function EntryFields({
     );
     form.setValue("date", date);
     form.setValue("time", time);
-  };
+  }
+
+  const stepOptions = steps.map((step) => ({
+    value: step.id,
+    label: stepName(step),
+    detail: dots(step.category, step.state === "proposed" && t("proposed")),
+  }));
+  const visitOptions = visits.map((visit) => ({
+    value: visit.sessionId,
+    label: whenOf(visit, zone),
+    detail: dots(visit.clinicName, !visit.caseId && t("on duty")),
+  }));
+
   return (
     <>
       {detail && (
@@ -40,11 +84,15 @@ export default function EntryFields({
           control={control}
           name="planStepId"
           label={t("Plan step")}
-          options={loggableSteps(detail).map((step) => ({
-            value: step.id,
-            label: stepName(step),
-            detail: step.category,
-          }))}
+          options={
+            isNew
+              ? [
+                  ...stepOptions,
+                  { value: UNPLANNED, label: t("Something not in the plan") },
+                ]
+              : stepOptions
+          }
+          onChosen={followStep}
         />
       )}
       <TextField
@@ -54,18 +102,63 @@ export default function EntryFields({
         clinical
         multiline
       />
+      {isNew && (
+        <CheckField
+          control={control}
+          name="unfinished"
+          label={t("The step is not finished yet")}
+          hint={t("Saves a progress note: no signature, no credit.")}
+        />
+      )}
+      {!unfinished && (
+        <>
+          {!unplanned && (
+            <CheckField
+              control={control}
+              name="differed"
+              label={t("The work differed from the plan")}
+              hint={t("One signature accepts the work and the change.")}
+            />
+          )}
+          {(unplanned || differed) && (
+            <Panel>
+              <StepInputs
+                form={form}
+                at="actualStep."
+                withoutPhase={!unplanned}
+              />
+            </Panel>
+          )}
+          <CheckField
+            control={control}
+            name="competencyAttempt"
+            label={t("This is a competency attempt")}
+          />
+        </>
+      )}
+      {detail &&
+        (addingPhotos ? (
+          <PhotoPicker photos={photos.value} onChange={photos.onChange} />
+        ) : (
+          <ActionButton
+            kind="outline"
+            icon="cameraOutline"
+            label={t("Add photo")}
+            onPress={() => setAddingPhotos(true)}
+          />
+        ))}
       {detail && (
         <SelectField
           control={control}
           name="sessionId"
           label={t("Visit")}
-          hint={t("That session's preceptors are asked to sign.")}
+          hint={
+            unfinished
+              ? undefined
+              : t("That session's preceptors are asked to sign.")
+          }
           options={[
-            ...visits.map((visit) => ({
-              value: visit.sessionId,
-              label: whenOf(visit, zone),
-              detail: visit.clinicName,
-            })),
+            ...visitOptions,
             { value: "", label: t("Not in a booked session") },
           ]}
           onChosen={followVisit}

@@ -1,4 +1,5 @@
 import {
+  type BodyOf,
   type Booking,
   type CaseDetail,
   fields,
@@ -14,23 +15,48 @@ import {
 } from "@chairtime/contract";
 import { currentEntryOf } from "../../components/entries/currentEntryOf";
 import {
+  BLANK_STEP,
+  readStep,
+  type StepValues,
+} from "../../components/steps/stepValues";
+import type { PickedPhoto } from "../../services/photos/pickPhotos";
+import {
   readTypedClock,
   readTypedDay,
   showDay,
 } from "../../services/typedTime";
 import { t } from "../../translations/i18n";
 
+/** In place of a step's id, for work that the plan did not have. */
+export const UNPLANNED = "unplanned";
+
 export interface EntryValues {
   planStepId: string;
+  /** Makes it a progress note. */
+  unfinished: boolean;
+  differed: boolean;
+  actualStep: StepValues;
+  competencyAttempt: boolean;
   sessionId: string;
   date: string;
   time: string;
   notes: string;
+  photos: PickedPhoto[];
 }
+
+export const PLAIN_ENTRY = {
+  unfinished: false,
+  differed: false,
+  actualStep: BLANK_STEP,
+  competencyAttempt: false,
+  notes: "",
+  photos: [],
+};
 
 export function loggableSteps(detail: CaseDetail): PlanStep[] {
   return detail.planSteps.filter(
-    ({ id }) =>
+    ({ id, state }) =>
+      (state === "planned" || state === "proposed") &&
       (currentEntryOf(detail, id)?.status ?? "returned") === "returned",
   );
 }
@@ -55,20 +81,27 @@ export function timeOfVisit(
 }
 
 export function entryBody(
-  { planStepId, sessionId, date, time, notes }: EntryValues,
+  {
+    planStepId,
+    differed,
+    actualStep,
+    competencyAttempt,
+    sessionId,
+    date,
+    time,
+    notes,
+  }: EntryValues,
   zone: string,
-): {
-  planStepId: string;
-  sessionId: string | null;
-  performedAt: string;
-  notes: string;
-} {
+): Omit<BodyOf<"logEntry">, "caseId"> {
   const [day, clock] = [
     fields.day.safeParse(readTypedDay(date)).data,
     fields.clockTime.safeParse(readTypedClock(time)).data,
   ];
   return {
-    planStepId,
+    planStepId: planStepId === UNPLANNED ? undefined : planStepId,
+    actualStep:
+      differed || planStepId === UNPLANNED ? readStep(actualStep) : null,
+    competencyAttempt,
     sessionId: sessionId || null,
     performedAt: clock
       ? schoolInstant(day ?? "2000-01-01", clock, zone).toISOString()
@@ -78,10 +111,13 @@ export function entryBody(
 }
 
 export const ENTRY_MAPPING = {
-  check: ({ date }: EntryValues): Refusal | null =>
-    fields.day.safeParse(readTypedDay(date)).success
+  check({ date, planStepId }: EntryValues): Refusal | null {
+    if (!planStepId)
+      return refusal("invalid", t("Choose a plan step."), "planStepId");
+    return fields.day.safeParse(readTypedDay(date)).success
       ? null
-      : refusal("invalid", t("Enter a date."), "date"),
+      : refusal("invalid", t("Enter a date."), "date");
+  },
   fieldFor: (field: string): string | undefined =>
     field === "performedAt" ? "time" : undefined,
 };
