@@ -106,6 +106,7 @@ export default function RoleTabs(): ReactElement {
   const counts: Partial<Record<string, number>> = {
     [role === "student" || folded.includes("Queue") ? "Home" : "Queue"]:
       waiting,
+    Chairs: home?.calls.length,
     More: home?.notices.count,
   };
 
@@ -160,6 +161,7 @@ export default function RoleTabs(): ReactElement {
               tone="accent"
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
+              className="-mx-2"
             >
               {t(route.name)}
             </Words>

@@ -84,8 +84,8 @@ export default function TabStack({ List, Idle }: TabStackProps): ReactElement {
               split={split}
               roomy={Idle ? "detail" : "list"}
               detailOpen={state.index > 0}
-              covered={Boolean(
-                DETAILS[state.routes[state.index]?.name as DetailName]?.wide,
+              covered={state.routes.some(
+                ({ name }) => DETAILS[name as DetailName]?.wide,
               )}
               list={<ListSide List={List} />}
             >

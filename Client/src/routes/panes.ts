@@ -55,8 +55,13 @@ export function panesOf(
 ): Panes {
   const [list, first] = state.routes;
   const firstDetail = first as Destination | undefined;
-  const idOf = (route?: { params?: object }): unknown =>
-    (route?.params as { id?: string } | undefined)?.id;
+  const idOf = (route?: { params?: object }): unknown => {
+    const { id, kind } = (route?.params ?? {}) as {
+      id?: string;
+      kind?: string;
+    };
+    return id ?? kind;
+  };
   const isOpen = (to: Destination): boolean =>
     side === "list" &&
     split &&

@@ -101,7 +101,7 @@ export const DETAILS: Record<
   Session: { path: "sessions/:id", tab: "Schedule", roles: ROLES },
   NewSession: { path: "sessions/new", tab: "Schedule", roles: ADMIN },
   EditSession: { path: "sessions/:id/edit", tab: "Schedule", roles: ADMIN },
-  OpenSlots: { path: "open-slots", tab: "Schedule", roles: STUDENT },
+  OpenSlots: { path: "open-slots", tab: "Schedule", roles: ROLES },
   Request: { path: "requests/:id", tab: "Home", roles: STAFF },
   WholeQueue: { path: "waiting", tab: "Home", roles: STAFF },
   Board: {

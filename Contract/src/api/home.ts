@@ -6,6 +6,7 @@ import { caseSummary } from "./cases";
 import { entrySummary } from "./entries";
 import { progressItem } from "./progress";
 import { session } from "./sessions";
+import { checkCall } from "./checks";
 
 export const HOME_ROWS = 20;
 export const QUEUE_ROWS = 200;
@@ -60,6 +61,23 @@ export type Queue = z.infer<typeof queue>;
 
 export const home = queue.extend({
   today: z.array(session),
+  calls: z
+    .array(
+      checkCall.extend({
+        sessionId: id,
+        chairNumber: z.int(),
+        studentName: z.string(),
+      }),
+    )
+    .describe(
+      "Waiting now: a student's own, or those in a preceptor's sessions",
+    ),
+  inReview: shortlist(entrySummary).describe(
+    "A student's entries that await review",
+  ),
+  proposed: shortlist(waitingCase).describe(
+    "A student's cases whose proposed steps await review",
+  ),
   stuckRequests: shortlist(booking).describe(
     "Administrators: undecided close to their session",
   ),

@@ -99,6 +99,7 @@ export type ImportKind = keyof typeof IMPORT_COLUMNS;
 export const importError = z.object({
   line: z.int(),
   column: z.string(),
+  value: z.string().describe("The start of the cell"),
   message: z.string(),
 });
 export type ImportError = z.infer<typeof importError>;

@@ -1,12 +1,5 @@
 import { z } from "zod";
-import {
-  ADMIN,
-  defineEndpoints,
-  pageOf,
-  paging,
-  ROLES,
-  STUDENT,
-} from "../endpoint";
+import { ADMIN, defineEndpoints, pageOf, paging, ROLES } from "../endpoint";
 import {
   chairNumber,
   cohortYear,
@@ -26,7 +19,7 @@ import { checkCall } from "./checks";
 import { entrySummary } from "./entries";
 
 export const SESSION_STATUSES = ["scheduled", "cancelled"] as const;
-export const SERIES_SCOPES = ["one", "following", "series"] as const;
+export const SERIES_SCOPES = ["one", "weekday", "following", "series"] as const;
 export type SeriesScope = (typeof SERIES_SCOPES)[number];
 
 export const session = z.object({
@@ -128,10 +121,12 @@ export const sessionEndpoints = defineEndpoints({
   },
   listOpenSlots: {
     route: "GET /open-slots",
-    summary: "The earliest sessions that the student could book now",
-    access: STUDENT,
+    summary:
+      "The earliest sessions that the student could book now; staff name the booking that they are moving",
+    access: ROLES,
     query: z.object({
       clinicId: id.optional(),
+      from: day.optional(),
       movingBookingId: id.optional(),
     }),
     reply: z.object({ items: z.array(session) }),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { id, optionalText, version } from "../fields";
-import { formatSite, parseSite } from "../rules/site";
+import { formatSite, hasItsSurfaces, parseSite } from "../rules/site";
 
 export const PHASES = [
   "assessment",
@@ -35,6 +35,10 @@ export const site = optionalText(40)
   .refine(
     (text) => text === "" || parseSite(text),
     "Enter a tooth and its surfaces, such as 14 MO; a quadrant (UR, UL, LL, LR); or an arch (UA, LA).",
+  )
+  .refine(
+    (text) => hasItsSurfaces(parseSite(text)),
+    "A front tooth has an incisal edge (I), and a back tooth an occlusal surface (O).",
   );
 
 const label = (max: number): z.ZodString =>

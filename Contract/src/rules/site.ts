@@ -85,3 +85,11 @@ export function quadrantOf(anyTooth: string): Area {
 export function isFrontTooth(tooth: string): boolean {
   return /^([6-9]|1[01]|2[2-7]|[C-HM-R])$/.test(ordinaryTooth(tooth));
 }
+
+export function hasItsSurfaces(site: Site | null): boolean {
+  return (
+    !site ||
+    "area" in site ||
+    !site.surfaces.includes(isFrontTooth(site.tooth) ? "O" : "I")
+  );
+}

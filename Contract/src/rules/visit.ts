@@ -6,23 +6,23 @@ import { HOUR_MS, millis, type Moment } from "./schoolTime";
 type Visit = Pick<Booking, "status" | "start" | "end" | "outcome">;
 
 /** Students set up early, and treatment runs over. */
-const EARLY_MS = HOUR_MS;
-const LATE_MS = 2 * HOUR_MS;
+const CHAIR_TIME_BEFORE_MS = HOUR_MS;
+export const CHAIR_TIME_AFTER_MS = 2 * HOUR_MS;
 
 export function isChairTime(
   { start, end }: Pick<Visit, "start" | "end">,
   now: Moment,
 ): boolean {
   return (
-    millis(now) >= millis(start) - EARLY_MS &&
-    millis(now) < millis(end) + LATE_MS
+    millis(now) >= millis(start) - CHAIR_TIME_BEFORE_MS &&
+    millis(now) < millis(end) + CHAIR_TIME_AFTER_MS
   );
 }
 
 export function outcomeRefusal(visit: Visit, now: Moment): Refusal | null {
   if (!isLive(visit))
     return refusal("not_live", `This booking is ${visit.status}.`);
-  return millis(now) < millis(visit.start) - EARLY_MS
+  return millis(now) < millis(visit.start) - CHAIR_TIME_BEFORE_MS
     ? refusal("too_early", "This opens an hour before the session.")
     : null;
 }

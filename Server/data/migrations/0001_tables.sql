@@ -16,6 +16,8 @@ CREATE TABLE "bookings" (
 	"cancel_cause" text,
 	"decided_by" uuid,
 	"decided_at" timestamp with time zone,
+	"approved_by" uuid,
+	"approved_at" timestamp with time zone,
 	"outcome" text,
 	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -369,6 +371,7 @@ CREATE TABLE "procedure_entries" (
 	"plan_step_id" uuid NOT NULL,
 	"category_id" uuid NOT NULL,
 	"changed_step" jsonb,
+	"replaced_step" jsonb,
 	"student_id" uuid NOT NULL,
 	"session_id" uuid,
 	"performed_at" timestamp with time zone NOT NULL,
@@ -412,6 +415,7 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session_fk" FOREIGN KEY ("sessio
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_rotation_fk" FOREIGN KEY ("rotation_id","school_id") REFERENCES "public"."rotations"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_approver_fk" FOREIGN KEY ("approved_by","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_decider_fk" FOREIGN KEY ("decided_by","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_calls" ADD CONSTRAINT "check_calls_booking_fk" FOREIGN KEY ("booking_id","school_id") REFERENCES "public"."bookings"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_calls" ADD CONSTRAINT "check_calls_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

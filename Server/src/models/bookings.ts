@@ -74,6 +74,9 @@ export const bookings = pgTable(
     cancelCause: text({ enum: CANCEL_CAUSES }),
     decidedBy: uuid(),
     decidedAt: instant(),
+    /** The approval that a cancellation replaced. */
+    approvedBy: uuid(),
+    approvedAt: instant(),
     outcome: text({ enum: VISIT_OUTCOMES }),
     createdAt: createdAt(),
     version: version(),
@@ -94,6 +97,7 @@ export const bookings = pgTable(
     sameSchool("bookings_student_fk", t, t.studentId, users),
     sameSchool("bookings_case_fk", t, t.caseId, cases),
     sameSchool("bookings_rotation_fk", t, t.rotationId, rotations),
+    sameSchool("bookings_approver_fk", t, t.approvedBy, users),
     sameSchool("bookings_decider_fk", t, t.decidedBy, users),
     index("bookings_by_session").on(t.sessionId, t.status, t.startsAt),
     index("bookings_by_student").on(t.studentId, t.startsAt),

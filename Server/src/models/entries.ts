@@ -41,6 +41,8 @@ export const procedureEntries = pgTable(
     /** Its step's, kept so by a cascading key, so that credit is counted from this table's index alone. */
     categoryId: uuid().notNull(),
     changedStep: jsonb().$type<StepLabel & { categoryId: string }>(),
+    /** What the plan said until a signature put `changedStep` in its place. */
+    replacedStep: jsonb().$type<StepLabel & { categoryId: string }>(),
     studentId: uuid().notNull(),
     sessionId: uuid(),
     performedAt: instant().notNull(),

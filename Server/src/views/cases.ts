@@ -18,6 +18,10 @@ export const STEP_COUNTS = `from (
   select count(*) filter (where state = 'planned') as planned, count(*) filter (where done) as done, count(*) filter (where state = 'proposed') as proposed
   from plan_steps where plan_steps.case_id = cases.id) counts`;
 
+/** A visit that has ended, or that is a former student's, is not the next one. */
+export const STILL_TO_COME =
+  "visit.outcome is null and visit.student_id = cases.student_id";
+
 /** The same as the completion rule: something is done, and nothing is open or proposed. */
 export const READY_TO_CONFIRM = `cases.status = 'in_treatment'
   and not exists (select from plan_steps where plan_steps.case_id = cases.id and ${OPEN_STEP})
@@ -44,7 +48,7 @@ export function summaryShape({ now }: Viewer): Shape<CaseSummary> {
       namedStepJson,
       `from plan_steps where plan_steps.case_id = cases.id and ${OPEN_STEP} order by plan_steps.position`,
     ),
-    nextVisit: sql`(select min(visit.starts_at) from bookings visit where visit.case_id = cases.id and ${live("visit")} and ${endsAfter("visit", now)})`,
+    nextVisit: sql`(select min(visit.starts_at) from bookings visit where visit.case_id = cases.id and ${sql.raw(STILL_TO_COME)} and ${live("visit")} and ${endsAfter("visit", now)})`,
     createdAt: "cases.created_at",
     version: "cases.version",
   };

@@ -16,9 +16,18 @@ import { jsonObject, type JsonText, type Shape } from "../utils/sql/json";
 import { bookingView, waitlistView } from "./bookings";
 import { noticeView } from "./notices";
 import { progressCounts, withPercent } from "./progress";
-import { HANDOVERS, NOTHING, queueShape, shortlist, undecided } from "./queue";
+import {
+  HANDOVERS,
+  NOTHING,
+  queueShape,
+  shortlist,
+  undecided,
+  withProposals,
+} from "./queue";
 import { attendedBy, sessionView } from "./sessions";
 import { nestedList, readJson } from "./view";
+import { waitingCalls } from "./checks";
+import { entrySummaryView } from "./entries";
 
 const EMPTY = "'[]'::json";
 
@@ -50,6 +59,17 @@ export async function readHome(viewer: Viewer): Promise<Home> {
       allOf(startsWithin("sessions", today), !isAdmin && attendedBy(actor.id)),
       `sessions.starts_at, ${clinicNameOf("sessions.clinic_id")}`,
     ),
+    calls: isAdmin ? EMPTY : waitingCalls(viewer),
+    inReview: isStudent
+      ? shortlist(viewer, HOME_ROWS, {
+          view: entrySummaryView,
+          where: sql`procedure_entries.student_id = ${actor.id} and procedure_entries.status = 'submitted'`,
+          orderBy: "procedure_entries.submitted_at",
+        })
+      : NOTHING,
+    proposed: isStudent
+      ? shortlist(viewer, HOME_ROWS, withProposals(viewer))
+      : NOTHING,
     stuckRequests: isAdmin
       ? bookingsWhere(allOf(undecided(viewer), soon))
       : NOTHING,

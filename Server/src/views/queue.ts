@@ -77,6 +77,13 @@ function withStep({ school }: Viewer, condition: string): SQL {
   );
 }
 
+export function withProposals(viewer: Viewer): Selection<WaitingCase> {
+  return waitingCases(
+    withStep(viewer, PROPOSED_STEP),
+    latestEvent("step_proposed"),
+  );
+}
+
 export const HANDOVERS = waitingCases(
   "cases.status = 'transferred'",
   latestEvent("transferred"),
@@ -129,10 +136,7 @@ export function queueShape(viewer: Viewer, rows: number): Shape<Queue> {
           withStep(viewer, "plan_steps.state = 'returned'"),
           latestEvent("step_returned"),
         )
-      : waitingCases(
-          withStep(viewer, PROPOSED_STEP),
-          latestEvent("step_proposed"),
-        );
+      : withProposals(viewer);
   return {
     requests: shortlist(viewer, rows, {
       view: bookingView,

@@ -25,7 +25,8 @@ function happenings({ actor, school }: Viewer): SQL[] {
       `select 'progress_note', created_at, 0, student_id, ${stepNameOf("plan_step_id")}, notes from progress_notes where case_id = cases.id`,
     ),
     sql`select 'booking_requested', created_at, 0, student_id, ${visit}, note ${visits}`,
-    sql`select 'booking_' || status, coalesce(decided_at, created_at), 1, decided_by, ${visit}, reason ${visits} and status <> 'requested'`,
+    sql`select 'booking_approved', approved_at, 1, approved_by, ${visit}, null ${visits} and approved_at is not null`,
+    sql`select 'booking_' || status, coalesce(decided_at, created_at), 2, decided_by, ${visit}, reason ${visits} and status <> 'requested'`,
     sql`select 'check_waiting', check_calls.created_at, sequence, student_id, kind, null from check_calls join bookings on bookings.id = booking_id where check_calls.case_id = cases.id`,
     sql`select 'check_' || status, answered_at, sequence + 1, answered_by, kind, comment from check_calls where case_id = cases.id and status in ('passed', 'not_yet')`,
     ...(actor.role === "admin"

@@ -6,7 +6,7 @@ import { t } from "../../translations/i18n";
 import OptionSheet from "../dialogs/OptionSheet";
 
 export default function OutcomeSheet({
-  booking: { id, outcome },
+  booking: { id, outcome, studentName },
   onClose,
 }: {
   booking: Booking;
@@ -19,7 +19,11 @@ export default function OutcomeSheet({
   ).map((value) => ({ value, label: t(`outcome.${value}`) }));
   return (
     <OptionSheet
-      title={t("How did the visit end?")}
+      title={
+        role === "student"
+          ? t("How did the visit end?")
+          : t("How did {{studentName}}'s visit end?", { studentName })
+      }
       options={
         outcome
           ? [...options, { value: "" as const, label: t("It has not ended") }]

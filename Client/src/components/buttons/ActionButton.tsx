@@ -68,6 +68,10 @@ export default function ActionButton({
               ? colors.accent
               : undefined
         }
+        style={
+          MODES[kind] !== "contained" &&
+          Boolean(disabled || reason) && { opacity: 0.5 }
+        }
         contentStyle={{ minHeight: 48 }}
         labelStyle={{
           fontFamily: FONTS.strong,

@@ -7,7 +7,7 @@ import DayHeadings from "./DayHeadings";
 import SessionTile from "./SessionTile";
 import type { WeekDay } from "./week";
 
-const GUTTER = 100;
+const GUTTER = 122;
 
 /** A row per clinic and a column per day. */
 export default function ClinicGrid({

@@ -1,7 +1,6 @@
 import { formatDay } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { closureName } from "../../services/wording";
 import Words from "../text/Words";
 import type { WeekDay } from "./week";
 
@@ -17,7 +16,7 @@ export default function DayHeadings({
       className="flex-row border-b border-line pb-2"
       style={{ paddingLeft: gutter }}
     >
-      {days.map(({ day, isToday, closures }) => (
+      {days.map(({ day, isToday, notes }) => (
         <View key={day} className="flex-1 items-center px-0.5">
           <Words
             size={gutter > 60 ? "strong" : "tinyStrong"}
@@ -26,15 +25,15 @@ export default function DayHeadings({
           >
             {formatDay(day, "EEE d")}
           </Words>
-          {closures.map((closure) => (
+          {notes.map((note) => (
             <Words
-              key={closure.id}
+              key={note.id}
               size="tiny"
               tone="muted"
               numberOfLines={2}
               className="text-center"
             >
-              {closureName(closure)}
+              {note.text}
             </Words>
           ))}
         </View>

@@ -1,7 +1,6 @@
 import { formatDay } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { Pressable, ScrollView, View } from "react-native";
-import { closureName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import RowGroup from "../cards/RowGroup";
 import Callout from "../states/Callout";
@@ -57,8 +56,8 @@ export default function DayList({
         ))}
       </View>
       <ScrollView contentContainerClassName="grow gap-3 pb-1">
-        {shown?.closures.map((closure) => (
-          <Callout key={closure.id} text={closureName(closure)} />
+        {shown?.notes.map((note) => (
+          <Callout key={note.id} text={note.text} />
         ))}
         <RowGroup>
           {sessions.map((session) => (

@@ -1,5 +1,4 @@
 import {
-  type Closure,
   eachDay,
   millis,
   schoolClock,
@@ -10,11 +9,19 @@ import {
   weekdayOf,
 } from "@chairtime/contract";
 
+/** A closure, or the student's own time away. */
+export interface DayNote {
+  id: string;
+  text: string;
+  firstDate: string;
+  lastDate: string;
+}
+
 export interface WeekDay {
   day: string;
   isToday: boolean;
   sessions: Session[];
-  closures: Closure[];
+  notes: DayNote[];
 }
 
 /** Monday to Friday, and any weekend day that has sessions. */
@@ -22,7 +29,7 @@ export function weekDays(
   monday: string,
   today: string,
   sessions: Session[],
-  closures: Closure[],
+  notes: DayNote[],
   zone: string,
 ): WeekDay[] {
   const days = sessions.map((session) => schoolDay(session.start, zone));
@@ -31,7 +38,7 @@ export function weekDays(
       day,
       isToday: day === today,
       sessions: sessions.filter((_, index) => days[index] === day),
-      closures: closures.filter(
+      notes: notes.filter(
         ({ firstDate, lastDate }) => firstDate <= day && day <= lastDate,
       ),
     }))

@@ -20,6 +20,7 @@ interface Props<Name extends EndpointName> {
   asks?: string;
   /** The message for leaving that field blank, where the app asks for more than the API does. */
   insists?: string;
+  onDone?(): void;
   onClose(): void;
 }
 
@@ -33,6 +34,7 @@ export default function ConfirmSheet<Name extends EndpointName>({
   call,
   asks,
   insists,
+  onDone,
   onClose,
 }: Props<Name>): ReactElement {
   const form = useApiForm({
@@ -45,6 +47,7 @@ export default function ConfirmSheet<Name extends EndpointName>({
     onSaved() {
       announce(done);
       onClose();
+      onDone?.();
     },
   });
   return (

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ColorScope from "../../provider/ColorScope";
 import { t } from "../../translations/i18n";
 import IconAction from "../buttons/IconAction";
 import Words from "../text/Words";
+import FormScroll from "../layout/FormScroll";
 
 interface Props {
   title: string;
@@ -61,13 +62,12 @@ export default function Sheet({
                 <IconAction icon="close" label={t("Close")} onPress={onClose} />
               </View>
               {header ? <View className="px-4 pb-3">{header}</View> : null}
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <FormScroll
                 className="shrink"
                 contentContainerClassName="gap-4 px-4 pb-4"
               >
                 {children}
-              </ScrollView>
+              </FormScroll>
               {footer ? (
                 <View className="gap-2 border-t border-line px-4 py-3">
                   {footer}

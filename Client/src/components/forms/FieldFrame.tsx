@@ -1,9 +1,16 @@
-import type { ReactElement, ReactNode } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+} from "react";
 import type { Control, FieldPathByValue, FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { useColors } from "../../provider/theme";
 import Icon from "../icons/Icon";
 import Words from "../text/Words";
+import { RevealContext } from "../layout/FormScroll";
 
 export interface FieldProps<Values extends FieldValues, Value> {
   control: Control<Values>;
@@ -25,8 +32,13 @@ export default function FieldFrame({
   children: ReactNode;
 }): ReactElement {
   const { accent } = useColors();
+  const reveal = useContext(RevealContext);
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    if (error && frame.current) reveal(frame.current);
+  }, [error, reveal]);
   return (
-    <View className="gap-1.5">
+    <View ref={frame} collapsable={false} className="gap-1.5">
       <Words size="label">{label}</Words>
       {children}
       {error ? (

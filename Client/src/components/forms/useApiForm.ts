@@ -87,10 +87,7 @@ export function useApiForm<
       else unplaced ??= message;
     });
     setFailure(
-      unplaced ??
-        (Object.keys(errors).length > 0
-          ? t("Check the marked fields.")
-          : fallback),
+      unplaced ?? (Object.keys(errors).length > 0 ? undefined : fallback),
     );
   }
 
@@ -141,6 +138,10 @@ export function useApiForm<
     submit: () => submitTo(options.endpoint),
     clearFailures,
     pending: writer.pending,
-    failure,
+    failure:
+      failure ??
+      (Object.keys(form.formState.errors).length > 0
+        ? t("Check the marked fields.")
+        : undefined),
   };
 }

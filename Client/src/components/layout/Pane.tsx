@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { usePanes } from "../../routes/panes";
 import { t } from "../../translations/i18n";
 import IconAction from "../buttons/IconAction";
 import Words from "../text/Words";
+import FormScroll from "./FormScroll";
 
 interface Props {
   title: string;
@@ -62,12 +63,9 @@ export default function Pane({
       {fixed ? (
         <View className="flex-1 gap-3 px-4 pb-4">{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow gap-4 px-4 pb-4"
-        >
+        <FormScroll contentContainerClassName="grow gap-4 px-4 pb-4">
           {children}
-        </ScrollView>
+        </FormScroll>
       )}
       {footer ? (
         <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>

@@ -93,9 +93,15 @@ export default function PhotoViewer({
           {removing === photo.id && (
             <ConfirmSheet
               title={t("Remove this photo?")}
-              text={t(
-                "It is deleted for good. The case's timeline records who removed it.",
-              )}
+              text={[
+                photo.entryId &&
+                  t("It belongs to an entry, which may already be signed."),
+                t(
+                  "It is deleted for good. The case's timeline records who removed it.",
+                ),
+              ]
+                .filter(Boolean)
+                .join(" ")}
               confirm={t("Remove")}
               done={t("Photo removed")}
               endpoint="removeAttachment"

@@ -22,7 +22,7 @@ export default function UploadList({
   );
   return (
     <>
-      {uploads.map(({ key, file: { name }, share, failure }) =>
+      {uploads.map(({ key, file: { name }, share, failure, hopeless }) =>
         failure ? (
           <Callout
             key={key}
@@ -36,11 +36,13 @@ export default function UploadList({
                 label={t("Discard")}
                 onPress={() => discardUpload(key)}
               />
-              <ActionButton
-                grow
-                label={t("Try again")}
-                onPress={() => retryUpload(key)}
-              />
+              {!hopeless && (
+                <ActionButton
+                  grow
+                  label={t("Try again")}
+                  onPress={() => retryUpload(key)}
+                />
+              )}
             </ButtonRow>
           </Callout>
         ) : (

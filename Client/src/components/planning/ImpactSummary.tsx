@@ -1,8 +1,12 @@
-import type { Findings, Impact } from "@chairtime/contract";
+import {
+  type Findings,
+  formatClockRange,
+  type Impact,
+} from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useViewer } from "../../provider/viewer";
-import { dots, whenOf } from "../../services/wording";
+import { daysOf, dots, weekdayName, whenOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
 import Figure from "../cards/Figure";
@@ -22,6 +26,7 @@ function FindingList({
   const { zone } = useViewer();
   const [unfolded, setUnfolded] = useState(false);
   const shown = unfolded ? items : items.slice(0, SHOWN_AT_FIRST);
+  const listed = items.reduce((sum, { times }) => sum + times, 0);
   if (count === 0) return null;
   return (
     <View className="gap-1">
@@ -30,7 +35,12 @@ function FindingList({
           <Row
             key={index}
             title={finding.detail}
-            subtitle={dots(finding.clinicName, whenOf(finding, zone))}
+            subtitle={dots(
+              finding.clinicName,
+              whenOf(finding, zone),
+              finding.times > 1 &&
+                t("and {{others}} more", { others: finding.times - 1 }),
+            )}
           />
         ))}
       </RowGroup>
@@ -41,9 +51,9 @@ function FindingList({
           onPress={() => setUnfolded(true)}
         />
       )}
-      {unfolded && count > items.length && (
+      {unfolded && count > listed && (
         <Words size="small" tone="muted">
-          {t("And {{rest}} more.", { rest: count - items.length })}
+          {t("And {{rest}} more.", { rest: count - listed })}
         </Words>
       )}
     </View>
@@ -80,6 +90,23 @@ export default function ImpactSummary({
       <FindingList title={t("Clashes")} findings={impact.clashes} />
       <FindingList title={t("Skipped")} findings={impact.skipped} />
       <FindingList title={t("Warnings")} findings={impact.warnings} />
+      <RowGroup title={t("Sessions")}>
+        {impact.weeks.map((week, index) => (
+          <Row
+            key={index}
+            title={dots(
+              week.clinicName,
+              formatClockRange(week.startTime, week.endTime),
+            )}
+            subtitle={dots(
+              week.firstDate !== week.lastDate &&
+                week.weekdays.map(weekdayName).join(", "),
+              daysOf(week.firstDate, week.lastDate),
+            )}
+            trailing={<Words size="strong">{week.count}</Words>}
+          />
+        ))}
+      </RowGroup>
     </>
   );
 }

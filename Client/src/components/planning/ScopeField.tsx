@@ -14,7 +14,7 @@ export default function ScopeField<Values extends { scope: SeriesScope }>({
       control={control as unknown as Control<{ scope: string }>}
       name="scope"
       label={t("Apply to")}
-      hint={t("Other sessions that have begun never change.")}
+      hint={t("Past sessions stay as they are.")}
       options={SERIES_SCOPES.map((value) => ({
         value,
         label: t(`scope.${value}`),

@@ -12,10 +12,10 @@ import Words from "../text/Words";
 
 const SHOWN_MS = { success: 3000, failure: 9000 };
 
-/** Says how a one-tap action went. It sits at the top, clear of the buttons, and never takes a tap. */
+/** Says how a one-tap action went. It lies over the tab bar, clear of titles and buttons, and never takes a tap. */
 export default function Announcer(): ReactElement {
   const current = useAnnouncement((state) => state.current);
-  const [{ top }, { onChip }] = [useSafeAreaInsets(), useColors()];
+  const [{ bottom }, { onChip }] = [useSafeAreaInsets(), useColors()];
   useEffect(() => {
     if (!current) return undefined;
     AccessibilityInfo.announceForAccessibility(current.text);
@@ -27,7 +27,7 @@ export default function Announcer(): ReactElement {
     <View
       role="status"
       className="absolute inset-x-4 items-center"
-      style={{ top: top + 8, pointerEvents: "none" }}
+      style={{ bottom: bottom + 7, pointerEvents: "none" }}
     >
       {current && (
         <Animated.View

@@ -12,7 +12,7 @@ import {
   useWatch,
 } from "react-hook-form";
 import { View } from "react-native";
-import { readOnce, useRead, useWholeList } from "../../services/api/reads";
+import { readOnce, useRead } from "../../services/api/reads";
 import { useDebounced } from "../../services/useDebounced";
 import { t } from "../../translations/i18n";
 import IconAction from "../buttons/IconAction";
@@ -47,7 +47,6 @@ export default function StepInputs<Values extends FieldValues>({
   const set = (field: keyof StepValues, value: string): void =>
     setValue(name(field), value, { shouldDirty: true, shouldValidate: true });
   const [picking, setPicking] = useState(false);
-  const categories = useWholeList("listCategories").data ?? [];
   const typed = useWatch({ control, name: name("procedureCode") }).trim();
   const searching =
     typed.length > 0 &&
@@ -147,7 +146,6 @@ export default function StepInputs<Values extends FieldValues>({
           control={control}
           name={name("category")}
           label={t("Category")}
-          categories={categories}
         />
         {!withoutPhase && (
           <SelectField

@@ -4,6 +4,7 @@ import { t } from "../../translations/i18n";
 import Words from "../text/Words";
 import { type Marked, marksOf } from "./marks";
 import Tooth from "./Tooth";
+import { AREAS, quadrantOf } from "@chairtime/contract";
 
 const LARGEST_TOOTH = 36;
 
@@ -34,38 +35,51 @@ export default function Dentition({
     >
       {width > 0 &&
         rows.map((row, index) => (
-          <View key={row[0]} className="flex-row">
-            {row.map((tooth) => {
-              const marks = marksOf(tooth, steps);
-              const number = (
-                <Words
-                  key="number"
-                  size={
-                    Object.keys(marks.faces).length > 0 ? "tinyStrong" : "tiny"
-                  }
-                  maxFontSizeMultiplier={1}
-                >
-                  {tooth}
-                </Words>
-              );
-              const drawing = <Tooth key="drawing" marks={marks} size={size} />;
-              return onPick ? (
-                <Pressable
-                  key={tooth}
-                  role="radio"
-                  aria-checked={tooth === picked}
-                  aria-label={t("Tooth {{tooth}}", { tooth })}
-                  onPress={() => onPick(tooth)}
-                  className={`flex-1 items-center rounded-small active:opacity-50 ${tooth === picked ? "bg-line" : ""}`}
-                >
-                  {[number, drawing]}
-                </Pressable>
-              ) : (
-                <View key={tooth} className="flex-1 items-center">
-                  {index === 0 ? [number, drawing] : [drawing, number]}
-                </View>
-              );
-            })}
+          <View key={row[0]}>
+            {onPick && (
+              <Words size="tiny" tone="muted" className="pt-1">
+                {AREAS[quadrantOf(row[0] ?? "")]}
+              </Words>
+            )}
+            <View className="flex-row">
+              {row.map((tooth) => {
+                const marks = marksOf(tooth, steps);
+                const number = (
+                  <Words
+                    key="number"
+                    size={
+                      size < 20
+                        ? "micro"
+                        : Object.keys(marks.faces).length > 0
+                          ? "tinyStrong"
+                          : "tiny"
+                    }
+                    maxFontSizeMultiplier={1}
+                  >
+                    {tooth}
+                  </Words>
+                );
+                const drawing = (
+                  <Tooth key="drawing" marks={marks} size={size} />
+                );
+                return onPick ? (
+                  <Pressable
+                    key={tooth}
+                    role="radio"
+                    aria-checked={tooth === picked}
+                    aria-label={t("Tooth {{tooth}}", { tooth })}
+                    onPress={() => onPick(tooth)}
+                    className={`flex-1 items-center rounded-small active:opacity-50 ${tooth === picked ? "bg-line" : ""}`}
+                  >
+                    {[number, drawing]}
+                  </Pressable>
+                ) : (
+                  <View key={tooth} className="flex-1 items-center">
+                    {index === 0 ? [number, drawing] : [drawing, number]}
+                  </View>
+                );
+              })}
+            </View>
           </View>
         ))}
     </View>

@@ -18,6 +18,7 @@ import ChairTile from "./ChairTile";
 import OwnChairsFilter from "./OwnChairsFilter";
 
 const CALLS_WIDTH = 360;
+const FREE_CHAIRS_SHOWN_UP_TO = 30;
 const TILE_WIDTH = 165;
 
 /** Who is waiting, longest first, beside every chair of the session. */
@@ -46,7 +47,11 @@ export default function BoardView({
     return <NotAvailable />;
 
   const all = chairsOf(session);
-  const chairs = all.filter(({ number }) => own?.includes(number) ?? true);
+  const chairs = all.filter(
+    ({ number, booking }) =>
+      own?.includes(number) ??
+      (booking || all.length <= FREE_CHAIRS_SHOWN_UP_TO),
+  );
   const calling = chairs
     .filter(({ waiting }) => waiting)
     .sort(
@@ -55,7 +60,7 @@ export default function BoardView({
     );
   const elsewhere =
     all.filter(({ waiting }) => waiting).length - calling.length;
-  const beside = width >= 2 * CALLS_WIDTH;
+  const beside = width >= CALLS_WIDTH + 3 * TILE_WIDTH;
   const columns = Math.max(
     2,
     Math.floor((beside ? width - CALLS_WIDTH : width) / TILE_WIDTH),
@@ -69,11 +74,12 @@ export default function BoardView({
         aside={String(calling.length)}
       >
         {calling.map(
-          ({ booking, waiting, toSign }) =>
+          ({ booking, waiting, toSign }, place) =>
             booking &&
             waiting && (
               <CallCard
                 key={waiting.id}
+                place={place}
                 call={waiting}
                 booking={booking}
                 toSign={toSign}
@@ -155,6 +161,7 @@ export default function BoardView({
         <ChairSheet
           booking={openChair.booking}
           toSign={openChair.toSign}
+          waiting={openChair.waiting}
           onClose={() => setOpened(undefined)}
         />
       )}

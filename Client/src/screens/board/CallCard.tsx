@@ -1,5 +1,5 @@
 import type { Booking, CheckCall, EntrySummary } from "@chairtime/contract";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import ActionButton from "../../components/buttons/ActionButton";
 import Panel from "../../components/cards/Panel";
@@ -17,11 +17,25 @@ import { useNow } from "../../services/clock";
 import { dots, waitedFor, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
+const SETTLE_MS = 1000;
+
+/** True for a moment after a card has slid into another's place, where a tap may have been meant for that other. */
+function useJustMoved(place: number): boolean {
+  const [settledAt, setSettledAt] = useState(place);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledAt(place), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [place]);
+  return settledAt !== place;
+}
+
 function NotYetSheet({
   id,
+  who,
   onClose,
 }: {
   id: string;
+  who: string;
   onClose(): void;
 }): ReactElement {
   const form = useApiForm({
@@ -32,7 +46,7 @@ function NotYetSheet({
   });
   return (
     <Sheet
-      title={t("Not yet")}
+      title={dots(t("Not yet"), who)}
       onClose={onClose}
       footer={<SubmitBar form={form} label={t("Send")} />}
     >
@@ -49,13 +63,23 @@ export default function CallCard({
   call,
   booking,
   toSign,
+  place = 0,
+  onLeave,
 }: {
+  place?: number;
+  /** Called before it opens another screen. */
+  onLeave?(): void;
   call: CheckCall;
   booking: Booking;
   toSign?: EntrySummary;
 }): ReactElement {
   const [{ role }, now, { open }] = [useViewer(), useNow(), usePanes()];
   const pass = useAction("passCheck");
+  const justMoved = useJustMoved(place);
+  const review = (id: string): void => {
+    onLeave?.();
+    open({ name: "Entry", params: { id } });
+  };
   const [deferring, setDeferring] = useState(false);
   const [entry, work] = [
     call.kind === "final" ? toSign : undefined,
@@ -99,17 +123,20 @@ export default function CallCard({
               icon="check"
               label={entry ? t("Review") : t("Pass check")}
               busy={pass.pending}
+              disabled={justMoved}
               onPress={() =>
-                entry
-                  ? open({ name: "Entry", params: { id: entry.id } })
-                  : pass.run({ id: call.id })
+                entry ? review(entry.id) : pass.run({ id: call.id })
               }
             />
           </ButtonRow>
         )}
       </Panel>
       {deferring && (
-        <NotYetSheet id={call.id} onClose={() => setDeferring(false)} />
+        <NotYetSheet
+          id={call.id}
+          who={booking.studentName}
+          onClose={() => setDeferring(false)}
+        />
       )}
     </View>
   );

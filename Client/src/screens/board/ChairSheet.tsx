@@ -1,5 +1,6 @@
 import {
   type Booking,
+  type CheckCall,
   type EntrySummary,
   outcomeRefusal,
 } from "@chairtime/contract";
@@ -13,14 +14,17 @@ import type { Destination } from "../../routes/screenMap";
 import { useNow } from "../../services/clock";
 import { dots, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
+import CallCard from "./CallCard";
 
 export default function ChairSheet({
   booking,
   toSign,
+  waiting,
   onClose,
 }: {
   booking: Booking;
   toSign?: EntrySummary;
+  waiting?: CheckCall;
   onClose(): void;
 }): ReactElement {
   const [{ open }, now] = [usePanes(), useNow()];
@@ -39,6 +43,14 @@ export default function ChairSheet({
       )}
       onClose={onClose}
     >
+      {waiting && (
+        <CallCard
+          call={waiting}
+          booking={booking}
+          toSign={toSign}
+          onLeave={onClose}
+        />
+      )}
       <RowGroup>
         {toSign && (
           <Row

@@ -9,7 +9,7 @@ import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import type { Chair } from "./chairStates";
 
-function stateOf({ booking, waiting, toSign, checkedIn }: Chair): {
+function stateOf({ booking, waiting, toSign, checkedIn, lastAnswer }: Chair): {
   label: string;
   chip: Status;
   icon: IconName;
@@ -42,6 +42,20 @@ function stateOf({ booking, waiting, toSign, checkedIn }: Chair): {
       chip: "declined",
       icon: "accountOffOutline",
       color: "refused",
+    };
+  if (lastAnswer?.status === "not_yet")
+    return {
+      label: t("Told not yet"),
+      chip: "returned",
+      icon: "undoVariant",
+      color: "refused",
+    };
+  if (checkedIn && !lastAnswer)
+    return {
+      label: t("Checked in"),
+      chip: "closed",
+      icon: "check",
+      color: "idle",
     };
   if (checkedIn)
     return {

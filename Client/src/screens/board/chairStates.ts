@@ -10,6 +10,8 @@ export interface Chair {
   number: number;
   booking?: Booking;
   checkedIn: boolean;
+  /** The answer to its latest answered call. */
+  lastAnswer?: CheckCall;
   waiting?: CheckCall;
   /** Logged from this chair, and not yet signed. */
   toSign?: EntrySummary;
@@ -31,6 +33,9 @@ export function chairsOf({
       number: index + 1,
       booking,
       checkedIn: own.length > 0,
+      lastAnswer: own
+        .filter(({ status }) => status === "passed" || status === "not_yet")
+        .at(-1),
       waiting: own.find(({ status }) => status === "waiting"),
       toSign: entries.find(
         ({ studentId, status }) =>

@@ -143,7 +143,11 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
   );
   const visitRows = (coming: boolean): ReactElement[] =>
     visits
-      .filter(({ end }) => millis(end) > now === coming)
+      .filter(
+        ({ end, outcome, studentId }) =>
+          (millis(end) > now && !outcome && studentId === detail.studentId) ===
+          coming,
+      )
       .map((booking) => (
         <BookingRow key={booking.id} booking={booking} inCase />
       ));

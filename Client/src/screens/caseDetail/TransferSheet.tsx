@@ -8,6 +8,7 @@ import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import { announce } from "../../services/announcements";
 import { t } from "../../translations/i18n";
+import InChairWarning from "../../components/steps/InChairWarning";
 
 export default function TransferSheet({
   detail,
@@ -40,6 +41,7 @@ export default function TransferSheet({
       onClose={onClose}
       footer={<SubmitBar form={form} label={t("Transfer")} />}
     >
+      <InChairWarning summary={detail} />
       <StudentField
         control={form.control}
         name="studentId"

@@ -14,6 +14,8 @@ import { useDebounced } from "../../services/useDebounced";
 import { t } from "../../translations/i18n";
 import { type CaseValues, mergeCase, valuesOf } from "./caseValues";
 import PlanFields from "./PlanFields";
+import ListedField from "../../components/steps/ListedField";
+import TheirChanges from "./TheirChanges";
 
 function SuggestedStudent({
   control,
@@ -55,7 +57,7 @@ export default function CaseForm({
       defaults: opened,
       version: detail?.version,
       whenStale: t(
-        "Someone changed this case after you opened it. Save again to keep their changes and yours; where you both changed the same field, yours replaces theirs.",
+        "Someone changed this case after you opened it, as the top of this form shows. Save again to keep their changes and yours; where you both changed the same field, yours replaces theirs.",
       ),
       toCall(typed, version) {
         const { studentId, preceptorId, planSteps, ...values } =
@@ -77,15 +79,24 @@ export default function CaseForm({
     },
   );
   const { control } = form;
+  const disciplines = useRead("listDisciplines", {}).data?.items ?? [];
+  const duty = useRead(
+    "getBooking",
+    { id: dutyId ?? "" },
+    { enabled: Boolean(dutyId) },
+  ).data;
   return (
     <EditorPane
       title={
         detail ? t("Edit case") : dutyId ? t("Walk-in case") : t("New case")
       }
-      subtitle={detail?.studentName}
+      subtitle={(detail ?? duty)?.studentName}
       form={form}
       submitLabel={t("Save case")}
     >
+      {detail && !form.pending && (
+        <TheirChanges opened={opened} latest={valuesOf(detail)} />
+      )}
       <Columns least={240}>
         <TextField
           control={control}
@@ -95,10 +106,12 @@ export default function CaseForm({
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <TextField
+        <ListedField
           control={control}
           name="discipline"
           label={t("Discipline")}
+          listed={disciplines}
+          ifNew={t("No other case has this discipline.")}
         />
       </Columns>
       <TextField

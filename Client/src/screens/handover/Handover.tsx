@@ -17,6 +17,7 @@ import type { ScreenProps } from "../../routes/screenMap";
 import { bothOf, useRead, useWholeList } from "../../services/api/reads";
 import { dots, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
+import InChairWarning from "../../components/steps/InChairWarning";
 
 const TITLE = t("Hand over cases");
 
@@ -82,6 +83,7 @@ function Form(props: {
                   {openSteps.map(workName).join("; ") || t("No steps left")}
                 </Words>
               </View>
+              {cases[index] && <InChairWarning summary={cases[index]} />}
               <StudentField
                 control={form.control}
                 name={`transfers.${index}.studentId`}

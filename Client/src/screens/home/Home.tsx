@@ -18,6 +18,7 @@ import NoticeRow from "../notices/NoticeRow";
 import StaffWaiting from "./StaffWaiting";
 import StudentBookings from "./StudentBookings";
 import StudentWaiting from "./StudentWaiting";
+import CallRows from "./CallRows";
 
 const NOTICE_ROWS = 3;
 
@@ -25,14 +26,17 @@ function Groups({ home }: { home: HomeData }): ReactElement {
   const { user, role } = useViewer();
   const { today, notices } = home;
   const todayGroup = (
-    <RowGroup title={t("Today")}>
-      {today.map((session) => (
-        <SessionRow key={session.id} session={session} />
-      ))}
-      {today.length === 0 && (
-        <Row icon="calendarBlankOutline" title={t("No sessions today")} />
-      )}
-    </RowGroup>
+    <>
+      <CallRows calls={home.calls} />
+      <RowGroup title={t("Today")}>
+        {today.map((session) => (
+          <SessionRow key={session.id} session={session} />
+        ))}
+        {today.length === 0 && (
+          <Row icon="calendarBlankOutline" title={t("No sessions today")} />
+        )}
+      </RowGroup>
+    </>
   );
   const noticeGroup = (
     <RowGroup

@@ -7,11 +7,12 @@ import StatusChip from "../../components/cards/StatusChip";
 import { useViewer } from "../../provider/viewer";
 import { whenOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
+import EntryRow from "../../components/entries/EntryRow";
 
 const COMING_ROWS = 5;
 
 export default function StudentBookings({
-  home: { requests, waitlist, upcoming },
+  home: { requests, waitlist, upcoming, inReview, proposed },
 }: {
   home: Home;
 }): ReactElement {
@@ -21,6 +22,18 @@ export default function StudentBookings({
       <RowGroup title={t("Waiting for an answer")}>
         {requests.items.map((booking) => (
           <BookingRow key={booking.id} booking={booking} />
+        ))}
+        {inReview.items.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+        {proposed.items.map(({ id, caseCode }) => (
+          <LinkRow
+            key={id}
+            title={t("Proposed step")}
+            subtitle={caseCode}
+            trailing={<StatusChip status="proposed" />}
+            to={{ name: "Case", params: { id } }}
+          />
         ))}
         {waitlist.map((place) => (
           <LinkRow

@@ -50,12 +50,12 @@ export default function ImportPreview({
             : undefined
         }
       >
-        {errors.map(({ line, column, message }, index) => (
+        {errors.map(({ line, column, value, message }, index) => (
           <Row
             key={index}
             icon="alertCircleOutline"
             title={t("Line {{line}}, {{column}}", { line, column })}
-            subtitle={message}
+            subtitle={value ? `“${value}”: ${message}` : message}
           />
         ))}
       </RowGroup>

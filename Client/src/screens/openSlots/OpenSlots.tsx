@@ -1,54 +1,106 @@
-import { freeSlots, type Session } from "@chairtime/contract";
+import {
+  type Booking,
+  formatDay,
+  freeSlots,
+  isInsideCutoff,
+  millis,
+  type Session,
+} from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import FilterButton from "../../components/buttons/FilterButton";
 import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import StatusChip from "../../components/cards/StatusChip";
+import CalendarSheet from "../../components/dialogs/CalendarSheet";
+import ConfirmSheet from "../../components/dialogs/ConfirmSheet";
 import Pane from "../../components/layout/Pane";
 import ClinicFilter from "../../components/planning/ClinicFilter";
 import Loaded from "../../components/states/Loaded";
 import Placeholder from "../../components/states/Placeholder";
-import { useViewer } from "../../provider/viewer";
+import { useOccasion, useToday, useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import type { ScreenProps } from "../../routes/screenMap";
-import { announce, announceFailure } from "../../services/announcements";
 import { useRead } from "../../services/api/reads";
-import { useWrite } from "../../services/api/useWrite";
 import { dots, namesOf, whenOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
-/** The earliest sessions that fit: to book, or to move a booking to with one tap. */
+function MoveSheet({
+  booking,
+  to,
+  onClose,
+}: {
+  booking: Booking;
+  to: Session;
+  onClose(): void;
+}): ReactElement {
+  const [{ zone }, occasion, { restart }] = [
+    useViewer(),
+    useOccasion(),
+    usePanes(),
+  ];
+  const lines = [
+    t("From {{from}}\nto {{to}}", {
+      from: dots(whenOf(booking, zone), booking.clinicName),
+      to: dots(whenOf(to, zone), to.clinicName),
+    }),
+    occasion.role === "student" &&
+      isInsideCutoff(to.start, occasion) &&
+      t("The cutoff has passed, so you could not cancel this yourself."),
+  ];
+  return (
+    <ConfirmSheet
+      title={t("Move this booking?")}
+      text={lines.filter(Boolean).join("\n\n")}
+      confirm={t("Move booking")}
+      done={t("Booking moved")}
+      endpoint="moveBooking"
+      call={() => ({ id: booking.id, body: { sessionId: to.id } })}
+      onDone={() => restart({ name: "Session", params: { id: to.id } })}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The earliest sessions that fit, to book or to move a booking to. */
 export default function OpenSlots({
   params: { caseId, moving } = {},
 }: ScreenProps<"OpenSlots">): ReactElement {
-  const [{ zone }, { open, restart }] = [useViewer(), usePanes()];
+  const [{ zone }, today, { open }] = [useViewer(), useToday(), usePanes()];
   const [clinicId, setClinicId] = useState<string>();
+  const [from, setFrom] = useState<string>();
+  const [picking, setPicking] = useState(false);
+  const [target, setTarget] = useState<Session>();
   const slots = useRead(
     "listOpenSlots",
-    { query: { clinicId, movingBookingId: moving } },
+    { query: { clinicId, from, movingBookingId: moving } },
     { keepPrevious: true },
   );
-  const move = useWrite("moveBooking");
-
-  function choose({ id }: Session): void {
-    if (!moving) return open({ name: "Session", params: { id, caseId } });
-    move.send({ id: moving, body: { sessionId: id } }).then(() => {
-      announce(t("Booking moved"));
-      restart({ name: "Session", params: { id } });
-    }, announceFailure);
-  }
+  const booking = useRead(
+    "getBooking",
+    { id: moving ?? "" },
+    { enabled: Boolean(moving) },
+  ).data;
 
   return (
     <Pane
       title={moving ? t("Move to") : t("Next free slot")}
       subtitle={
         moving
-          ? t("You keep your chair unless the move succeeds.")
+          ? t("The old chair is kept unless the move succeeds.")
           : t("The earliest sessions that you can book.")
       }
     >
-      <View className="flex-row">
+      <View className="flex-row flex-wrap gap-2">
         <ClinicFilter clinicId={clinicId} onChoose={setClinicId} />
+        <FilterButton
+          name={t("Earliest day")}
+          icon="calendarOutline"
+          value={t("From {{day}}", {
+            day: from ? formatDay(from) : t("today"),
+          })}
+          onPress={() => setPicking(true)}
+        />
       </View>
       <Loaded reading={slots}>
         {({ items }) =>
@@ -62,28 +114,55 @@ export default function OpenSlots({
             />
           ) : (
             <RowGroup>
-              {items.map((session) => (
-                <Row
-                  key={session.id}
-                  title={whenOf(session, zone)}
-                  subtitle={dots(
-                    session.clinicName,
-                    namesOf(session.preceptors),
-                  )}
-                  trailing={
-                    <StatusChip
-                      status="in_treatment"
-                      label={t("{{free}} free", { free: freeSlots(session) })}
-                    />
-                  }
-                  disabled={move.pending}
-                  onPress={() => choose(session)}
-                />
-              ))}
+              {[...items]
+                .sort(
+                  (one, other) =>
+                    millis(one.start) - millis(other.start) ||
+                    one.clinicName.localeCompare(other.clinicName),
+                )
+                .map((session) => (
+                  <Row
+                    key={session.id}
+                    title={whenOf(session, zone)}
+                    subtitle={dots(
+                      session.clinicName,
+                      namesOf(session.preceptors),
+                    )}
+                    trailing={
+                      <StatusChip
+                        status="in_treatment"
+                        label={t("{{free}} free", { free: freeSlots(session) })}
+                      />
+                    }
+                    onPress={() =>
+                      moving
+                        ? setTarget(session)
+                        : open({
+                            name: "Session",
+                            params: { id: session.id, caseId },
+                          })
+                    }
+                  />
+                ))}
             </RowGroup>
           )
         }
       </Loaded>
+      {picking && (
+        <CalendarSheet
+          title={t("Earliest day")}
+          day={from ?? today}
+          onPick={setFrom}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {booking && target && (
+        <MoveSheet
+          booking={booking}
+          to={target}
+          onClose={() => setTarget(undefined)}
+        />
+      )}
     </Pane>
   );
 }

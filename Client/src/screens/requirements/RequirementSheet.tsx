@@ -9,7 +9,6 @@ import { useApiForm } from "../../components/forms/useApiForm";
 import { classOptions } from "../../components/planning/options";
 import CategoryField from "../../components/steps/CategoryField";
 import { announce } from "../../services/announcements";
-import { useWholeList } from "../../services/api/reads";
 import { useAction } from "../../services/api/useAction";
 import { readTypedNumber } from "../../services/typedTime";
 import { t } from "../../translations/i18n";
@@ -21,7 +20,6 @@ export default function RequirementSheet({
   requirement?: Requirement;
   onClose(): void;
 }): ReactElement {
-  const categories = useWholeList("listCategories").data ?? [];
   const remove = useAction("removeRequirement", t("Requirement removed"));
   const form = useApiForm<
     "createRequirement" | "editRequirement",
@@ -76,7 +74,6 @@ export default function RequirementSheet({
         control={form.control}
         name="category"
         label={t("Category")}
-        categories={categories}
       />
       <TextField
         control={form.control}

@@ -16,7 +16,7 @@ import Loaded from "../../components/states/Loaded";
 import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import { prefetchWholeList, useWholeList } from "../../services/api/reads";
-import { daysOf } from "../../services/wording";
+import { closureName, daysOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import EmptyWeek from "./EmptyWeek";
 import PersonFilter from "./PersonFilter";
@@ -50,7 +50,20 @@ export default function Schedule(): ReactElement {
   ).filter(
     (closure) => !clinicId || (closure.clinicId ?? clinicId) === clinicId,
   );
-  const days = weekDays(monday, today, sessions.data ?? [], closures, zone);
+  const away =
+    useWholeList(
+      "listTimeAway",
+      { from: monday },
+      { enabled: role === "student", keepPrevious: true },
+    ).data ?? [];
+  const notes = [
+    ...closures.map((closure) => ({ ...closure, text: closureName(closure) })),
+    ...away.map((period) => ({
+      ...period,
+      text: t("You are away: {{reason}}", { reason: period.reason }),
+    })),
+  ];
+  const days = weekDays(monday, today, sessions.data ?? [], notes, zone);
 
   useEffect(() => {
     for (const shift of [7, -7])
@@ -70,7 +83,7 @@ export default function Schedule(): ReactElement {
     });
 
   function week(): ReactElement {
-    if (days.every((day) => day.sessions.length + day.closures.length === 0))
+    if (days.every((day) => day.sessions.length + day.notes.length === 0))
       return (
         <EmptyWeek
           filtered={Boolean(clinicId ?? personId)}

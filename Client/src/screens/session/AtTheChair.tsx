@@ -74,7 +74,8 @@ export default function AtTheChair({
                 key={kind}
                 grow
                 kind={
-                  (kind === "start") === (calls.length === 0)
+                  (kind === "start") ===
+                  !calls.some(({ status }) => status === "passed")
                     ? "main"
                     : "outline"
                 }

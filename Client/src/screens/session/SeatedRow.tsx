@@ -43,6 +43,12 @@ export default function SeatedRow({
           reason,
           onPress: () => setSheet("chair"),
         },
+        caseId !== null && {
+          icon: "calendarSearch",
+          label: t("Move to another session"),
+          reason,
+          onPress: () => open({ name: "OpenSlots", params: { moving: id } }),
+        },
         caseId === null && {
           icon: "plus",
           label: t("Open a walk-in case"),

@@ -62,7 +62,7 @@ export default function StaffSession({
       session.preceptorIds.length,
       school.chairsPerPreceptor,
     ),
-  ];
+  ].filter(Boolean);
 
   const footer = role === "admin" && (
     <>
@@ -94,10 +94,9 @@ export default function StaffSession({
 
   return (
     <SessionPane session={session} footer={footer}>
-      {!settled &&
-        warnings.map((text) =>
-          text ? <Callout key={text} kind="warning" text={text} /> : null,
-        )}
+      {!settled && warnings.length > 0 && (
+        <Callout kind="warning" text={warnings.join("\n")} />
+      )}
       {!inCharge && (
         <Callout
           text={t(

@@ -10,6 +10,7 @@ import {
   schoolInstant,
   type SeriesScope,
   type Session,
+  timingRefusal,
 } from "@chairtime/contract";
 import { idsOf } from "../../components/forms/PeopleField";
 import type { CalendarBasics } from "../../components/planning/useCalendarBasics";
@@ -103,9 +104,18 @@ export function sessionMapping(
           t("No term includes this date."),
           "termId",
         );
-      return clinic
-        ? capacityRefusal(readTypedNumber(values.capacity) || 0, clinic)
-        : null;
+      const [start, end] = [
+        instantOf(day, values.startTime),
+        instantOf(day, values.endTime),
+      ];
+      const term = terms.find(({ id }) => id === termOn(day));
+      return (
+        (clinic &&
+          capacityRefusal(readTypedNumber(values.capacity) || 0, clinic)) ??
+        (term && start && end
+          ? timingRefusal({ start, end }, term, zone)
+          : null)
+      );
     },
     fieldFor: (field) =>
       ({

@@ -1,4 +1,4 @@
-import type { Term } from "@chairtime/contract";
+import { fields, type Term } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import LinkRow from "../../components/cards/LinkRow";
 import RowGroup from "../../components/cards/RowGroup";
@@ -12,6 +12,11 @@ import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import { useFinish } from "../../routes/panes";
 import { t } from "../../translations/i18n";
+import { useWatch } from "react-hook-form";
+import Callout from "../../components/states/Callout";
+import { useWholeList } from "../../services/api/reads";
+import { readTypedDay } from "../../services/typedTime";
+import { daysOf } from "../../services/wording";
 
 export default function TermForm({ term }: { term?: Term }): ReactElement {
   const finish = useFinish(t("Term saved"));
@@ -39,6 +44,19 @@ export default function TermForm({ term }: { term?: Term }): ReactElement {
     onSaved: ({ id }) =>
       finish(term ? undefined : { name: "BuildTerm", params: { termId: id } }),
   });
+  const [first, last] = useWatch({
+    control: form.control,
+    name: ["firstDate", "lastDate"],
+  }).map((typed) => fields.day.safeParse(readTypedDay(typed)).data);
+  const overlapped = useWholeList("listTerms").data?.find(
+    ({ id, startDate, endDate }) =>
+      id !== term?.id &&
+      !form.pending &&
+      first &&
+      last &&
+      first <= endDate &&
+      startDate <= last,
+  );
   return (
     <EditorPane
       title={term ? t("Edit term") : t("New term")}
@@ -47,6 +65,18 @@ export default function TermForm({ term }: { term?: Term }): ReactElement {
     >
       <TextField control={form.control} name="name" label={t("Name")} />
       <DateRangeFields control={form.control} />
+      {overlapped && (
+        <Callout
+          kind="warning"
+          text={t(
+            "These dates overlap {{name}} ({{days}}). Sessions of both terms share the same chairs.",
+            {
+              name: overlapped.name,
+              days: daysOf(overlapped.startDate, overlapped.endDate),
+            },
+          )}
+        />
+      )}
       <RowGroup>
         {term && (
           <LinkRow

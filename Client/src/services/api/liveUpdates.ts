@@ -1,4 +1,5 @@
 import {
+  type Home,
   LIVE_HEARTBEAT_MS,
   LIVE_PATH,
   LIVE_SIGNED_OUT,
@@ -40,6 +41,14 @@ export function isAffected(
     return ((state.data ?? []) as Session[]).some(({ id }) =>
       sessions.includes(id),
     );
+  // Other students' calls change this one's place in line.
+  if (
+    name === "getHome" &&
+    (state.data as Home | undefined)?.calls.some(({ sessionId }) =>
+      sessions.includes(sessionId),
+    )
+  )
+    return true;
   if (name === "listOpenSlots") return sessions.length > 0;
   // Reading a case goes on its audit trail, so one is read again only if it changed or this user may have lost it.
   if (name === "getCase" || name === "getTimeline")

@@ -56,6 +56,13 @@ export async function pickPhotos(
         allowsMultipleSelection: true,
         selectionLimit: 20,
       }));
+  // A name can lie, and the server goes by the bytes. This only spares the wait where the type is plainly wrong.
+  if (
+    assets?.some(
+      ({ mimeType }) => mimeType && !/jpe?g|png|hei[cf]/i.test(mimeType),
+    )
+  )
+    throw new Error("Not a JPEG or PNG.");
   const photos: PickedPhoto[] = [];
   for (const asset of assets ?? [])
     photos.push({

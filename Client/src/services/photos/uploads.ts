@@ -9,6 +9,8 @@ export interface PhotoUpload extends PickedPhoto {
   entryId?: string;
   share: number;
   failure?: string;
+  /** The file itself was refused, so trying again cannot help. */
+  hopeless?: boolean;
 }
 
 /** Outside any screen, so that an upload goes on while the student moves to the next thing. */
@@ -56,6 +58,7 @@ async function send(key: string): Promise<void> {
     // An entry that was signed in the meantime takes no more photos, so a retry puts this one on the case.
     update(key, {
       failure: (error as Error).message,
+      hopeless: error instanceof ApiError && "file" in error.errors,
       ...(error instanceof ApiError &&
         error.code === "entry_locked" && { entryId: undefined }),
     });

@@ -23,6 +23,7 @@ import { caseSummaryView } from "../../views/cases";
 import { entrySummaryView } from "../../views/entries";
 import { load, loadLocked, readOne } from "../../views/view";
 import { recordCaseEvent } from "../cases/caseEvents";
+import { recordRound } from "../entries/entryRounds";
 
 export interface StagedPhoto extends Pick<
   CleanPicture,
@@ -119,6 +120,11 @@ export async function removeAttachment(
     );
   await write.db.delete(attachments).where(eq(attachments.id, id));
   await touchEntry(write, photo.entryId);
+  // A signed entry is locked, so a change to it is an addendum.
+  const entry =
+    photo.entryId && (await load(write, entrySummaryView, photo.entryId));
+  if (entry && entry.status === "approved")
+    await recordRound(write, entry.id, "addendum", "A photo was removed.");
   await recordCaseEvent(write, photo.ownerId, { kind: "photo_removed" });
 }
 

@@ -29,7 +29,8 @@ export async function endBookings(
 ): Promise<EndedBooking[]> {
   const ended = await work.db.rows<EndedBooking>(sql`
     with ended as (
-      update bookings set status = ${status}, cancel_cause = ${cause ?? null}, reason = ${reason || null}, decided_by = ${uuid(work.actor?.id)}, decided_at = ${at(work.now)}
+      update bookings set status = ${status}, cancel_cause = ${cause ?? null}, reason = ${reason || null}, decided_by = ${uuid(work.actor?.id)}, decided_at = ${at(work.now)},
+        approved_by = decided_by, approved_at = case status when 'approved' then coalesce(decided_at, created_at) end
       where bookings.school_id = ${work.school.id} and ${live()} and ${which}
       returning id, session_id as "sessionId", student_id as "studentId", starts_at as "startsAt"),
     hung_up as (update check_calls set status = 'withdrawn' where status = 'waiting' and booking_id in (select id from ended))

@@ -14,6 +14,8 @@ import { bookingView } from "../../views/bookings";
 import { bookedCount, standingJson } from "../../views/seating";
 import { sessionView } from "../../views/sessions";
 import { load, readPage, visibleRows } from "../../views/view";
+import { covers } from "../../policies/supervision";
+import { forbidden } from "../../utils/problem";
 
 const OPEN_SLOTS_SHOWN = 20;
 const SESSIONS_PER_LOOK = 60;
@@ -43,10 +45,13 @@ export async function listOpenSlots(
   viewer: Viewer,
   { query }: Input<"listOpenSlots">,
 ): Promise<{ items: Session[] }> {
-  if (query.movingBookingId)
-    await load(viewer, bookingView, query.movingBookingId);
+  const { id, role } = viewer.actor;
+  const moving = query.movingBookingId
+    ? await load(viewer, bookingView, query.movingBookingId)
+    : undefined;
+  if (!moving && role !== "student") throw forbidden();
   const standing = standingJson(
-    uuid(viewer.actor.id),
+    uuid(moving?.studentId ?? id),
     viewer.school.timezone,
     query.movingBookingId,
   );
@@ -59,6 +64,8 @@ export async function listOpenSlots(
     const withRoom = allOf(
       sql`sessions.status = 'scheduled' and sessions.starts_at > ${at(viewer.now)} and ${bookedCount} < sessions.capacity`,
       query.clinicId && sql`sessions.clinic_id = ${query.clinicId}`,
+      startsOnDays("sessions", query, viewer.school.timezone),
+      role === "preceptor" && covers(id, "sessions.id"),
       last &&
         sql`(sessions.starts_at, sessions.id) > (${at(last.start)}, ${uuid(last.id)})`,
     );
@@ -67,7 +74,7 @@ export async function listOpenSlots(
       select ${sessionView.json(viewer)} as session, ${standing} as standing
       ${visibleRows(viewer, sessionView, withRoom)} order by sessions.starts_at, sessions.id limit ${SESSIONS_PER_LOOK}`);
     const refusals = rows.map((row) =>
-      seatRefusal(row.session, row.standing, { ...viewer, role: "student" }),
+      seatRefusal(row.session, row.standing, { ...viewer, role }),
     );
     items.push(
       ...rows.filter((_, index) => !refusals[index]).map((row) => row.session),

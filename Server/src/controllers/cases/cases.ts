@@ -16,6 +16,13 @@ import { savePlan } from "../plans/savePlan";
 import { saveEdit } from "../school/editRecord";
 import { recordCaseEvent } from "./caseEvents";
 
+const DETAIL_NAMES = {
+  caseCode: "case code",
+  preceptorId: "preceptor",
+  discipline: "discipline",
+  chiefComplaint: "chief complaint",
+};
+
 export async function createCase(
   write: Write,
   { body: { planSteps, ...values } }: { body: BodyOf<"createCase"> },
@@ -83,11 +90,20 @@ export async function editCase(
   }
   if (planSteps) await savePlan(write, id, planSteps, current.planSteps);
   const edited = (
-    ["caseCode", "preceptorId", "discipline", "chiefComplaint"] as const
-  ).some(
+    Object.keys(DETAIL_NAMES) as (keyof typeof DETAIL_NAMES)[]
+  ).filter(
     (field) =>
       changes[field] !== undefined && changes[field] !== current[field],
   );
-  if (edited) await recordCaseEvent(write, id, { kind: "edited" });
+  // The complaint is clinical text, so the words that it replaces stay on the timeline.
+  const text = edited.includes("chiefComplaint")
+    ? `Was: ${current.chiefComplaint}`
+    : null;
+  if (edited.length > 0)
+    await recordCaseEvent(write, id, {
+      kind: "edited",
+      subject: edited.map((field) => DETAIL_NAMES[field]).join(", "),
+      text,
+    });
   return saveEdit(write, cases, current, changes);
 }

@@ -21,13 +21,17 @@ import {
   live,
 } from "../../utils/sql/fragments";
 import type { JsonText } from "../../utils/sql/json";
-import { caseSummaryView, READY_TO_CONFIRM } from "../../views/cases";
+import {
+  caseSummaryView,
+  READY_TO_CONFIRM,
+  STILL_TO_COME,
+} from "../../views/cases";
 import { ACTIVE_CASE } from "../../views/progress";
 import { PROPOSED_STEP } from "../../views/steps";
 import { readPage, visibleRows } from "../../views/view";
 
-function noVisitAfter(moment: Date): SQL {
-  return sql`not exists (select from bookings visit where visit.case_id = cases.id and ${live("visit")} and ${endsAfter("visit", moment)})`;
+function noVisitAfter(moment: Date, counted = "true"): SQL {
+  return sql`not exists (select from bookings visit where visit.case_id = cases.id and ${sql.raw(counted)} and ${live("visit")} and ${endsAfter("visit", moment)})`;
 }
 
 function needing(attention: Attention, { now, school }: Viewer): SQL {
@@ -48,7 +52,7 @@ function needing(attention: Attention, { now, school }: Viewer): SQL {
     case "no_visit":
       return allOf(
         ACTIVE_CASE,
-        noVisitAfter(now),
+        noVisitAfter(now, STILL_TO_COME),
         `(${READY_TO_CONFIRM}) is not true`,
       );
     case "idle":

@@ -3,6 +3,7 @@ import {
   entryStateRefusal,
   type Input,
   type ProcedureEntry,
+  type StepLabel,
 } from "@chairtime/contract";
 import { and, eq, sql } from "drizzle-orm";
 import type { Write } from "../../context";
@@ -19,27 +20,59 @@ import { entryToChange, recordRound } from "./entryRounds";
 import { recordCaseEvent, stepSubject } from "../cases/caseEvents";
 import { answerCalls } from "../checks/calls";
 import { touchCase } from "../plans/steps";
+import { jsonObject } from "../../utils/sql/json";
+import { STEP_LABEL } from "../../views/steps";
 
 type Verdict = "approved" | "returned" | "revoked";
 
 type Review = BodyOf<"approveEntry">;
 
-/** One signature accepts the work and whatever it changed in the plan. */
-async function markStepDone(
+/** Puts the step kept in one of an entry's two columns into the plan, and keeps what the plan said in the other. */
+async function swapStep(
+  { db }: Write,
+  entryId: string,
+  from: "changed_step" | "replaced_step",
+): Promise<StepLabel | undefined> {
+  const [source, other] = [
+    sql.raw(from),
+    sql.raw(from === "changed_step" ? "replaced_step" : "changed_step"),
+  ];
+  const [swapped] = await db.rows<{
+    incoming: StepLabel & { categoryId: string };
+    planStepId: string;
+  }>(sql`
+    with held as (select ${source} as incoming, plan_step_id from procedure_entries where id = ${entryId} and ${source} is not null)
+    update procedure_entries set ${source} = null, ${other} = ${jsonObject({ ...STEP_LABEL, categoryId: "plan_steps.category_id" })}::jsonb
+    from held join plan_steps on plan_steps.id = held.plan_step_id where procedure_entries.id = ${entryId}
+    returning incoming, held.plan_step_id as "planStepId"`);
+  if (swapped)
+    await db
+      .update(planSteps)
+      .set(swapped.incoming)
+      .where(eq(planSteps.id, swapped.planStepId));
+  return swapped?.incoming;
+}
+
+/** One signature accepts the work and whatever it changed in the plan; revoking it takes that change back too. */
+async function markStep(
   write: Write,
   entry: ProcedureEntry,
+  done: boolean,
 ): Promise<void> {
-  await write.db.rows(sql`
-    update plan_steps set done = true, state = 'planned',
-      (procedure_code, description, category_id, site) = (
-        coalesce(changed_step ->> 'procedureCode', procedure_code), coalesce(changed_step ->> 'description', description),
-        coalesce((changed_step ->> 'categoryId')::uuid, plan_steps.category_id), case when changed_step is null then site else changed_step ->> 'site' end)
-    from procedure_entries where procedure_entries.id = ${entry.id} and plan_steps.id = plan_step_id`);
-  if (!entry.changedStep && !entry.addsStep) return;
+  await write.db
+    .update(planSteps)
+    .set(done ? { done, state: "planned" } : { done })
+    .where(eq(planSteps.id, entry.planStepId));
+  const changed = await swapStep(
+    write,
+    entry.id,
+    done ? "changed_step" : "replaced_step",
+  );
+  if (!changed && !entry.addsStep) return;
   await touchCase(write, entry.caseId);
   await recordCaseEvent(write, entry.caseId, {
-    kind: entry.changedStep ? "step_changed" : "step_accepted",
-    subject: stepSubject(entry.changedStep ?? entry),
+    kind: changed ? "step_changed" : "step_accepted",
+    subject: stepSubject(changed ?? entry),
   });
 }
 
@@ -66,18 +99,11 @@ async function review(
       "Mark this competency attempt as passed or not passed.",
       "competencyPassed",
     );
-  if (approved) await markStepDone(write, entry);
-  else
-    await write.db
-      .update(planSteps)
-      .set({ done: false })
-      .where(eq(planSteps.id, entry.planStepId));
+  if (verdict !== "returned") await markStep(write, entry, approved);
   await write.db
     .update(procedureEntries)
     .set({
-      ...(approved
-        ? { status: "approved", changedStep: null }
-        : { status: "returned" }),
+      status: approved ? "approved" : "returned",
       rating: rating ?? null,
       competencyPassed: judged ? competencyPassed : null,
       reviewerId: write.actor.id,

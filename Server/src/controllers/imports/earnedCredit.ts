@@ -54,7 +54,7 @@ export const creditImporter: Importer<keyof typeof IMPORT_COLUMNS.credit> = {
         faults.add(
           row,
           "category",
-          "The school has no such category. Add its requirement first.",
+          "The school has no such category. Check the spelling, or add its requirement first.",
         );
       const count = withoutZeroDecimals(cells.count);
       const parsed = faults.parse(row, earned, {

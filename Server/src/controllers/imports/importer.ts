@@ -15,10 +15,20 @@ const SAMPLE_SHOWN = 5;
 
 /** Collects the faults of a file's rows. */
 export class Faults<Field extends string> {
-  readonly list: { line: number; field: Field; message: string }[] = [];
+  readonly list: {
+    line: number;
+    field: Field;
+    value: string;
+    message: string;
+  }[] = [];
 
-  add({ line }: Row<Field>, field: Field, message: string): undefined {
-    this.list.push({ line, field, message });
+  add({ line, cells }: Row<Field>, field: Field, message: string): undefined {
+    this.list.push({
+      line,
+      field,
+      value: [...cells[field].slice(0, 120)].slice(0, 60).join(""),
+      message,
+    });
   }
 
   /** The row as its schema reads it, or nothing if it has faults. */
@@ -65,8 +75,9 @@ async function examine<Field extends string>(
   const errors = faults.list
     .sort((one, other) => one.line - other.line)
     .slice(0, ERRORS_SHOWN)
-    .map(({ line, field, message }): ImportError => ({
+    .map(({ line, field, value, message }): ImportError => ({
       line,
+      value,
       column: sheet.headings[field] ?? importer.columns[field].heading,
       message,
     }));

@@ -40,6 +40,12 @@ export const NOTICE_KINDS = {
     opens: "session",
     mailSubject: "A chair was booked for you",
   },
+  rostered: {
+    text: "{actor} put you on duty: {session}",
+    many: "{actor} gave you {count} duties, the first being {session}",
+    opens: "session",
+    mailSubject: "You are on duty",
+  },
   chair_changed: {
     text: "{actor} moved you to another chair: {session}",
     many: "{actor} changed {count} of your chairs",

@@ -108,7 +108,7 @@ async function planTerm(
     one.start.localeCompare(other.start),
   );
   const placements = await placeSessions(viewer, wanted, report, "skip");
-  report.impact.sessionCount = placements.length;
+  report.count(placements);
   return { report, placements };
 }
 
@@ -130,7 +130,7 @@ export async function previewTermPlan(
   viewer: Viewer,
   { body }: Input<"previewTermPlan">,
 ): Promise<Impact> {
-  return (await planTerm(viewer, body)).report.impact;
+  return (await planTerm(viewer, body)).report.preview(viewer.school.timezone);
 }
 
 export async function buildTerm(

@@ -86,7 +86,9 @@ export async function previewClosure(
   viewer: Viewer,
   { body }: Input<"previewClosure">,
 ): Promise<Impact> {
-  return (await planClosure(viewer, body)).report.impact;
+  return (await planClosure(viewer, body)).report.preview(
+    viewer.school.timezone,
+  );
 }
 
 export async function createClosure(

@@ -99,13 +99,18 @@ async function planRotation(
 
   const report = new ImpactReport();
   const duties: Duty[] = [];
+  const tally = new Map<string, number>();
+  const dutiesOf = ({ id }: { id: string }): number => tally.get(id) ?? 0;
   const planned = new SpanIndex<Duty>();
   for (const { room, standings } of facts) {
     const place = { ...room, clinicName: sessions[0]?.clinicName ?? "" };
     const beside = planned.overlapping(room.clinicId, room);
     room.takenChairs.push(...beside.map((duty) => duty.chair));
 
-    for (const { id: studentId, fullName } of students) {
+    // Where chairs are short, those with the fewest duties so far go first.
+    for (const { id: studentId, fullName } of [...students].sort(
+      (one, other) => dutiesOf(one) - dutiesOf(other),
+    )) {
       const standing = found(
         [standings[studentId]].filter((each) => each !== undefined),
       );
@@ -131,16 +136,18 @@ async function planRotation(
           end: room.end,
         };
         duties.push(duty);
+        tally.set(studentId, dutiesOf({ id: studentId }) + 1);
         planned.add(room.clinicId, duty);
         room.takenChairs.push(chair);
         room.bookedCount++;
       }
     }
   }
-  Object.assign(report.impact, {
-    sessionCount: sessions.length,
-    bookingCount: duties.length,
-  });
+  report.count(sessions);
+  report.impact.bookingCount = duties.length;
+  for (const student of students)
+    if (sessions[0] && dutiesOf(student) === 0)
+      report.warn(sessions[0], `${student.fullName} gets no duty at all.`);
   return { report, duties };
 }
 
@@ -148,7 +155,9 @@ export async function previewRotation(
   viewer: Viewer,
   { body }: Input<"previewRotation">,
 ): Promise<Impact> {
-  return (await planRotation(viewer, body)).report.impact;
+  return (await planRotation(viewer, body)).report.preview(
+    viewer.school.timezone,
+  );
 }
 
 export async function createRotation(
@@ -178,7 +187,7 @@ export async function createRotation(
     select school_id, id, clinic_id, starts_at, ends_at, "studentId", ${id}, chair, 'approved', ${write.actor.id}
     from duties join sessions on sessions.id = "sessionId"`);
   for (const { studentId, sessionId } of duties)
-    notify(write, [studentId], { kind: "booked_for_you", sessionId });
+    notify(write, [studentId], { kind: "rostered", sessionId });
   return id;
 }
 

@@ -51,7 +51,7 @@ export async function previewPreceptorSwap(
   viewer: Viewer,
   { body }: Input<"previewPreceptorSwap">,
 ): Promise<Impact> {
-  return (await planSwap(viewer, body)).report.impact;
+  return (await planSwap(viewer, body)).report.preview(viewer.school.timezone);
 }
 
 export async function swapPreceptor(

@@ -42,7 +42,7 @@ export async function previewSessionCancel(
 ): Promise<Impact> {
   const report = new ImpactReport();
   report.count(await sessionsToCancel(viewer, input));
-  return report.impact;
+  return report.preview(viewer.school.timezone);
 }
 
 export async function cancelSession(

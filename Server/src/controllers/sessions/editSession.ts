@@ -181,7 +181,7 @@ export async function previewSessionEdit(
   viewer: Viewer,
   input: Input<"editSession">,
 ): Promise<Impact> {
-  return (await planEdit(viewer, input)).report.impact;
+  return (await planEdit(viewer, input)).report.preview(viewer.school.timezone);
 }
 
 export async function editSession(

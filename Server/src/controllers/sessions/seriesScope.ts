@@ -22,7 +22,9 @@ export async function sessionsInScope(
     allOf(
       sql`sessions.series_id = ${chosen.seriesId} and sessions.status = 'scheduled'`,
       sql`sessions.id = ${chosen.id} or sessions.starts_at > ${at(viewer.now)}`,
-      scope === "following" && sql`sessions.starts_at >= ${at(chosen.start)}`,
+      scope !== "series" && sql`sessions.starts_at >= ${at(chosen.start)}`,
+      scope === "weekday" &&
+        sql`extract(isodow from sessions.starts_at at time zone ${viewer.school.timezone}) = extract(isodow from ${at(chosen.start)} at time zone ${viewer.school.timezone})`,
     ),
   );
 }
