@@ -159,7 +159,8 @@ test("a booking moves in one step, and stays where the move is refused", async (
     { times: 1 },
   );
   await app.row(clinic.name, morningOf(TUESDAY)).click();
-  await expect(app.announcement("Slot no longer available")).toBeVisible();
+  await app.tap("Move booking");
+  await expect(app.text("Slot no longer available")).toBeVisible();
   expect(await school.bookingsIn(session)).toMatchObject([
     { status: "approved" },
   ]);
@@ -169,6 +170,7 @@ test("a booking moves in one step, and stays where the move is refused", async (
   await app.page.reload();
   await app.choose("Clinic", clinic.name);
   await app.row(clinic.name, morningOf(TUESDAY)).click();
+  await app.tap("Move booking");
   await expect(app.text("The chair is held for you")).toBeVisible();
   expect(await school.bookingsIn(session)).toMatchObject([
     { status: "cancelled", cancelCause: "moved" },

@@ -49,7 +49,7 @@ const EXPECTED = `
   editRequirement      403 403 403 403 ok  403 403 404 401
   removeRequirement    403 403 403 403 ok  403 403 404 401
   listSessions         ok  404 ok  ok  ok  404 404 404 401
-  listOpenSlots        ok  404 403 403 403 404 403 403 401
+  listOpenSlots        ok  404 ok  404 ok  404 404 404 401
   getSession           ok  ok  ok  ok  ok  404 404 404 401
   createSession        403 403 403 403 ok  403 403 422 401
   editSession          403 403 403 403 ok  403 403 404 401
@@ -109,7 +109,7 @@ const EXPECTED = `
   acceptStep           403 403 ok  404 403 403 404 403 401
   returnStep           403 403 ok  404 403 403 404 403 401
   withdrawStep         403 403 ok  404 ok  403 404 404 401
-  addAttachment        ok  404 ok  404 ok  404 404 404 401
+  addAttachment        ok  404 422 404 422 404 404 404 401
   getPicture           ok  404 ok  404 ok  404 404 404 401
   getThumbnail         ok  404 ok  404 ok  404 404 404 401
   removeAttachment     ok  404 ok  404 ok  404 404 404 401

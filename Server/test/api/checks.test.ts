@@ -157,3 +157,33 @@ test("another patient in the chair clears a no-show, but nothing a student does 
     outcome: "student_absent",
   });
 });
+
+test("a waiting call is on the Home of its student and of the session's preceptor only", async ({
+  preceptor,
+  otherPreceptor,
+  ana,
+  ben,
+  clock,
+  visit,
+}) => {
+  clock.set(IN_SESSION);
+  const { id } = await ana.callForCheck({ id: visit.id, kind: "start" });
+  for (const person of [ana, preceptor])
+    expect((await person.getHome()).calls).toMatchObject([
+      { id, position: 1, studentName: "Ana Moreno" },
+    ]);
+  for (const person of [ben, otherPreceptor])
+    expect((await person.getHome()).calls).toEqual([]);
+});
+
+test("a visit that has ended is no longer the case's next visit", async ({
+  ana,
+  clock,
+  visit,
+}) => {
+  clock.set(IN_SESSION);
+  await ana.endVisit({ id: visit.id, outcome: "patient_no_show" });
+  expect((await ana.listCases({ attention: "no_visit" })).items).toMatchObject([
+    { id: ana.case.id, nextVisit: null },
+  ]);
+});

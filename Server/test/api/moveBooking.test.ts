@@ -109,3 +109,21 @@ test("a preceptor cannot move a booking into another's session", async ({
     "forbidden",
   );
 });
+
+test("the student and staff find slots to move to from any day on", async ({
+  school,
+  admin,
+  otherPreceptor,
+  ana,
+}) => {
+  const [first, , last] = await school.addSeries();
+  const asked = {
+    movingBookingId: (await ana.book(first)).id,
+    from: "2027-03-18",
+  };
+  for (const person of [ana, admin])
+    expect((await person.listOpenSlots(asked)).items).toMatchObject([
+      { id: last.id },
+    ]);
+  await expect(otherPreceptor.listOpenSlots({})).toBeRefused("forbidden");
+});

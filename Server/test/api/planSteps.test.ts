@@ -211,3 +211,13 @@ test("a plan with every step withdrawn cannot be completed", async ({
   await admin.withdrawStep({ id: planSteps[0].id, reason: "Declined" });
   await expect(admin.completeCase({ id })).toBeRefused("nothing_done");
 });
+
+test.for(["8 MOD", "30 I"])(
+  "the site %s names a surface that its tooth lacks",
+  async (site, { ana }) => {
+    await expect(ana.addStep({ id: ana.case.id, ...CROWN, site })).toBeRefused(
+      "invalid",
+      "site",
+    );
+  },
+);

@@ -34,7 +34,9 @@ test("each duty is an approved booking with no case that holds a chair", async (
     })),
   );
   await expect(cy.book(first)).toBeRefused("slot_unavailable");
-  expect((await ana.notices())[0]).toBe("Joan Admin booked 3 sessions for you");
+  expect((await ana.notices())[0]).toBe(
+    "Joan Admin gave you 3 duties, the first being Clinic A, Wed, Mar 10, 9:00 AM",
+  );
 });
 
 test("clashes are previewed by name, and refuse the roster unless skipped", async ({
@@ -120,4 +122,24 @@ test("ending a rotation cancels only its coming duties", async ({
     dutyCount: 1,
     comingDutyCount: 0,
   });
+});
+
+test("where chairs are short the duties are shared out, and whoever gets none is named", async ({
+  school,
+  admin,
+  ana,
+  ben,
+  cy,
+}) => {
+  await school.addSeries({ capacity: 1 });
+  const roster = rosterOf(school, [ana, ben, cy], { skipClashes: true });
+  expect(
+    (await admin.previewRotation({ ...roster, lastDate: "2027-03-19" }))
+      .warnings.items,
+  ).toMatchObject([{ detail: "Cy Novak gets no duty at all." }]);
+  await admin.createRotation(roster);
+  for (const student of [ana, ben, cy])
+    expect((await student.listBookings({ duty: "true" })).items).toHaveLength(
+      1,
+    );
 });

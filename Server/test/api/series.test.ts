@@ -122,3 +122,29 @@ test("previews count the bookings affected and store nothing", async ({
   ).toMatchObject({ bookingCount: 3, clashes: { count: 3 } });
   expect(await admin.listSessions()).toEqual(before);
 });
+
+test("one weekday of a series can be cancelled from a date on, and the preview names the days", async ({
+  school,
+  admin,
+}) => {
+  const sessions = await school.addSeries({
+    weekdays: [3, 4],
+    firstDate: "2027-03-08",
+    lastDate: "2027-03-26",
+  });
+  const call = { id: sessions[2].id, scope: "weekday" };
+  expect((await admin.previewSessionCancel(call)).weeks).toMatchObject([
+    {
+      weekdays: [3],
+      firstDate: "2027-03-17",
+      lastDate: "2027-03-24",
+      count: 2,
+    },
+  ]);
+  await admin.cancelSession(call);
+  expect(
+    (await admin.listSessions()).items.map(
+      ({ status }) => status === "cancelled",
+    ),
+  ).toEqual([false, false, true, false, true, false]);
+});

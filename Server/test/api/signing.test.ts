@@ -131,3 +131,35 @@ test("a preceptor's saved comments are their own, kept once each, and at most fi
   expect((await preceptor.listSavedComments()).items).toHaveLength(49);
   expect((await otherPreceptor.listSavedComments()).items).toEqual([]);
 });
+
+test("revoking a signature takes back the change that it made to the plan", async ({
+  preceptor,
+  ana,
+}) => {
+  const signed = await preceptor.approveEntry(
+    ref(await ana.log({ actualStep: ACTUAL })),
+  );
+  expect(
+    await preceptor.revokeApproval({ ...ref(signed), reason: "Wrong tooth" }),
+  ).toMatchObject({ ...PLAN[0], site: null, changedStep: ACTUAL });
+  expect((await ana.getCase({ id: ana.case.id })).planSteps[0]).toMatchObject({
+    ...PLAN[0],
+    site: null,
+    done: false,
+  });
+});
+
+test("a photo removed from a signed entry leaves an addendum", async ({
+  preceptor,
+  ana,
+}) => {
+  const { id } = await ana.log();
+  const photo = await ana.addPhoto({ entryId: id });
+  await preceptor.approveEntry(ref(await preceptor.getEntry({ id })));
+  await preceptor.removeAttachment({ id: photo.id });
+  expect((await ana.getEntry({ id })).history.at(-1)).toMatchObject({
+    kind: "addendum",
+    actorName: "Dr. Okafor",
+    text: "A photo was removed.",
+  });
+});

@@ -64,3 +64,32 @@ test("administrators also see who opened the case, once for each person and day"
       .map(({ actorName }) => actorName),
   ).toEqual(["Ana Moreno", "Ana Moreno", "Joan Admin"]);
 });
+
+test("the timeline keeps a cancelled visit's approval and a replaced complaint", async ({
+  admin,
+  preceptor,
+  ana,
+  session,
+}) => {
+  const { id } = await ana.book(session);
+  await preceptor.approveBooking({ id });
+  await ana.cancelBooking({ id });
+  await admin.editCase({
+    id: ana.case.id,
+    version: ana.case.version,
+    chiefComplaint: "Sore gums",
+  });
+  expect((await ana.getTimeline({ id: ana.case.id })).items).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({
+        kind: "booking_approved",
+        actorName: "Dr. Okafor",
+      }),
+      expect.objectContaining({
+        kind: "edited",
+        subject: "chief complaint",
+        text: `Was: ${ana.case.chiefComplaint}`,
+      }),
+    ]),
+  );
+});

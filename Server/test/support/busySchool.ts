@@ -92,6 +92,7 @@ export async function addBusySchool(server) {
   const photo = await owner.addAttachment(photoFields);
   // Undoing a removal does not bring its files back.
   const sparePhoto = await owner.addAttachment(photoFields);
+  const withPhotos = await owner.getEntry({ id: submitted.id });
   const comment = await supervisor.saveComment({ text: "Well done" });
   const [notice] = (await owner.listNotices()).items;
 
@@ -309,11 +310,11 @@ export async function addBusySchool(server) {
       planStepId: of.planSteps[2].id,
     },
     approveEntry: {
-      ...ref(submitted),
+      ...ref(withPhotos),
       reviewComment: "Good",
       rating: "prompted",
     },
-    returnEntry: { ...ref(submitted), reviewComment: "More" },
+    returnEntry: { ...ref(withPhotos), reviewComment: "More" },
     resubmitEntry: {
       ...ref(returned),
       ...work,
