@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import type { ComponentProps, ReactElement } from "react";
+import { Text } from "react-native";
 
 const SIZES = {
   figure: "font-heavy text-[32px] leading-[38px]",
@@ -24,7 +24,7 @@ const TONES = {
   white: "text-white",
 };
 
-interface Props extends TextProps {
+interface Props extends ComponentProps<typeof Text> {
   size?: keyof typeof SIZES;
   tone?: keyof typeof TONES;
 }
