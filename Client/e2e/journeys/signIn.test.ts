@@ -135,7 +135,7 @@ test("a link opened before sign-in is followed after it", async ({
   await expect(app.heading("Cases")).toBeVisible();
 });
 
-test("a deactivated user is signed out at their next request", async ({
+test("a deactivated user is signed out", async ({
   open,
   admin,
   student,
