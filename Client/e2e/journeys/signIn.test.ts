@@ -135,11 +135,7 @@ test("a link opened before sign-in is followed after it", async ({
   await expect(app.heading("Cases")).toBeVisible();
 });
 
-test("a deactivated user is signed out", async ({
-  open,
-  admin,
-  student,
-}) => {
+test("a deactivated user is signed out", async ({ open, admin, student }) => {
   const app = await open(student);
   await app.text("No sessions today").waitFor();
   await admin.api("deactivateUser", { id: student.id });
