@@ -81,3 +81,17 @@ export function fieldErrors(
     errors[issue.path.join(".") || "body"] ??= issue.message;
   return errors;
 }
+
+export interface Shortlist<Item> {
+  count: number;
+  items: Item[];
+}
+
+export function shortlistOf<Item>(
+  item: z.ZodType<Item>,
+): z.ZodType<Shortlist<Item>> {
+  return z.object({
+    count: z.int().describe("Of all that match"),
+    items: z.array(item).describe("The first few"),
+  });
+}

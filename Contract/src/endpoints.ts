@@ -14,6 +14,9 @@ import { checkEndpoints } from "./api/checks";
 import { importEndpoints } from "./api/imports";
 import { planEndpoints } from "./api/plans";
 import { progressEndpoints } from "./api/progress";
+import { evaluationEndpoints } from "./api/evaluations";
+import { portfolioEndpoints } from "./api/portfolio";
+import { privacyEndpoints } from "./api/privacy";
 
 export const endpointGroups = {
   "Sign-in": authEndpoints,
@@ -28,6 +31,9 @@ export const endpointGroups = {
   "Procedure entries": entryEndpoints,
   Checks: checkEndpoints,
   Progress: progressEndpoints,
+  Evaluations: evaluationEndpoints,
+  Portfolio: portfolioEndpoints,
+  Privacy: privacyEndpoints,
   Imports: importEndpoints,
   Home: homeEndpoints,
   Reports: reportEndpoints,

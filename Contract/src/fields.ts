@@ -15,6 +15,7 @@ export const LIMITS = {
   importRows: 20_000,
   unpackedSheetBytes: 100 * 1024 * 1024,
   savedComments: 50,
+  criteria: 100,
 } as const;
 
 // Tabs and line breaks are the only control characters that people type. Half a surrogate pair cannot be stored.

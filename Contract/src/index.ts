@@ -28,3 +28,7 @@ export * from "./live";
 export * from "./rules/procedureCode";
 export * from "./rules/site";
 export * from "./rules/visit";
+export * from "./api/evaluations";
+export * from "./api/portfolio";
+export * from "./api/privacy";
+export * from "./rules/evaluation";

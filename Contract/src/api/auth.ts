@@ -79,6 +79,20 @@ export const authEndpoints = defineEndpoints({
     }),
     status: 204,
   },
+  changeEmail: {
+    route: "POST /auth/email",
+    summary: "Mail a confirmation link to a new address",
+    access: "account",
+    body: z.object({ email, currentPassword: typedPassword.optional() }),
+    status: 202,
+  },
+  confirmEmail: {
+    route: "POST /auth/email/confirm",
+    summary: "Make the new address the account's",
+    access: "public",
+    body: z.object({ token: linkToken }),
+    status: 204,
+  },
   logout: {
     route: "POST /auth/logout",
     summary: "End this sign-in",

@@ -1,12 +1,21 @@
 import { z } from "zod";
-import { defineEndpoints, pageOf, paging, ROLES, STAFF } from "../endpoint";
-import { id, instant } from "../fields";
+import {
+  defineEndpoints,
+  pageOf,
+  paging,
+  ROLES,
+  shortlistOf,
+  STAFF,
+} from "../endpoint";
+import { id, instant, person } from "../fields";
 import { booking, waitlistPlace } from "./bookings";
 import { caseSummary } from "./cases";
 import { entrySummary } from "./entries";
 import { progressItem } from "./progress";
 import { session } from "./sessions";
 import { checkCall } from "./checks";
+import { evaluation } from "./evaluations";
+import { portfolioEntry } from "./portfolio";
 
 export const HOME_ROWS = 20;
 export const QUEUE_ROWS = 200;
@@ -23,37 +32,22 @@ export const notice = z.object({
 });
 export type Notice = z.infer<typeof notice>;
 
-export interface Shortlist<Item> {
-  count: number;
-  items: Item[];
-}
-
-function shortlist<Item>(item: z.ZodType<Item>): z.ZodType<Shortlist<Item>> {
-  return z.object({
-    count: z.int(),
-    items: z
-      .array(item)
-      .describe(
-        `The first ${HOME_ROWS} on Home, and ${QUEUE_ROWS} in the queue`,
-      ),
-  });
-}
-
 export const waitingCase = caseSummary.extend({ waitingSince: instant });
 export type WaitingCase = z.infer<typeof waitingCase>;
 
 /** What waits for the caller, oldest first. */
 export const queue = z.object({
-  requests: shortlist(booking).describe(
+  requests: shortlistOf(booking).describe(
     "Staff: requests to decide. Students: their own, still undecided",
   ),
-  entries: shortlist(entrySummary).describe(
+  entries: shortlistOf(entrySummary).describe(
     "Preceptors: to sign. Students: returned. Administrators: long waiting, or with no active supervisor",
   ),
-  proposals: shortlist(waitingCase).describe(
+  portfolios: shortlistOf(portfolioEntry).describe("Preceptors: to review"),
+  proposals: shortlistOf(waitingCase).describe(
     "Preceptors: cases with proposed steps. Students: with returned ones",
   ),
-  cases: shortlist(waitingCase).describe(
+  cases: shortlistOf(waitingCase).describe(
     "Staff: ready to confirm. Students: handovers to accept",
   ),
 });
@@ -72,23 +66,41 @@ export const home = queue.extend({
     .describe(
       "Waiting now: a student's own, or those in a preceptor's sessions",
     ),
-  inReview: shortlist(entrySummary).describe(
+  inReview: shortlistOf(entrySummary).describe(
     "A student's entries that await review",
   ),
-  proposed: shortlist(waitingCase).describe(
+  proposed: shortlistOf(waitingCase).describe(
     "A student's cases whose proposed steps await review",
   ),
-  stuckRequests: shortlist(booking).describe(
+  evaluations: shortlistOf(evaluation).describe(
+    "A preceptor's drafts, or those a student has not acknowledged",
+  ),
+  unevaluated: z
+    .array(person)
+    .describe(
+      "Students whom a preceptor supervised lately and has not evaluated",
+    ),
+  pendingDeletions: z.int(),
+  setUp: z
+    .object({
+      clinic: z.boolean(),
+      term: z.boolean(),
+      people: z.boolean(),
+      sessions: z.boolean(),
+    })
+    .nullable()
+    .describe("For administrators: what the school has so far"),
+  stuckRequests: shortlistOf(booking).describe(
     "Administrators: undecided close to their session",
   ),
-  stuckHandovers: shortlist(waitingCase).describe(
+  stuckHandovers: shortlistOf(waitingCase).describe(
     "Administrators: not yet confirmed",
   ),
-  upcoming: shortlist(booking).describe(
+  upcoming: shortlistOf(booking).describe(
     "A student's approved visits after today",
   ),
   waitlist: z.array(waitlistPlace),
-  notices: shortlist(notice).describe("Unread, latest first"),
+  notices: shortlistOf(notice).describe("Unread, latest first"),
   progress: z.array(progressItem),
 });
 export type Home = z.infer<typeof home>;

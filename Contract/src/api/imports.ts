@@ -74,6 +74,31 @@ export const IMPORT_COLUMNS = {
     },
     surfaces: { heading: "Surfaces", aliases: ["surface"], example: "O" },
   },
+  people: {
+    fullName: { heading: "Full name", aliases: ["name"], example: "Pat Lee" },
+    firstName: {
+      heading: "First name",
+      aliases: ["given name", "first"],
+      example: "",
+    },
+    lastName: {
+      heading: "Last name",
+      aliases: ["family name", "surname", "last"],
+      example: "",
+    },
+    email: {
+      heading: "E-mail",
+      aliases: ["email address"],
+      required: true,
+      example: "pat.lee@school.edu",
+    },
+    role: { heading: "Role", required: true, example: "Student" },
+    cohortYear: {
+      heading: "Class of",
+      aliases: ["class", "class year", "cohort", "graduation year"],
+      example: "2030",
+    },
+  },
   credit: {
     student: {
       ...STUDENT,
@@ -138,6 +163,11 @@ export const importEndpoints = defineEndpoints({
     route: "POST /imports/cases",
     summary:
       "Add cases, a row per plan step; a known case code is left as it is",
+  },
+  importPeople: {
+    ...shared,
+    route: "POST /imports/people",
+    summary: "Invite a roster; a known address is left as it is",
   },
   importCredit: {
     ...shared,

@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { ADMIN, defineEndpoints, pageOf, paging, ROLES } from "../endpoint";
+import {
+  ADMIN,
+  defineEndpoints,
+  pageOf,
+  paging,
+  ROLES,
+  shortlistOf,
+} from "../endpoint";
 import {
   cohortYear,
   email,
@@ -9,6 +16,8 @@ import {
   singleLine,
   version,
 } from "../fields";
+import { caseSummary } from "./cases";
+import { session } from "./sessions";
 
 export const fullName = singleLine(120, "Enter a name.");
 export const role = z.enum(ROLES, "Choose student, preceptor or admin.");
@@ -28,6 +37,7 @@ export const user = z.object({
     .describe("Shown to administrators and to the person"),
   cohortYear: z.int().nullable(),
   active: z.boolean(),
+  deleted: z.boolean().describe("Only a pseudonym is left"),
   invitationPending: z.boolean(),
   createdAt: instant,
   version,
@@ -82,6 +92,35 @@ export const peopleEndpoints = defineEndpoints({
     body: z.object({ email, fullName, role, cohortYear: cohortYear.nullish() }),
     reply: user,
     status: 201,
+  },
+  editUser: {
+    route: "PATCH /users/:id",
+    summary: "Correct a name, role or class",
+    access: ADMIN,
+    body: z.object({
+      version,
+      fullName: fullName.optional(),
+      role: role.optional(),
+      cohortYear: cohortYear.nullish(),
+    }),
+    reply: user,
+  },
+  getCommitments: {
+    route: "GET /users/:id/commitments",
+    summary:
+      "The active cases and coming sessions that need a new owner if this person leaves",
+    access: ADMIN,
+    reply: z.object({
+      ownCases: shortlistOf(caseSummary),
+      supervisedCases: shortlistOf(caseSummary),
+      sessions: shortlistOf(session),
+    }),
+  },
+  reactivateUser: {
+    route: "POST /users/:id/reactivate",
+    summary: "Let a deactivated person in again",
+    access: ADMIN,
+    reply: user,
   },
   resendInvitation: {
     route: "POST /users/:id/resend-invitation",

@@ -20,6 +20,7 @@
     >
       <h1 style="margin: 0; font-size: 22px">{{subject}}</h1>
       <p style="font-size: 16px">{{lead}}</p>
+      {{#link}}
       <p>
         <a
           href="{{link}}"
@@ -34,7 +35,7 @@
           >{{action}}</a
         >
       </p>
-      {{#code}}
+      {{/link}} {{#code}}
       <p>
         Or type this code in the app:
         <strong style="font-size: 22px; letter-spacing: 3px">{{code}}</strong>

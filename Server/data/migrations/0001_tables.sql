@@ -193,7 +193,7 @@ CREATE TABLE "sign_ins" (
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
-	"account_id" uuid NOT NULL,
+	"account_id" uuid,
 	"role" text NOT NULL,
 	"full_name" text NOT NULL,
 	"phone" text,
@@ -340,7 +340,8 @@ CREATE TABLE "notices" (
 CREATE TABLE "attachments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"school_id" uuid NOT NULL,
-	"case_id" uuid NOT NULL,
+	"case_id" uuid,
+	"portfolio_entry_id" uuid,
 	"entry_id" uuid,
 	"uploader_id" uuid NOT NULL,
 	"mime" text NOT NULL,
@@ -348,7 +349,8 @@ CREATE TABLE "attachments" (
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"caption" text,
-	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL
+	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL,
+	CONSTRAINT "attachments_one_owner" CHECK (("attachments"."case_id" is null) <> ("attachments"."portfolio_entry_id" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "entry_events" (
@@ -411,6 +413,76 @@ CREATE TABLE "saved_comments" (
 	CONSTRAINT "saved_comments_once" UNIQUE("user_id","text")
 );
 --> statement-breakpoint
+CREATE TABLE "evaluation_forms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"criteria" jsonb NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "evaluation_forms_in_school" UNIQUE("id","school_id")
+);
+--> statement-breakpoint
+CREATE TABLE "evaluations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"form_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"criteria" jsonb NOT NULL,
+	"student_id" uuid NOT NULL,
+	"evaluator_id" uuid NOT NULL,
+	"session_id" uuid,
+	"scores" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL,
+	"submitted_at" timestamp with time zone,
+	"acknowledged_at" timestamp with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "evaluations_in_school" UNIQUE("id","school_id"),
+	CONSTRAINT "evaluations_status" CHECK ("evaluations"."status" in ('draft', 'submitted', 'acknowledged')),
+	CONSTRAINT "evaluations_not_own" CHECK ("evaluations"."evaluator_id" <> "evaluations"."student_id")
+);
+--> statement-breakpoint
+CREATE TABLE "portfolio_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"competency" text DEFAULT '' NOT NULL,
+	"linked_case_id" uuid,
+	"linked_evaluation_id" uuid,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"feedback" text,
+	"reviewer_id" uuid,
+	"updated_at" timestamp with time zone DEFAULT write_time() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "portfolio_entries_in_school" UNIQUE("id","school_id"),
+	CONSTRAINT "portfolio_status" CHECK ("portfolio_entries"."status" in ('draft', 'submitted', 'reviewed'))
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"requested_at" timestamp with time zone DEFAULT write_time() NOT NULL,
+	"decided_at" timestamp with time zone,
+	"farewell_to" text,
+	"files_to_purge" uuid[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "deletion_requests_status" CHECK ("deletion_requests"."status" in ('pending', 'completed', 'rejected'))
+);
+--> statement-breakpoint
+CREATE TABLE "email_changes" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"token_hash" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "email_changes_token" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session_fk" FOREIGN KEY ("session_id","school_id","clinic_id","starts_at","ends_at") REFERENCES "public"."sessions"("id","school_id","clinic_id","starts_at","ends_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -466,6 +538,7 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_user_fk" FOREIGN KEY ("user_id","s
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader_fk" FOREIGN KEY ("uploader_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_portfolio_fk" FOREIGN KEY ("portfolio_entry_id","school_id") REFERENCES "public"."portfolio_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_actor_fk" FOREIGN KEY ("actor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -479,6 +552,17 @@ ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_step_fk" FOREIGN KEY
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_comments" ADD CONSTRAINT "saved_comments_user_fk" FOREIGN KEY ("user_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluation_forms" ADD CONSTRAINT "evaluation_forms_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_form_fk" FOREIGN KEY ("form_id","school_id") REFERENCES "public"."evaluation_forms"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_evaluator_fk" FOREIGN KEY ("evaluator_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portfolio_entries" ADD CONSTRAINT "portfolio_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portfolio_entries" ADD CONSTRAINT "portfolio_case_fk" FOREIGN KEY ("linked_case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portfolio_entries" ADD CONSTRAINT "portfolio_evaluation_fk" FOREIGN KEY ("linked_evaluation_id","school_id") REFERENCES "public"."evaluations"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portfolio_entries" ADD CONSTRAINT "portfolio_reviewer_fk" FOREIGN KEY ("reviewer_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_fk" FOREIGN KEY ("user_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_changes" ADD CONSTRAINT "email_changes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id","status","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_student" ON "bookings" USING btree ("student_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_case" ON "bookings" USING btree ("case_id","starts_at");--> statement-breakpoint
@@ -515,6 +599,7 @@ CREATE INDEX "audit_by_record" ON "audit_events" USING btree ("record_id");--> s
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","created_at") WHERE not "notices"."read";--> statement-breakpoint
 CREATE INDEX "notices_unread_by_subject" ON "notices" USING btree ("subject_id") WHERE not "notices"."read";--> statement-breakpoint
+CREATE INDEX "attachments_by_portfolio_entry" ON "attachments" USING btree ("portfolio_entry_id");--> statement-breakpoint
 CREATE INDEX "attachments_by_case" ON "attachments" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "entry_events_by_entry" ON "entry_events" USING btree ("entry_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "entries_one_per_step" ON "procedure_entries" USING btree ("plan_step_id") WHERE "procedure_entries"."status" <> 'returned';--> statement-breakpoint
@@ -526,4 +611,10 @@ CREATE INDEX "entries_by_student" ON "procedure_entries" USING btree ("student_i
 CREATE INDEX "entries_by_time" ON "procedure_entries" USING btree ("school_id","performed_at","id");--> statement-breakpoint
 CREATE INDEX "entries_to_review" ON "procedure_entries" USING btree ("school_id","performed_at") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "entries_to_review_by_case" ON "procedure_entries" USING btree ("case_id","plan_step_id") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
-CREATE INDEX "progress_notes_by_case" ON "progress_notes" USING btree ("case_id");
+CREATE INDEX "progress_notes_by_case" ON "progress_notes" USING btree ("case_id");--> statement-breakpoint
+CREATE INDEX "evaluations_by_student" ON "evaluations" USING btree ("student_id","created_at");--> statement-breakpoint
+CREATE INDEX "evaluations_by_evaluator" ON "evaluations" USING btree ("evaluator_id","created_at");--> statement-breakpoint
+CREATE INDEX "evaluations_by_time" ON "evaluations" USING btree ("school_id","created_at");--> statement-breakpoint
+CREATE INDEX "portfolio_by_student" ON "portfolio_entries" USING btree ("student_id","updated_at");--> statement-breakpoint
+CREATE INDEX "portfolio_by_status" ON "portfolio_entries" USING btree ("school_id","status");--> statement-breakpoint
+CREATE UNIQUE INDEX "deletion_requests_one_pending" ON "deletion_requests" USING btree ("user_id") WHERE "deletion_requests"."status" = 'pending';

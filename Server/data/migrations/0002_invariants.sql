@@ -98,7 +98,7 @@ DO $$
 DECLARE
   tracked regclass;
 BEGIN
-  FOREACH tracked IN ARRAY ARRAY['schools', 'terms', 'clinics', 'categories', 'requirements', 'procedures', 'closures', 'sessions'] LOOP
+  FOREACH tracked IN ARRAY ARRAY['schools', 'terms', 'clinics', 'categories', 'requirements', 'procedures', 'closures', 'sessions', 'evaluation_forms'] LOOP
     CALL track_table(tracked, '{*}');
   END LOOP;
   FOREACH tracked IN ARRAY ARRAY['plan_steps', 'case_events', 'progress_notes', 'attachments'] LOOP
@@ -115,6 +115,9 @@ BEGIN
   CALL track_table('waitlist_places', '{session:session_id, user:student_id}');
   CALL track_table('procedure_entries', '{board:session_id, case:case_id, user:student_id}');
   CALL track_table('check_calls', '{board:session_id, case:case_id}');
+  CALL track_table('evaluations', '{user:evaluator_id}');
+  CALL track_table('portfolio_entries', '{user:student_id}');
+  CALL track_table('deletion_requests', '{user:user_id}');
   CALL track_table('time_away', '{user:student_id}');
   CALL track_table('imported_credits', '{user:student_id}');
 END $$;

@@ -4,6 +4,8 @@ import { ZodError } from "zod";
 import { databaseCause, loggable } from "../utils/loggable";
 import { Problem, refused, slotUnavailable } from "../utils/problem";
 
+const idInUse = (): Problem => refused("duplicate", "This id is in use.", "id");
+
 /** What to tell the user when a constraint, rather than a controller, stops a write. */
 const CONSTRAINT_PROBLEMS: Record<string, () => Problem> = {
   bookings_capacity: slotUnavailable,
@@ -30,6 +32,12 @@ const CONSTRAINT_PROBLEMS: Record<string, () => Problem> = {
     ),
   check_calls_one_waiting: () =>
     refused("already_waiting", "You are already waiting for a check."),
+  accounts_email_unique: () =>
+    refused("duplicate", "Another account has this address.", "email"),
+  deletion_requests_one_pending: () =>
+    refused("already_requested", "You already have a request pending."),
+  evaluations_pkey: idInUse,
+  portfolio_entries_pkey: idInUse,
   cases_code: () =>
     refused("duplicate", "Another case has this code.", "caseCode"),
   clinics_name: () =>

@@ -1,8 +1,17 @@
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { cases } from "./cases";
 import { createdAt, primaryId, sameSchool } from "./columns";
 import { procedureEntries } from "./entries";
 import { users } from "./people";
+import { sql } from "drizzle-orm";
+import { portfolioEntries } from "./assessment";
 
 /** The picture and its thumbnail are files, named by the id. */
 export const attachments = pgTable(
@@ -10,7 +19,8 @@ export const attachments = pgTable(
   {
     id: primaryId(),
     schoolId: uuid().notNull(),
-    caseId: uuid().notNull(),
+    caseId: uuid(),
+    portfolioEntryId: uuid(),
     entryId: uuid(),
     uploaderId: uuid().notNull(),
     mime: text().notNull(),
@@ -24,6 +34,17 @@ export const attachments = pgTable(
     sameSchool("attachments_case_fk", t, t.caseId, cases),
     sameSchool("attachments_entry_fk", t, t.entryId, procedureEntries),
     sameSchool("attachments_uploader_fk", t, t.uploaderId, users),
+    sameSchool(
+      "attachments_portfolio_fk",
+      t,
+      t.portfolioEntryId,
+      portfolioEntries,
+    ),
+    check(
+      "attachments_one_owner",
+      sql`(${t.caseId} is null) <> (${t.portfolioEntryId} is null)`,
+    ),
+    index("attachments_by_portfolio_entry").on(t.portfolioEntryId),
     index("attachments_by_case").on(t.caseId),
   ],
 );

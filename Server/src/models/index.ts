@@ -6,3 +6,5 @@ export * from "./sessions";
 export * from "./trail";
 export * from "./attachments";
 export * from "./entries";
+export * from "./assessment";
+export * from "./privacy";

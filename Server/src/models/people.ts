@@ -32,9 +32,8 @@ export const users = pgTable(
   {
     id: primaryId(),
     schoolId: schoolId(),
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id),
+    /** Null once the person's data is deleted. */
+    accountId: uuid().references(() => accounts.id),
     role: text({ enum: ROLES }).notNull(),
     fullName: text().notNull(),
     phone: text(),

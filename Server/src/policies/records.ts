@@ -68,9 +68,33 @@ export const callPolicy = everyRole(
   through(bookingPolicy, "check_calls.booking_id"),
 );
 
+export const formPolicy = policy("evaluation_forms", {
+  preceptor: wholeSchool,
+  admin: wholeSchool,
+});
+export const deletionPolicy = policy("deletion_requests", {
+  student: isViewer("deletion_requests.user_id"),
+  preceptor: isViewer("deletion_requests.user_id"),
+  admin: wholeSchool,
+});
+
+/** Only its author sees a draft. */
+export const evaluationPolicy = policy("evaluations", {
+  student: ({ actor }) =>
+    sql`evaluations.student_id = ${actor.id} and evaluations.status <> 'draft'`,
+  preceptor: isViewer("evaluations.evaluator_id"),
+  admin: () => sql`evaluations.status <> 'draft'`,
+});
+
+export const portfolioPolicy = policy("portfolio_entries", {
+  student: isViewer("portfolio_entries.student_id"),
+  preceptor: () => sql`portfolio_entries.status <> 'draft'`,
+});
+
 /** An entry's photos go with the entry, which its author and its signer keep sight of. */
 export const attachmentPolicy = everyRole(
   "attachments",
   (viewer) =>
-    sql`${through(casePolicy, "attachments.case_id")(viewer)} or ${through(entryPolicy, "attachments.entry_id")(viewer)}`,
+    sql`${through(casePolicy, "attachments.case_id")(viewer)} or ${through(entryPolicy, "attachments.entry_id")(viewer)}
+      or ${through(portfolioPolicy, "attachments.portfolio_entry_id")(viewer)}`,
 );

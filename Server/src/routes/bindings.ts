@@ -43,6 +43,8 @@ import { readAllNotices, readNotice } from "../controllers/notices/notices";
 import {
   deactivateUser,
   editMe,
+  editUser,
+  reactivateUser,
   inviteUser,
   listUsers,
   resendInvitation,
@@ -172,7 +174,32 @@ import { callView } from "../views/checks";
 import { planStepView } from "../views/steps";
 import { timelineView } from "../views/timeline";
 import { importHandlers } from "./imports";
-import { photoHandlers } from "./photos";
+import { fileHandlers } from "./files";
+import { changeEmail, confirmEmail } from "../controllers/auth/changeEmail";
+import {
+  acknowledgeEvaluation,
+  createEvaluation,
+  deleteEvaluation,
+  editEvaluation,
+  listEvaluations,
+  submitEvaluation,
+} from "../controllers/evaluations/evaluations";
+import { createForm, editForm } from "../controllers/evaluations/forms";
+import { getCommitments } from "../controllers/people/commitments";
+import {
+  createPortfolioEntry,
+  editPortfolioEntry,
+  listPortfolio,
+  reviewPortfolioEntry,
+  submitPortfolioEntry,
+} from "../controllers/portfolio/portfolio";
+import {
+  listDeletionRequests,
+  rejectDeletion,
+  requestDeletion,
+} from "../controllers/privacy/deletionRequests";
+import { evaluationView, formView, portfolioView } from "../views/assessment";
+import { deletionView } from "../views/privacy";
 
 /** The compiler refuses an endpoint of the Contract that is missing here, or whose reply does not fit. */
 export const handlers: Handlers = {
@@ -181,6 +208,8 @@ export const handlers: Handlers = {
   verifyMagicLink: open(verifyMagicLink),
   acceptInvitation: open(acceptInvitation),
   setPassword: forAccount(setPassword),
+  changeEmail: forAccount(changeEmail),
+  confirmEmail: open(confirmEmail),
   logout: forAccount(logout),
 
   getMe: read((viewer) => readOne(viewer, userView, viewer.actor.id)),
@@ -188,6 +217,9 @@ export const handlers: Handlers = {
   listUsers: read(listUsers),
   getUser: readById(userView),
   inviteUser: write(inviteUser, userView),
+  editUser: write(editUser, userView),
+  getCommitments: read(getCommitments),
+  reactivateUser: write(reactivateUser, userView),
   resendInvitation: write(resendInvitation, userView),
   deactivateUser: write(deactivateUser, userView),
 
@@ -280,7 +312,7 @@ export const handlers: Handlers = {
   returnStep: write(returnStep, planStepView),
   withdrawStep: write(withdrawStep, planStepView),
 
-  ...photoHandlers,
+  ...fileHandlers,
   ...importHandlers,
 
   listEntries: read(listEntries),
@@ -309,6 +341,32 @@ export const handlers: Handlers = {
   exportProcedureLog: read(exportProcedureLog),
   getClassGrid: read(getClassGrid),
   exportClassGrid: read(exportClassGrid),
+
+  listForms: list(formView, {
+    by: "lower(evaluation_forms.title)",
+    type: "text",
+  }),
+  getForm: readById(formView),
+  createForm: write(createForm, formView),
+  editForm: write(editForm, formView),
+  listEvaluations: read(listEvaluations),
+  getEvaluation: readById(evaluationView),
+  createEvaluation: write(createEvaluation, evaluationView),
+  editEvaluation: write(editEvaluation, evaluationView),
+  deleteEvaluation: writePlain(deleteEvaluation),
+  submitEvaluation: write(submitEvaluation, evaluationView),
+  acknowledgeEvaluation: write(acknowledgeEvaluation, evaluationView),
+
+  listPortfolio: read(listPortfolio),
+  getPortfolioEntry: readById(portfolioView),
+  createPortfolioEntry: write(createPortfolioEntry, portfolioView),
+  editPortfolioEntry: write(editPortfolioEntry, portfolioView),
+  submitPortfolioEntry: write(submitPortfolioEntry, portfolioView),
+  reviewPortfolioEntry: write(reviewPortfolioEntry, portfolioView),
+
+  listDeletionRequests: read(listDeletionRequests),
+  requestDeletion: write(requestDeletion, deletionView),
+  rejectDeletion: write(rejectDeletion, deletionView),
 
   getHome: read(readHome),
   getQueue: read(readQueue),

@@ -9,6 +9,7 @@ import {
 import { procedureImporter } from "../controllers/imports/procedureList";
 import { readRows } from "../controllers/imports/readRows";
 import { type Handler, viewerOf, writePlain } from "./handlers";
+import { rosterImporter } from "../controllers/imports/roster";
 
 /** The file is read before any transaction opens. */
 function importing<Field extends string>(
@@ -28,5 +29,6 @@ function importing<Field extends string>(
 export const importHandlers = {
   importProcedures: importing(procedureImporter),
   importCases: importing(caseImporter),
+  importPeople: importing(rosterImporter),
   importCredit: importing(creditImporter),
 };

@@ -11,6 +11,7 @@ import { ADMIN_NAME, MAIL_DOMAIN, SCHOOL } from "./cast";
 import { liveClinicDays } from "./clinicDays";
 import { foundSchool } from "./founding";
 import { Stage } from "./stage";
+import { addAssessments } from "./assessments";
 
 export function newSamplePassword(): string {
   return randomBytes(9)
@@ -46,6 +47,7 @@ export async function addSample(
     const founded = await foundSchool(stage, { id: adminId, role: "admin" });
     await db.rows(sql`analyze`);
     await liveClinicDays(stage, founded);
+    await addAssessments(stage, founded);
 
     await db.rows(
       sql`update users set joined_at = created_at where school_id = ${school.id}`,

@@ -47,6 +47,7 @@ export interface SampleCase {
 
 export interface Founded {
   admin: Actor;
+  preceptors: Actor[];
   students: Actor[];
   clinicIds: string[];
   cases: SampleCase[];
@@ -215,5 +216,5 @@ export async function foundSchool(
       })),
     });
   }
-  return { admin, students, clinicIds, cases };
+  return { admin, preceptors, students, clinicIds, cases };
 }

@@ -11,8 +11,9 @@ export const attachmentView: View<Attachment> = {
   json: ({ actor }) =>
     jsonObject<Attachment>({
       id: "attachments.id",
-      ownerType: "'case'::text",
-      ownerId: "attachments.case_id",
+      ownerType:
+        "case when attachments.case_id is null then 'portfolio' else 'case' end",
+      ownerId: "coalesce(attachments.case_id, attachments.portfolio_entry_id)",
       entryId: "attachments.entry_id",
       uri: "'/attachments/' || attachments.id || '/picture'",
       thumbnailUri: "'/attachments/' || attachments.id || '/thumbnail'",
@@ -24,8 +25,9 @@ export const attachmentView: View<Attachment> = {
       uploaderName: nameOf("attachments.uploader_id"),
       removable:
         actor.role === "student"
-          ? sql`attachments.uploader_id = ${actor.id} and not exists (select from procedure_entries signed where signed.id = attachments.entry_id and signed.status = 'approved')`
-          : "true",
+          ? sql`attachments.uploader_id = ${actor.id} and not exists (select from procedure_entries signed where signed.id = attachments.entry_id and signed.status = 'approved')
+            and not exists (select from portfolio_entries sent where sent.id = attachments.portfolio_entry_id and sent.status <> 'draft')`
+          : "attachments.case_id is not null",
       createdAt: "attachments.created_at",
     }),
 };

@@ -28,8 +28,20 @@ import { attendedBy, sessionView } from "./sessions";
 import { nestedList, readJson } from "./view";
 import { waitingCalls } from "./checks";
 import { entrySummaryView } from "./entries";
+import { evaluationView, unevaluatedStudents } from "./assessment";
 
 const EMPTY = "'[]'::json";
+
+function setUpJson({ school }: Viewer): SQL {
+  const has = (table: string, where = "true"): SQL =>
+    sql`exists (select from ${sql.raw(table)} where school_id = ${school.id} and ${sql.raw(where)})`;
+  return jsonObject<NonNullable<Home["setUp"]>>({
+    clinic: has("clinics"),
+    term: has("terms"),
+    people: has("users", "role = 'preceptor'"),
+    sessions: has("sessions"),
+  });
+}
 
 export function readQueue(viewer: Viewer): Promise<JsonText<Queue>> {
   return readJson(viewer, jsonObject(queueShape(viewer, QUEUE_ROWS)));
@@ -70,6 +82,19 @@ export async function readHome(viewer: Viewer): Promise<Home> {
     proposed: isStudent
       ? shortlist(viewer, HOME_ROWS, withProposals(viewer))
       : NOTHING,
+    evaluations: isAdmin
+      ? NOTHING
+      : shortlist(viewer, HOME_ROWS, {
+          view: evaluationView,
+          where: `evaluations.status = '${isStudent ? "submitted" : "draft"}'`,
+          orderBy: "evaluations.created_at",
+        }),
+    unevaluated:
+      actor.role === "preceptor" ? unevaluatedStudents(viewer) : EMPTY,
+    pendingDeletions: isAdmin
+      ? sql`(select count(*) from deletion_requests where school_id = ${school.id} and status = 'pending')`
+      : "0",
+    setUp: isAdmin ? setUpJson(viewer) : "null",
     stuckRequests: isAdmin
       ? bookingsWhere(allOf(undecided(viewer), soon))
       : NOTHING,

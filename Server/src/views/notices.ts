@@ -16,6 +16,10 @@ const LINKS: Record<NoticeWording["opens"], string> = {
   session: "'/sessions/' || notices.session_id",
   case: "'/cases/' || notices.case_id",
   cases: "'/cases'",
+  evaluation: "'/evaluations/' || notices.subject_id",
+  portfolioEntry: "'/portfolio/' || notices.subject_id",
+  deletions: "'/deletion-requests'",
+  profile: "'/profile'",
   entry: "'/entries/' || notices.subject_id",
 };
 

@@ -19,6 +19,7 @@ export function userJson(showsContact: SQL): SQL {
     phone: sql`case when ${showsContact} then users.phone end`,
     cohortYear: "users.cohort_year",
     active: "users.active",
+    deleted: "users.account_id is null",
     invitationPending: "users.joined_at is null",
     createdAt: "users.created_at",
     version: "users.version",

@@ -28,6 +28,7 @@ import { entrySummaryView } from "./entries";
 import { ACTIVE_CASE } from "./progress";
 import { PROPOSED_STEP } from "./steps";
 import { type View, visibleRows } from "./view";
+import { portfolioView } from "./assessment";
 
 export const NOTHING = `'{"count":0,"items":[]}'::json`;
 
@@ -149,6 +150,14 @@ export function queueShape(viewer: Viewer, rows: number): Shape<Queue> {
       where: entriesWaiting(viewer),
       orderBy: "procedure_entries.submitted_at",
     }),
+    portfolios:
+      role === "preceptor"
+        ? shortlist(viewer, rows, {
+            view: portfolioView,
+            where: sql`portfolio_entries.status = 'submitted' and portfolio_entries.student_id <> ${viewer.actor.id}`,
+            orderBy: "portfolio_entries.updated_at",
+          })
+        : NOTHING,
     proposals: role === "admin" ? NOTHING : shortlist(viewer, rows, proposals),
     cases: shortlist(viewer, rows, role === "student" ? HANDOVERS : FINISHED),
   };

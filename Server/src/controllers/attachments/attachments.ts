@@ -24,6 +24,8 @@ import { entrySummaryView } from "../../views/entries";
 import { load, loadLocked, readOne } from "../../views/view";
 import { recordCaseEvent } from "../cases/caseEvents";
 import { recordRound } from "../entries/entryRounds";
+import { portfolioView } from "../../views/assessment";
+import { portfolioDraft } from "../portfolio/portfolio";
 
 export interface StagedPhoto extends Pick<
   CleanPicture,
@@ -33,13 +35,15 @@ export interface StagedPhoto extends Pick<
   sizeBytes: number;
 }
 
-/** The slow part of an upload, done before its transaction opens and only for someone who may see the case. */
+/** The slow part of an upload, done before its transaction opens and only for someone who may see its owner. */
 export async function stagePhoto(
   services: Services,
   viewer: Viewer,
   { body, file }: Input<"addAttachment">,
 ): Promise<StagedPhoto> {
-  await load(viewer, caseSummaryView, body.ownerId);
+  await (body.ownerType === "case"
+    ? load(viewer, caseSummaryView, body.ownerId)
+    : load(viewer, portfolioView, body.ownerId));
   // The image library is large, and loaded when first needed.
   const { picture, thumbnail, ...facts } = await (
     await import("../../utils/storage/pictures")
@@ -74,11 +78,12 @@ async function touchEntry({ db }: Write, id?: string | null): Promise<void> {
     );
 }
 
-export async function addAttachment(
+/** Checks that a photo may join this case, and records that one did. */
+async function admitToCase(
   write: Write,
-  { ownerId: caseId, entryId, caption }: BodyOf<"addAttachment">,
-  photo: StagedPhoto,
-): Promise<string> {
+  caseId: string,
+  entryId?: string,
+): Promise<void> {
   refuseIf(endedCaseRefusal(await loadLocked(write, caseSummaryView, caseId)));
   if (entryId) {
     const entry = await load(write, entrySummaryView, entryId);
@@ -95,16 +100,31 @@ export async function addAttachment(
         "entryId",
       );
   }
-  await write.db.insert(attachments).values({
-    ...photo,
-    schoolId: write.school.id,
-    caseId,
-    entryId,
-    uploaderId: write.actor.id,
-    caption: caption || null,
-  });
   await touchEntry(write, entryId);
   await recordCaseEvent(write, caseId, { kind: "photo_added" });
+}
+
+export async function addAttachment(
+  write: Write,
+  { ownerType, ownerId, entryId, caption }: BodyOf<"addAttachment">,
+  photo: StagedPhoto,
+): Promise<string> {
+  await (ownerType === "case"
+    ? admitToCase(write, ownerId, entryId)
+    : portfolioDraft(write, ownerId));
+  const owner =
+    ownerType === "case"
+      ? { caseId: ownerId, entryId }
+      : { portfolioEntryId: ownerId };
+  await write.db
+    .insert(attachments)
+    .values({
+      ...photo,
+      ...owner,
+      schoolId: write.school.id,
+      uploaderId: write.actor.id,
+      caption: caption || null,
+    });
   return photo.id;
 }
 
@@ -113,12 +133,15 @@ export async function removeAttachment(
   { id }: Input<"removeAttachment">,
 ): Promise<void> {
   const photo = await loadLocked(write, attachmentView, id);
+  if (photo.ownerType === "portfolio")
+    await portfolioDraft(write, photo.ownerId);
   if (!photo.removable)
     throw refused(
       "staff_only",
       "Ask a preceptor or an administrator to remove this photo.",
     );
   await write.db.delete(attachments).where(eq(attachments.id, id));
+  if (photo.ownerType === "portfolio") return;
   await touchEntry(write, photo.entryId);
   // A signed entry is locked, so a change to it is an addendum.
   const entry =

@@ -3,7 +3,7 @@ import { and, eq, gt, isNull, sql } from "drizzle-orm";
 import type { Db } from "../../config/database";
 import type { Services } from "../../config/services";
 import { inTransaction, stamp } from "../../middleware/transaction";
-import { accounts, invitations, users } from "../../models";
+import { accounts, invitations } from "../../models";
 import { found, Problem } from "../../utils/problem";
 import { fingerprint, newToken, slowHash } from "../../utils/secrets";
 import { at } from "../../utils/sql/fragments";
@@ -33,11 +33,9 @@ async function join(db: Db, userId: string, now: Date): Promise<string> {
   await stamp(db, now, userId);
   await db.delete(invitations).where(eq(invitations.userId, userId));
   return found(
-    await db
-      .update(users)
-      .set({ joinedAt: now })
-      .where(eq(users.id, userId))
-      .returning({ accountId: users.accountId }),
+    await db.rows<{ accountId: string }>(
+      sql`update users set joined_at = ${at(now)} where id = ${userId} returning account_id as "accountId"`,
+    ),
   ).accountId;
 }
 

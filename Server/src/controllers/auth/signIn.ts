@@ -11,7 +11,7 @@ import type { Db } from "../../config/database";
 import type { Services } from "../../config/services";
 import type { Caller } from "../../middleware/authenticate";
 import { inTransaction, stamp } from "../../middleware/transaction";
-import { accounts, signIns } from "../../models";
+import { accounts, emailChanges, signIns } from "../../models";
 import { found, Problem, refused } from "../../utils/problem";
 import {
   fingerprint,
@@ -106,29 +106,29 @@ export async function logout(
   announceSignOut(services, caller);
 }
 
-export async function setPassword(
+/** A token alone is not enough to take an account over: it takes the password, or a magic link of the last minutes. */
+export async function proveOwner(
   services: Services,
   caller: Caller,
-  { body }: Input<"setPassword">,
-): Promise<void> {
-  const thisSignIn = eq(signIns.tokenHash, caller.tokenHash);
+  currentPassword?: string,
+): Promise<{ id: string; email: string }> {
   const { accounts: account, sign_ins: signIn } = found(
     await services.db
       .select()
       .from(signIns)
       .innerJoin(accounts, eq(accounts.id, signIns.accountId))
-      .where(thisSignIn),
+      .where(eq(signIns.tokenHash, caller.tokenHash)),
   );
 
   if (!signIn.mayResetUntil || signIn.mayResetUntil <= services.clock()) {
-    if (!body.currentPassword)
+    if (!currentPassword)
       throw refused(
         "password_needed",
         "Enter your current password, or sign in again with an e-mailed link.",
         "currentPassword",
       );
     await requireAttempt(services, "password", account.email);
-    if (!(await matchesSlowHash(account.passwordHash, body.currentPassword)))
+    if (!(await matchesSlowHash(account.passwordHash, currentPassword)))
       throw refused(
         "wrong_password",
         "This is not your current password.",
@@ -136,6 +136,16 @@ export async function setPassword(
       );
   }
 
+  return account;
+}
+
+export async function setPassword(
+  services: Services,
+  caller: Caller,
+  { body }: Input<"setPassword">,
+): Promise<void> {
+  const thisSignIn = eq(signIns.tokenHash, caller.tokenHash);
+  const account = await proveOwner(services, caller, body.currentPassword);
   const passwordHash = await slowHash(body.password);
   await inTransaction(services, async (db) => {
     await stamp(db, services.clock(), caller.actor?.id);
@@ -152,6 +162,7 @@ export async function setPassword(
           ne(signIns.tokenHash, caller.tokenHash),
         ),
       );
+    await db.delete(emailChanges).where(eq(emailChanges.accountId, account.id));
     await forgetAttempts({ db }, account.email);
   });
   announceSignOut(services, caller);

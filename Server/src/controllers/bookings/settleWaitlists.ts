@@ -21,7 +21,7 @@ async function placesBesideFreeSlots({
   return db.rows<Place>(sql`
     with waiting as (
       select place.*, sessions.starts_at <= ${at(now)} as started, ${bookedCount} < sessions.capacity as has_room,
-        sessions.status = 'scheduled' and users.active and cases.student_id = place.student_id and cases.status in ('open', 'in_treatment') as wanted
+        sessions.status = 'scheduled' and users.active and users.role = 'student' and cases.student_id = place.student_id and cases.status in ('open', 'in_treatment') as wanted
       from waitlist_places place
         join sessions on sessions.id = place.session_id join cases on cases.id = place.case_id join users on users.id = place.student_id
       where place.school_id = ${school.id} and place.lapsed_at is null),

@@ -167,6 +167,27 @@ export const NOTICE_KINDS = {
     many: "{actor} changed {count} plans",
     opens: "case",
   },
+  evaluation_submitted: {
+    text: "{actor} evaluated you",
+    many: "{actor} wrote {count} evaluations of you",
+    opens: "evaluation",
+  },
+  portfolio_reviewed: {
+    text: "{actor} reviewed your portfolio entry",
+    many: "{actor} reviewed {count} of your portfolio entries",
+    opens: "portfolioEntry",
+  },
+  deletion_requested: {
+    text: "{actor} asked for their data to be deleted",
+    many: "{count} people asked for their data to be deleted",
+    opens: "deletions",
+  },
+  deletion_rejected: {
+    text: "Your deletion request was rejected. Your profile shows why",
+    many: "{count} deletion requests were rejected",
+    opens: "profile",
+    mailSubject: "Your deletion request was rejected",
+  },
   entry_submitted: {
     text: "{actor} logged a procedure on {case}",
     many: "{actor} logged {count} procedures",
@@ -202,7 +223,15 @@ export const NOTICE_KINDS = {
 export interface NoticeWording {
   text: string;
   many: string;
-  opens: "session" | "case" | "cases" | "entry";
+  opens:
+    | "session"
+    | "case"
+    | "cases"
+    | "entry"
+    | "evaluation"
+    | "portfolioEntry"
+    | "deletions"
+    | "profile";
   /** Present when the notice also goes out by e-mail. */
   mailSubject?: string;
 }

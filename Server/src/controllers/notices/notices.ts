@@ -30,5 +30,5 @@ export async function retireCallsToAct(
 ): Promise<void> {
   await work.db.rows(sql`
     update notices set read = true
-    where not read and subject_id = any(${uuids(subjectIds)}) and count = 1 and kind in ('booking_requested', 'entry_submitted', 'entry_returned')`);
+    where not read and subject_id = any(${uuids(subjectIds)}) and count = 1 and kind in ('booking_requested', 'entry_submitted', 'entry_returned', 'evaluation_submitted', 'deletion_requested')`);
 }

@@ -87,22 +87,72 @@ export async function editMe(
   );
 }
 
-export async function deactivateUser(
-  write: Write,
-  { id }: Input<"deactivateUser">,
-): Promise<string> {
-  // The lock also keeps two administrators from deactivating each other at once.
-  await reshapeSchedule(write);
-  await load(write, userView, id);
-  await write.db.update(users).set({ active: false }).where(eq(users.id, id));
-  const admins = await write.db.rows(
-    sql`select from users where school_id = ${write.school.id} and role = 'admin' and active and joined_at is not null limit 1`,
+async function requireAnAdmin(
+  { db, school }: Write,
+  field?: string,
+): Promise<void> {
+  const admins = await db.rows(
+    sql`select from users where school_id = ${school.id} and role = 'admin' and active and joined_at is not null limit 1`,
   );
   if (admins.length === 0)
     throw refused(
       "last_admin",
       "A school needs at least one active administrator.",
+      field,
     );
+}
+
+async function memberToChange(write: Write, id: string): Promise<User> {
+  await reshapeSchedule(write);
+  const user = await loadLocked(write, userView, id);
+  if (user.deleted)
+    throw refused("user_deleted", "This person's data was deleted.");
+  return user;
+}
+
+export async function editUser(
+  write: Write,
+  { id, body }: Input<"editUser">,
+): Promise<string> {
+  const user = await memberToChange(write, id);
+  await saveEdit(write, users, user, body);
+  await requireAnAdmin(write, "role");
+  if (body.role && body.role !== "student")
+    await endFutureBookings(
+      write,
+      sql`bookings.student_id = ${id}`,
+      "student_left",
+    );
+  return id;
+}
+
+export async function reactivateUser(
+  write: Write,
+  { id }: Input<"reactivateUser">,
+): Promise<string> {
+  const user = await memberToChange(write, id);
+  if (user.active)
+    throw refused("already_active", `${user.fullName} is already active.`);
+  // Someone who has since joined another school is invited afresh, which reveals less than a refusal would.
+  const { joined } = found(
+    await write.db.rows<{ joined: boolean }>(sql`
+      update users set active = true,
+        joined_at = case when not exists (select from users other where other.account_id = users.account_id and other.active and other.joined_at is not null) then joined_at end
+      where id = ${id} returning joined_at is not null as joined`),
+  );
+  if (!joined) write.mail.push({ kind: "invitation", id });
+  return id;
+}
+
+export async function deactivateUser(
+  write: Write,
+  { id }: { id: string },
+): Promise<string> {
+  // The lock also keeps two administrators from deactivating each other at once.
+  await reshapeSchedule(write);
+  await load(write, userView, id);
+  await write.db.update(users).set({ active: false }).where(eq(users.id, id));
+  await requireAnAdmin(write);
 
   await write.db.delete(signIns).where(eq(signIns.userId, id));
   await write.db.delete(invitations).where(eq(invitations.userId, id));

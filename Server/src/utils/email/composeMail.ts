@@ -12,15 +12,22 @@ import {
 } from "../../controllers/notices/noticeKinds";
 import { noticeJson } from "../../views/notices";
 import type { MailJob } from "./mailJob";
+import {
+  CONFIRM_HOURS,
+  issueConfirmation,
+} from "../../controllers/auth/changeEmail";
 
 export interface Letter {
   to: string;
   subject: string;
   lead: string;
-  action: string;
-  link: string;
+  action?: string;
+  link?: string;
   code?: string;
   footnote?: string;
+  /** The records whose deletion takes this mail's file along. Without it, the job's own. */
+  about?: string[];
+  afterSending?(): Promise<unknown>;
 }
 
 const MEMBER = sql.raw(
@@ -64,28 +71,62 @@ const COMPOSERS: Record<
     };
   },
 
+  async emailChange(services, id) {
+    const confirmation = await issueConfirmation(services, id);
+    return (
+      confirmation && {
+        ...confirmation,
+        subject: "Confirm your new address",
+        lead: "Confirm that this is your address for Chairtime.",
+        action: "Confirm",
+        footnote: `The link works for ${CONFIRM_HOURS} hours.`,
+      }
+    );
+  },
+
+  async farewell({ db }, id) {
+    const [request] = await db.rows<{ to: string }>(
+      sql`select farewell_to as "to" from deletion_requests where id = ${id} and farewell_to is not null`,
+    );
+    return (
+      request && {
+        ...request,
+        subject: "Your data was deleted from Chairtime",
+        lead: "Your name, contact details, sign-in and portfolio are gone.",
+        footnote: "The school keeps its academic records under a pseudonym.",
+        afterSending: () =>
+          db.rows(
+            sql`update deletion_requests set farewell_to = null where id = ${id}`,
+          ),
+      }
+    );
+  },
+
   async notice({ db, settings }, id) {
     const [row] = await db.rows<{
       email: string;
       kind: NoticeKind;
+      actorId: string | null;
       notice: Notice;
     }>(sql`
-      select accounts.email, notices.kind, ${noticeJson(sql`schools.timezone`)} as notice
+      select accounts.email, notices.kind, notices.actor_id as "actorId", ${noticeJson(sql`schools.timezone`)} as notice
       from ${MEMBER} join notices on notices.user_id = users.id where notices.id = ${id} and users.active`);
     if (!row) return undefined;
     return {
       to: row.email,
       subject: wordingOf(row.kind).mailSubject ?? "Chairtime",
       lead: `${row.notice.text}.`,
+      about: [row.notice.userId, ...(row.actorId ? [row.actorId] : [])],
       action: "Open in Chairtime",
       link: `${settings.publicUrl}/app${row.notice.link}`,
     };
   },
 };
 
-export function composeMail(
+export async function composeMail(
   services: Services,
   { kind, id }: MailJob,
 ): Promise<Letter | undefined> {
-  return COMPOSERS[kind](services, id);
+  const letter = await COMPOSERS[kind](services, id);
+  return letter && { about: [id], ...letter };
 }

@@ -2,9 +2,9 @@ import type { Db } from "../../config/database";
 import type { Services } from "../../config/services";
 import { MAIL_QUEUE } from "../scheduler/jobQueue";
 
-/** An account, a user or a notice. The address, the text and any token are made when the mail is sent. */
+/** An account, a user, a notice or a deletion request. The address, the text and any token are made when the mail is sent. */
 export interface MailJob {
-  kind: "magicLink" | "invitation" | "notice";
+  kind: "magicLink" | "invitation" | "notice" | "emailChange" | "farewell";
   id: string;
 }
 

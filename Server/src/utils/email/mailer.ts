@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { readFileSync } from "node:fs";
-import { mkdir, rename, writeFile } from "node:fs/promises";
+import { existsSync, readFileSync } from "node:fs";
+import { mkdir, readdir, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import Mustache from "mustache";
 import nodemailer from "nodemailer";
@@ -12,15 +12,32 @@ export function mailFolder({ dataDir }: Settings): string {
   return join(dataDir, "mail");
 }
 
-async function saveToFolder(folder: string, message: Buffer): Promise<void> {
+async function saveToFolder(
+  folder: string,
+  message: Buffer,
+  about: string[] = [],
+): Promise<void> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const name = join(
     folder,
-    `${new Date().toISOString().replaceAll(":", "-")}-${randomUUID().slice(0, 8)}`,
+    `${new Date().toISOString().replaceAll(":", "-")}-${[randomUUID().slice(0, 8), ...about].join("_")}`,
   );
   // Renamed once whole, so that nothing watching the folder reads half a message.
   await writeFile(name, message, { mode: 0o600 });
   await rename(name, `${name}.eml`);
+}
+
+/** A file's name carries the ids of those it is to or about. */
+export async function purgeMailFiles(
+  settings: Settings,
+  ids: string[],
+): Promise<void> {
+  const folder = mailFolder(settings);
+  if (ids.length === 0 || !existsSync(folder)) return;
+  const doomed = new Set(ids);
+  for (const name of await readdir(folder))
+    if (name.split(/[_.]/).some((part) => doomed.has(part)))
+      await rm(join(folder, name), { force: true });
 }
 
 /** Sends through SMTP_URL, or else writes files. */
@@ -55,6 +72,7 @@ export function createMailer(
       await saveToFolder(
         mailFolder(settings),
         (sent as { message: Buffer }).message,
+        letter.about,
       );
   };
 }

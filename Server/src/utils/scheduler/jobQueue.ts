@@ -8,6 +8,7 @@ export const MAIL_QUEUE = "send-mail";
 export const SCHEDULED_QUEUES = [
   "tend-bookings",
   "forget-expired",
+  "purge-deleted",
   "tidy-embedded",
 ] as const;
 

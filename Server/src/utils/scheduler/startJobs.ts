@@ -8,6 +8,7 @@ import type { MailJob } from "../email/mailJob";
 import { loggable } from "../loggable";
 import { at } from "../sql/fragments";
 import { MAIL_QUEUE, type SCHEDULED_QUEUES } from "./jobQueue";
+import { purgeDeleted } from "../../controllers/privacy/purgeDeleted";
 
 async function forgetExpired({ db, clock }: Services): Promise<void> {
   const now = clock();
@@ -15,6 +16,7 @@ async function forgetExpired({ db, clock }: Services): Promise<void> {
     "sign_ins",
     "magic_links",
     "invitations",
+    "email_changes",
     "idempotency_keys",
   ])
     await db.rows(
@@ -35,6 +37,7 @@ export async function tidyEmbedded({ driver }: Services): Promise<void> {
 export const SCHEDULED_JOBS = {
   "tend-bookings": { cron: "* * * * *", run: tendAllBookings },
   "forget-expired": { cron: "10 * * * *", run: forgetExpired },
+  "purge-deleted": { cron: "15 * * * *", run: purgeDeleted },
   "tidy-embedded": { cron: "20 * * * *", run: tidyEmbedded },
 } satisfies Record<(typeof SCHEDULED_QUEUES)[number], unknown>;
 
@@ -49,6 +52,7 @@ export async function startMailWorker(services: Services): Promise<void> {
         try {
           const letter = await composeMail(services, data);
           if (letter) await send(letter);
+          await letter?.afterSending?.();
           await jobs.complete(MAIL_QUEUE, id);
         } catch (error) {
           // A mail server's refusal may quote the address, so only its code is kept.

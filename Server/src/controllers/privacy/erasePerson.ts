@@ -1,0 +1,70 @@
+import { sql } from "drizzle-orm";
+import type { Write } from "../../context";
+import { found } from "../../utils/problem";
+import { forgetAttempts } from "../auth/attempts";
+
+/** Rows that are the person's alone, by table and the column that names them. */
+const OWN_ROWS = {
+  portfolio_entries: "student_id",
+  notices: "user_id",
+  calendar_feeds: "user_id",
+  saved_comments: "user_id",
+  time_away: "student_id",
+  waitlist_places: "student_id",
+  idempotency_keys: "user_id",
+};
+
+/**
+ * Removes a deactivated user's personal data. Bookings, entries and evaluations stay, under a pseudonym.
+ * Returns their address, and the ids that their photo and mail files are named by.
+ */
+export async function erasePerson(
+  write: Write,
+  userId: string,
+): Promise<{ email: string; fileIds: string[] }> {
+  const { db } = write;
+  const account = found(
+    await db.rows<{ id: string; email: string }>(
+      sql`select accounts.id, email from accounts join users on account_id = accounts.id where users.id = ${userId} for update of accounts`,
+    ),
+  );
+  const photos = await db.rows<{ id: string }>(
+    sql`delete from attachments where portfolio_entry_id in (select id from portfolio_entries where student_id = ${userId}) returning id`,
+  );
+  for (const [table, column] of Object.entries(OWN_ROWS))
+    await db.rows(
+      sql`delete from ${sql.raw(table)} where ${sql.raw(column)} = ${userId}`,
+    );
+  await db.rows(
+    sql`delete from evaluations where status = 'draft' and ${userId} in (student_id, evaluator_id)`,
+  );
+  await db.rows(
+    sql`update deletion_requests set reason = null where user_id = ${userId}`,
+  );
+  await db.rows(
+    sql`update users set full_name = 'Former ' || role || ' ' || upper(left(id::text, 6)), phone = null, cohort_year = null, account_id = null where id = ${userId}`,
+  );
+  write.notices.splice(
+    0,
+    Infinity,
+    ...write.notices.filter((notice) => notice.userId !== userId),
+  );
+
+  // An account that another school also knows is that school's to remove.
+  const fileIds = [userId, ...photos.map(({ id }) => id)];
+  if (
+    (
+      await db.rows(
+        sql`select from users where account_id = ${account.id} limit 1`,
+      )
+    ).length > 0
+  )
+    return { email: account.email, fileIds };
+  for (const table of ["sign_ins", "magic_links", "email_changes"])
+    await db.rows(
+      sql`delete from ${sql.raw(table)} where account_id = ${account.id}`,
+    );
+  await db.rows(sql`delete from accounts where id = ${account.id}`);
+  await forgetAttempts(write, account.email);
+  return { email: account.email, fileIds: [...fileIds, account.id] };
+}
