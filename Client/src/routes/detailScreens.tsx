@@ -40,6 +40,28 @@ import Procedures from "../screens/procedures/Procedures";
 import Requirements from "../screens/requirements/Requirements";
 import ClassProgress from "../screens/classProgress/ClassProgress";
 import CategoryEntries from "../screens/progress/CategoryEntries";
+import Evaluations from "../screens/evaluations/Evaluations";
+import NewEvaluation from "../screens/evaluations/NewEvaluation";
+import Evaluation from "../screens/evaluations/Evaluation";
+import EvaluationForms from "../screens/evaluationForms/EvaluationForms";
+import FormBuilder from "../screens/evaluationForms/FormBuilder";
+import EditEvaluationForm from "../screens/evaluationForms/EditEvaluationForm";
+import StudentPortfolio from "../screens/portfolio/StudentPortfolio";
+import PortfolioEntry from "../screens/portfolio/PortfolioEntry";
+import PortfolioForm from "../screens/portfolio/PortfolioForm";
+import EditPortfolioEntry from "../screens/portfolio/EditPortfolioEntry";
+import Clinics from "../screens/clinics/Clinics";
+import ClinicForm from "../screens/clinics/ClinicForm";
+import EditClinic from "../screens/clinics/EditClinic";
+import People from "../screens/people/People";
+import InvitePerson from "../screens/people/InvitePerson";
+import Person from "../screens/people/Person";
+import EditPerson from "../screens/people/EditPerson";
+import Profile from "../screens/profile/Profile";
+import EditProfile from "../screens/profile/EditProfile";
+import ChangeEmail from "../screens/profile/ChangeEmail";
+import DeletionRequests from "../screens/deletionRequests/DeletionRequests";
+import Licences from "../screens/licences/Licences";
 
 export const DETAIL_SCREENS: {
   [Name in DetailName]: ComponentType<ScreenProps<Name>> | null;
@@ -85,5 +107,27 @@ export const DETAIL_SCREENS: {
   ClassProgress,
   CategoryEntries,
   WalkIn: ({ params }) => <CaseForm dutyId={params.id} />,
+  Evaluations,
+  NewEvaluation,
+  Evaluation,
+  EvaluationForms,
+  NewEvaluationForm: () => <FormBuilder />,
+  EditEvaluationForm,
+  StudentPortfolio,
+  PortfolioEntry,
+  NewPortfolioEntry: () => <PortfolioForm />,
+  EditPortfolioEntry,
+  Clinics,
+  NewClinic: () => <ClinicForm />,
+  EditClinic,
+  People,
+  InvitePerson,
+  Person,
+  EditPerson,
+  Profile,
+  EditProfile,
+  ChangeEmail,
+  DeletionRequests,
+  Licences,
   Missing: null,
 };

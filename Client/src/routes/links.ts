@@ -40,9 +40,16 @@ const RECORD_SCREENS = {
   sessions: "Session",
   cases: "Case",
   entries: "Entry",
+  evaluations: "Evaluation",
+  portfolio: "PortfolioEntry",
 } as const;
 
-/** The screen for a notice's link, if it names a record. */
+const PLAIN_SCREENS: Partial<Record<string, Destination>> = {
+  profile: { name: "Profile" },
+  "deletion-requests": { name: "DeletionRequests" },
+};
+
+/** The screen for a notice's link, if it has one. */
 export function destinationOf(link: string): Destination | undefined {
   const [, kind = "", id] = link.split("/");
   return id && kind in RECORD_SCREENS
@@ -50,5 +57,5 @@ export function destinationOf(link: string): Destination | undefined {
         name: RECORD_SCREENS[kind as keyof typeof RECORD_SCREENS],
         params: { id },
       }
-    : undefined;
+    : PLAIN_SCREENS[kind];
 }

@@ -77,6 +77,28 @@ export type StackParams = {
   ChairUse: undefined;
   DaySheet: undefined;
   SchoolSettings: undefined;
+  Evaluations: undefined;
+  NewEvaluation: { studentId?: string; sessionId?: string } | undefined;
+  Evaluation: ById;
+  EvaluationForms: undefined;
+  NewEvaluationForm: undefined;
+  EditEvaluationForm: ById;
+  StudentPortfolio: ById;
+  PortfolioEntry: ById;
+  NewPortfolioEntry: undefined;
+  EditPortfolioEntry: ById;
+  Clinics: undefined;
+  NewClinic: undefined;
+  EditClinic: ById;
+  People: undefined;
+  InvitePerson: undefined;
+  Person: ById;
+  EditPerson: ById;
+  Profile: undefined;
+  EditProfile: undefined;
+  ChangeEmail: undefined;
+  DeletionRequests: undefined;
+  Licences: undefined;
   Missing: undefined;
 };
 
@@ -154,6 +176,48 @@ export const DETAILS: Record<
   ChairUse: { path: "chair-use", tab: "Planning", roles: ADMIN },
   DaySheet: { path: "day-sheet", tab: "More", roles: STAFF },
   SchoolSettings: { path: "school", tab: "Planning", roles: ADMIN },
+  Evaluations: { path: "evaluations", tab: "More", roles: ROLES },
+  NewEvaluation: { path: "evaluations/new", tab: "More", roles: ["preceptor"] },
+  Evaluation: { path: "evaluations/:id", tab: "More", roles: ROLES },
+  EvaluationForms: { path: "evaluation-forms", tab: "Planning", roles: ADMIN },
+  NewEvaluationForm: {
+    path: "evaluation-forms/new",
+    tab: "Planning",
+    roles: ADMIN,
+  },
+  EditEvaluationForm: {
+    path: "evaluation-forms/:id",
+    tab: "Planning",
+    roles: ADMIN,
+  },
+  StudentPortfolio: {
+    path: "students/:id/portfolio",
+    tab: "More",
+    roles: STAFF,
+  },
+  PortfolioEntry: { path: "portfolio/:id", tab: "More", roles: ROLES },
+  NewPortfolioEntry: { path: "portfolio/new", tab: "More", roles: STUDENT },
+  EditPortfolioEntry: {
+    path: "portfolio/:id/edit",
+    tab: "More",
+    roles: STUDENT,
+  },
+  Clinics: { path: "clinics", tab: "Planning", roles: ADMIN },
+  NewClinic: { path: "clinics/new", tab: "Planning", roles: ADMIN },
+  EditClinic: { path: "clinics/:id", tab: "Planning", roles: ADMIN },
+  People: { path: "people", tab: "Planning", roles: ADMIN },
+  InvitePerson: { path: "people/new", tab: "Planning", roles: ADMIN },
+  Person: { path: "people/:id", tab: "Planning", roles: ADMIN },
+  EditPerson: { path: "people/:id/edit", tab: "Planning", roles: ADMIN },
+  Profile: { path: "profile", tab: "More", roles: ROLES },
+  EditProfile: { path: "profile/edit", tab: "More", roles: ROLES },
+  ChangeEmail: { path: "profile/address", tab: "More", roles: ROLES },
+  DeletionRequests: {
+    path: "deletion-requests",
+    tab: "Planning",
+    roles: ADMIN,
+  },
+  Licences: { path: "licences", tab: "More", roles: ROLES },
   Missing: { path: "not-available", tab: "Home", roles: ROLES },
 };
 

@@ -20,6 +20,13 @@ const LOOKS = {
   closed: "bg-idle",
   cancelled: "bg-idle",
   withdrawn: "bg-idle",
+  draft: "bg-idle",
+  inactive: "bg-idle",
+  pending: "bg-waiting",
+  invited: "bg-waiting",
+  reviewed: "bg-done",
+  acknowledged: "bg-done",
+  rejected: "bg-refused",
 };
 
 export type Status = keyof typeof LOOKS;

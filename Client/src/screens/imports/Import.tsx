@@ -26,6 +26,7 @@ const ENDPOINTS = {
   procedures: "importProcedures",
   cases: "importCases",
   credit: "importCredit",
+  people: "importPeople",
 } as const;
 
 function Importing({ kind }: { kind: ImportKind }): ReactElement {

@@ -31,6 +31,11 @@ export default function More(): ReactElement {
             </Words>
           </View>
         </View>
+        <LinkRow
+          icon="shieldAccountOutline"
+          title={t("Profile and privacy")}
+          to={{ name: "Profile" }}
+        />
       </RowGroup>
       <RowGroup title={t("School")}>
         {!split && role === "preceptor" && (
@@ -54,6 +59,11 @@ export default function More(): ReactElement {
             to={{ name: "ClassProgress" }}
           />
         )}
+        <LinkRow
+          icon="clipboardTextOutline"
+          title={t("Evaluations")}
+          to={{ name: "Evaluations" }}
+        />
         <LinkRow
           icon="bellOutline"
           title={t("Notices")}
@@ -96,6 +106,11 @@ export default function More(): ReactElement {
           icon="lockOutline"
           title={t("Change password")}
           to={{ name: "Password" }}
+        />
+        <LinkRow
+          icon="scaleBalance"
+          title={t("Licences")}
+          to={{ name: "Licences" }}
         />
         <Row icon="logout" title={t("Sign out")} onPress={signOut} />
       </RowGroup>

@@ -43,6 +43,11 @@ export default function Planning(): ReactElement {
       </RowGroup>
       <RowGroup title={t("Curriculum")}>
         <LinkRow
+          icon="clipboardTextOutline"
+          title={t("Evaluation forms")}
+          to={{ name: "EvaluationForms" }}
+        />
+        <LinkRow
           icon="chartBoxOutline"
           title={t("Requirements")}
           to={{ name: "Requirements" }}
@@ -59,6 +64,21 @@ export default function Planning(): ReactElement {
         />
       </RowGroup>
       <RowGroup title={t("School")}>
+        <LinkRow
+          icon="hospitalBuilding"
+          title={t("Clinics")}
+          to={{ name: "Clinics" }}
+        />
+        <LinkRow
+          icon="accountGroupOutline"
+          title={t("People")}
+          to={{ name: "People" }}
+        />
+        <LinkRow
+          icon="accountOffOutline"
+          title={t("Deletion requests")}
+          to={{ name: "DeletionRequests" }}
+        />
         <LinkRow
           icon="chartBar"
           title={t("Chair use")}

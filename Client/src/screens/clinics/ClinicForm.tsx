@@ -1,0 +1,3 @@
+export default function ClinicForm(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function Clinics(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function DeletionRequests(): null {
+  return null;
+}

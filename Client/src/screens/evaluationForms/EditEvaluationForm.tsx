@@ -1,0 +1,3 @@
+export default function EditEvaluationForm(): null {
+  return null;
+}

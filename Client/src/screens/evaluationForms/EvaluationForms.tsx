@@ -1,0 +1,3 @@
+export default function EvaluationForms(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function FormBuilder(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function Evaluation(): null {
+  return null;
+}

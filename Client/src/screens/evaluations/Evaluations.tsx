@@ -1,0 +1,3 @@
+export default function Evaluations(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function NewEvaluation(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function Licences(): null {
+  return null;
+}

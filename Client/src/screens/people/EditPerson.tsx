@@ -1,0 +1,3 @@
+export default function EditPerson(): null {
+  return null;
+}

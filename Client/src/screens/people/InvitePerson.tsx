@@ -1,0 +1,3 @@
+export default function InvitePerson(): null {
+  return null;
+}

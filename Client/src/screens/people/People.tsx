@@ -1,0 +1,3 @@
+export default function People(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function Person(): null {
+  return null;
+}

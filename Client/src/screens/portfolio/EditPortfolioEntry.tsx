@@ -1,0 +1,3 @@
+export default function EditPortfolioEntry(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function PortfolioEntry(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function PortfolioForm(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function StudentPortfolio(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ChangeEmail(): null {
+  return null;
+}

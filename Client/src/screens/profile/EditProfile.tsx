@@ -1,0 +1,3 @@
+export default function EditProfile(): null {
+  return null;
+}
