@@ -1,6 +1,17 @@
 import type { ExpoConfig } from "expo/config";
+import lock from "../package-lock.json";
 import manifest from "../package.json";
+import client from "./package.json";
 import palette from "./src/provider/palette.json";
+
+const installed: Partial<Record<string, object>> = lock.packages;
+const libraries = Object.keys(client.dependencies)
+  .filter((name) => !name.startsWith("@chairtime/"))
+  .map((name) => {
+    const { version, license } = (installed[`Client/node_modules/${name}`] ??
+      installed[`node_modules/${name}`]) as Record<string, string>;
+    return { name, version, license };
+  });
 
 const config: ExpoConfig = {
   name: "Chairtime",
@@ -25,6 +36,7 @@ const config: ExpoConfig = {
     themeColor: palette.light.page,
   },
   experiments: { baseUrl: "/app" },
+  extra: { libraries },
   plugins: [
     "expo-font",
     "expo-secure-store",

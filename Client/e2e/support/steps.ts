@@ -22,7 +22,7 @@ export async function signOut(app: App): Promise<void> {
 
 export async function fillSession(
   app: App,
-  clinic: Clinic,
+  clinic: Pick<Clinic, "name">,
   preceptor: Member,
   capacity: number,
 ): Promise<void> {

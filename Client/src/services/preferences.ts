@@ -15,11 +15,18 @@ interface Preferences {
   schedule: Record<string, ScheduleFilters & { chosenOn: string }>;
   /** The chairs that a preceptor watches in a session, by user and session, latest first. */
   ownChairs: { key: string; chairs?: number[] }[];
+  /** The users who have dismissed the introduction on this device. */
+  introduced: string[];
 }
 
 export const usePreferences = create<Preferences>()(
   persist(
-    (): Preferences => ({ appearance: "system", schedule: {}, ownChairs: [] }),
+    (): Preferences => ({
+      appearance: "system",
+      schedule: {},
+      ownChairs: [],
+      introduced: [],
+    }),
     {
       name: "chairtime.preferences",
       version: 1,

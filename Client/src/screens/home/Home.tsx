@@ -19,6 +19,9 @@ import StaffWaiting from "./StaffWaiting";
 import StudentBookings from "./StudentBookings";
 import StudentWaiting from "./StudentWaiting";
 import CallRows from "./CallRows";
+import EvaluationsDue from "./EvaluationsDue";
+import Introduction from "./Introduction";
+import SetUpSteps from "./SetUpSteps";
 
 const NOTICE_ROWS = 3;
 
@@ -28,6 +31,8 @@ function Groups({ home }: { home: HomeData }): ReactElement {
   const todayGroup = (
     <>
       <CallRows calls={home.calls} />
+      <SetUpSteps setUp={home.setUp} />
+      <Introduction />
       <RowGroup title={t("Today")}>
         {today.map((session) => (
           <SessionRow key={session.id} session={session} />
@@ -59,7 +64,19 @@ function Groups({ home }: { home: HomeData }): ReactElement {
       <Columns least={330}>
         {todayGroup}
         <StaffWaiting home={home} />
-        {noticeGroup}
+        <>
+          <RowGroup title={t("Privacy")}>
+            {home.pendingDeletions > 0 && (
+              <LinkRow
+                icon="accountOffOutline"
+                title={t("deletionRequests", { count: home.pendingDeletions })}
+                to={{ name: "DeletionRequests" }}
+              />
+            )}
+          </RowGroup>
+          <EvaluationsDue home={home} />
+          {noticeGroup}
+        </>
       </Columns>
     );
   }
@@ -69,6 +86,7 @@ function Groups({ home }: { home: HomeData }): ReactElement {
         {todayGroup}
         <UploadList />
         <StudentWaiting home={home} />
+        <EvaluationsDue home={home} />
       </>
       <>
         <StudentBookings home={home} />
