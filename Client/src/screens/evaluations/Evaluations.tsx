@@ -1,3 +1,52 @@
-export default function Evaluations(): null {
-  return null;
+import type { ReactElement } from "react";
+import ActionButton from "../../components/buttons/ActionButton";
+import PagedRows from "../../components/cards/PagedRows";
+import Pane from "../../components/layout/Pane";
+import Placeholder from "../../components/states/Placeholder";
+import { useViewer } from "../../provider/viewer";
+import { usePanes } from "../../routes/panes";
+import { usePagedList } from "../../services/api/reads";
+import { t } from "../../translations/i18n";
+import EvaluationRow from "./EvaluationRow";
+
+export default function Evaluations(): ReactElement {
+  const [{ role }, { open }] = [useViewer(), usePanes()];
+  const whenEmpty = {
+    student: t("When a preceptor evaluates you, you read it here."),
+    preceptor: t("Choose a student and a form to write your first."),
+    admin: t("Preceptors write them on the forms that you build."),
+  };
+  return (
+    <Pane
+      fixed
+      title={t("Evaluations")}
+      footer={
+        role === "preceptor" && (
+          <ActionButton
+            icon="plus"
+            label={t("New evaluation")}
+            onPress={() => open({ name: "NewEvaluation" })}
+          />
+        )
+      }
+    >
+      <PagedRows
+        reading={usePagedList("listEvaluations")}
+        row={(evaluation) => <EvaluationRow evaluation={evaluation} />}
+        empty={
+          <Placeholder
+            icon="clipboardTextOutline"
+            title={t("No evaluations yet")}
+            text={whenEmpty[role]}
+            action={
+              role === "admin" && {
+                label: t("Open the forms"),
+                onPress: () => open({ name: "EvaluationForms" }),
+              }
+            }
+          />
+        }
+      />
+    </Pane>
+  );
 }
