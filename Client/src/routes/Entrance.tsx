@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import Placeholder from "../components/states/Placeholder";
 import AcceptInvitation from "../screens/signIn/AcceptInvitation";
+import ConfirmEmail from "../screens/signIn/ConfirmEmail";
 import OpenLink from "../screens/signIn/OpenLink";
 import SignIn from "../screens/signIn/SignIn";
 import { serverAddress } from "../services/api/serverAddress";
@@ -31,6 +32,10 @@ export default function Entrance(): ReactElement | null {
         token={link.token}
         onDone={dismissLink}
       />
+    );
+  if (link?.kind === "email")
+    return (
+      <ConfirmEmail key={link.token} token={link.token} onDone={dismissLink} />
     );
   if (link)
     return (
