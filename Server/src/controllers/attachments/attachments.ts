@@ -116,15 +116,13 @@ export async function addAttachment(
     ownerType === "case"
       ? { caseId: ownerId, entryId }
       : { portfolioEntryId: ownerId };
-  await write.db
-    .insert(attachments)
-    .values({
-      ...photo,
-      ...owner,
-      schoolId: write.school.id,
-      uploaderId: write.actor.id,
-      caption: caption || null,
-    });
+  await write.db.insert(attachments).values({
+    ...photo,
+    ...owner,
+    schoolId: write.school.id,
+    uploaderId: write.actor.id,
+    caption: caption || null,
+  });
   return photo.id;
 }
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, type Input } from "@chairtime/contract";
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 import type { Services } from "../../config/services";
 import type { Caller } from "../../middleware/authenticate";
 import { inTransaction, stamp } from "../../middleware/transaction";
@@ -78,8 +78,12 @@ export function confirmEmail(
       .update(accounts)
       .set({ email: change.email })
       .where(eq(accounts.id, change.accountId));
+    // Both kinds of link sign in, and they lie in the old mailbox.
     await db
       .delete(magicLinks)
       .where(eq(magicLinks.accountId, change.accountId));
+    await db.rows(
+      sql`delete from invitations where user_id in (select id from users where account_id = ${change.accountId})`,
+    );
   });
 }

@@ -50,21 +50,35 @@ export async function erasePerson(
     ...write.notices.filter((notice) => notice.userId !== userId),
   );
 
-  // An account that another school also knows is that school's to remove.
-  const fileIds = [userId, ...photos.map(({ id }) => id)];
-  if (
-    (
-      await db.rows(
-        sql`select from users where account_id = ${account.id} limit 1`,
-      )
-    ).length > 0
-  )
-    return { email: account.email, fileIds };
+  const ownFiles = [userId, ...photos.map(({ id }) => id)];
+  const accountGone = await eraseAccount(write, account);
+  return {
+    email: account.email,
+    fileIds: accountGone ? [...ownFiles, account.id] : ownFiles,
+  };
+}
+
+/** An address that another school also knows is that school's to remove. The credentials stay only if they are in use there. */
+async function eraseAccount(
+  write: Write,
+  account: { id: string; email: string },
+): Promise<boolean> {
+  const { db } = write;
+  const elsewhere = await db.rows<{ inUse: boolean }>(
+    sql`select active and joined_at is not null as "inUse" from users where account_id = ${account.id}`,
+  );
+  if (elsewhere.some(({ inUse }) => inUse)) return false;
+
   for (const table of ["sign_ins", "magic_links", "email_changes"])
     await db.rows(
       sql`delete from ${sql.raw(table)} where account_id = ${account.id}`,
     );
-  await db.rows(sql`delete from accounts where id = ${account.id}`);
   await forgetAttempts(write, account.email);
-  return { email: account.email, fileIds: [...fileIds, account.id] };
+  const unknown = elsewhere.length === 0;
+  await db.rows(
+    unknown
+      ? sql`delete from accounts where id = ${account.id}`
+      : sql`update accounts set password_hash = null where id = ${account.id}`,
+  );
+  return unknown;
 }
