@@ -24,12 +24,17 @@ const EXPECTED = `
   verifyMagicLink      401 401 401 401 401 401 401 401 401
   acceptInvitation     401 401 401 401 401 401 401 401 401
   setPassword          ok  ok  ok  ok  ok  ok  ok  ok  401
+  changeEmail          ok  ok  ok  ok  ok  ok  ok  ok  401
+  confirmEmail         401 401 401 401 401 401 401 401 401
   logout               ok  ok  ok  ok  ok  ok  ok  ok  401
   getMe                ok  ok  ok  ok  ok  ok  ok  ok  401
   editMe               ok  ok  ok  ok  ok  ok  ok  ok  401
   listUsers            ok  ok  ok  ok  ok  ok  ok  ok  401
   getUser              ok  404 ok  ok  ok  404 404 404 401
   inviteUser           403 403 403 403 ok  403 403 ok  401
+  editUser             403 403 403 403 ok  403 403 404 401
+  getCommitments       403 403 403 403 ok  403 403 404 401
+  reactivateUser       403 403 403 403 ok  403 403 404 401
   resendInvitation     403 403 403 403 ok  403 403 404 401
   deactivateUser       403 403 403 403 ok  403 403 404 401
   getSchool            ok  ok  ok  ok  ok  ok  ok  ok  401
@@ -115,6 +120,7 @@ const EXPECTED = `
   removeAttachment     ok  404 ok  404 ok  404 404 404 401
   importProcedures     403 403 403 403 ok  403 403 ok  401
   importCases          403 403 403 403 ok  403 403 422 401
+  importPeople         403 403 403 403 ok  403 403 ok  401
   importCredit         403 403 403 403 ok  403 403 422 401
   listEntries          ok  ok  ok  ok  ok  ok  ok  ok  401
   getEntry             ok  404 ok  404 ok  404 404 404 401
@@ -137,6 +143,28 @@ const EXPECTED = `
   exportProcedureLog   ok  404 ok  ok  ok  404 404 404 401
   getClassGrid         403 403 ok  ok  ok  403 ok  ok  401
   exportClassGrid      403 403 ok  ok  ok  403 ok  ok  401
+  listForms            403 403 ok  ok  ok  403 ok  ok  401
+  getForm              403 403 ok  ok  ok  403 404 404 401
+  createForm           403 403 403 403 ok  403 403 ok  401
+  editForm             403 403 403 403 ok  403 403 404 401
+  listEvaluations      ok  ok  ok  ok  ok  ok  ok  ok  401
+  getEvaluation        ok  404 ok  404 ok  404 404 404 401
+  createEvaluation     403 403 ok  ok  403 403 404 403 401
+  editEvaluation       403 403 ok  404 403 403 404 403 401
+  deleteEvaluation     403 403 ok  404 403 403 404 403 401
+  submitEvaluation     403 403 ok  404 403 403 404 403 401
+  acknowledgeEvaluation ok  404 403 403 403 404 403 403 401
+  listPortfolio        ok  ok  ok  ok  403 ok  ok  403 401
+  getPortfolioEntry    ok  404 ok  ok  403 404 404 403 401
+  createPortfolioEntry ok  404 403 403 403 404 403 403 401
+  editPortfolioEntry   ok  404 403 403 403 404 403 403 401
+  deletePortfolioEntry ok  404 403 403 403 404 403 403 401
+  submitPortfolioEntry ok  404 403 403 403 404 403 403 401
+  reviewPortfolioEntry 403 403 ok  ok  403 403 404 403 401
+  listDeletionRequests ok  ok  ok  ok  ok  ok  ok  ok  401
+  requestDeletion      ok  ok  ok  ok  ok  ok  ok  ok  401
+  completeDeletion     403 403 403 403 ok  403 403 404 401
+  rejectDeletion       403 403 403 403 ok  403 403 404 401
   getHome              ok  ok  ok  ok  ok  ok  ok  ok  401
   getQueue             403 403 ok  ok  ok  403 ok  ok  401
   listNotices          ok  ok  ok  ok  ok  ok  ok  ok  401
@@ -235,6 +263,10 @@ test.for(Object.keys(endpoints))(
           "editStep",
           "leaveWaitlist",
           "removeTimeAway",
+          "getEvaluation",
+          "editEvaluation",
+          "editPortfolioEntry",
+          "rejectDeletion",
         ].map((read) => home.inputs[read].id),
       ].join("|"),
     );

@@ -12,6 +12,7 @@ test("every list, read one item at a time, gives the same items as one page", as
   await people.admin.importProcedures(inputs.importProcedures);
   const readers = {
     listNotices: people.owner,
+    listPortfolio: people.owner,
     listSavedComments: people.supervisor,
   };
   for (const [name, { query }] of Object.entries(endpoints)) {

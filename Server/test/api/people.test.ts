@@ -1,4 +1,13 @@
-import { expect, idsOf, newAddress, test } from "../support/harness";
+import {
+  addSchool,
+  csv,
+  expect,
+  idsOf,
+  newAddress,
+  ref,
+  test,
+  tokenIn,
+} from "../support/harness";
 
 test("a student lists only preceptors and themselves, and contact details go to the person and administrators", async ({
   admin,
@@ -66,4 +75,175 @@ test("deactivating a student cancels their future bookings, and nobody can book 
   await expect(
     admin.requestBooking({ sessionId: session.id, caseId: ana.case.id }),
   ).toBeRefused("student_inactive", "caseId");
+});
+
+test("a new role counts at once, and ends a former student's future bookings", async ({
+  admin,
+  ana,
+  session,
+}) => {
+  const { id } = await ana.book(session);
+  const before = await admin.getUser({ id: ana.id });
+  await admin.editUser({ ...ref(before), cohortYear: 2029 });
+  expect(await admin.getBooking({ id })).toMatchObject({ status: "requested" });
+  await expect(
+    admin.editUser({ ...ref(before), role: "preceptor" }),
+  ).toBeRefused("stale_version");
+  await admin.editUser({
+    ...ref(await ana.getMe()),
+    role: "preceptor",
+    cohortYear: null,
+  });
+  expect(await ana.getMe()).toMatchObject({
+    role: "preceptor",
+    cohortYear: null,
+  });
+  expect(await admin.getBooking({ id })).toMatchObject({ status: "cancelled" });
+});
+
+test("the last administrator cannot be demoted", async ({ admin }) => {
+  await expect(
+    admin.editUser({ ...ref(await admin.getMe()), role: "preceptor" }),
+  ).toBeRefused("last_admin", "role");
+});
+
+test("commitments are a person's active cases and coming sessions", async ({
+  school,
+  admin,
+  preceptor,
+  ana,
+  session,
+  clock,
+}) => {
+  await school.supervise(ana.case);
+  await admin.closeCase({ id: (await school.addCase(ana)).id });
+  await school.addSession({ day: "2027-03-02" });
+  await admin.cancelSession({
+    id: (await school.addSession({ day: "2027-03-11" })).id,
+  });
+  clock.set("2027-03-03 08:00");
+  const listsOf = async ({ id }) =>
+    Object.values(await admin.getCommitments({ id })).map(idsOf);
+  expect(await listsOf(ana)).toEqual([[ana.case.id], [], []]);
+  expect(await listsOf(preceptor)).toEqual([[], [ana.case.id], [session.id]]);
+});
+
+test("someone reactivated can sign in again, but not with an old token", async ({
+  server,
+  admin,
+  ana,
+}) => {
+  const password = "a long password";
+  await ana.setPassword({ password });
+  await expect(admin.reactivateUser({ id: ana.id })).toBeRefused(
+    "already_active",
+  );
+  await admin.deactivateUser({ id: ana.id });
+  await admin.reactivateUser({ id: ana.id });
+  await expect(ana.getMe()).toBeRefused("signed_out");
+  expect(
+    (await server.guest.login({ email: ana.email, password })).user,
+  ).toMatchObject({ id: ana.id, active: true });
+});
+
+test("someone who has joined another school meanwhile is invited afresh", async ({
+  server,
+  admin,
+  ana,
+}) => {
+  await admin.deactivateUser({ id: ana.id });
+  const other = await addSchool(server);
+  await other.admin.inviteUser({
+    email: ana.email,
+    fullName: "Ana",
+    role: "student",
+  });
+  await server.guest.acceptInvitation({
+    token: tokenIn((await ana.mail()).at(-1).link),
+    password: "a long password",
+  });
+  expect(await admin.reactivateUser({ id: ana.id })).toMatchObject({
+    active: true,
+    invitationPending: true,
+  });
+  expect(await ana.mail()).toHaveLength(2);
+});
+
+test("a roster invites each new address once, and leaves known people as they are", async ({
+  server,
+  admin,
+  ana,
+}) => {
+  const [student, teacher] = [newAddress(), newAddress()];
+  const file = csv(
+    "Surname,Given name,Email Address,Role,Class",
+    `Åberg,Liv, ${student.toUpperCase()} ,Student,Class of 2030`,
+    `Diaz,Rui,${teacher},Faculty,`,
+    `Other,Name,${ana.email},Administrator,`,
+  );
+  expect(await admin.importPeople({ file, preview: "true" })).toMatchObject({
+    created: 2,
+    unchanged: 1,
+  });
+  expect(await server.mailTo(student)).toEqual([]);
+  await admin.importPeople({ file });
+  expect(await admin.importPeople({ file })).toMatchObject({
+    created: 0,
+    unchanged: 3,
+  });
+  const [invitation, ...more] = await server.mailTo(student);
+  expect(more).toEqual([]);
+  expect(
+    (
+      await server.guest.acceptInvitation({
+        token: tokenIn(invitation.link),
+        password: "a long password",
+      })
+    ).user,
+  ).toMatchObject({ fullName: "Liv Åberg", role: "student", cohortYear: 2030 });
+  expect((await admin.listUsers({ q: "Diaz" })).items).toMatchObject([
+    { role: "preceptor", invitationPending: true },
+  ]);
+  expect(await ana.getMe()).toMatchObject({
+    fullName: "Ana Moreno",
+    role: "student",
+  });
+});
+
+test("a roster with faults names each line, and invites nobody", async ({
+  admin,
+}) => {
+  const email = newAddress();
+  const file = csv(
+    "Name,E-mail,Role,Class of",
+    `Liv One,${email},student,`,
+    `Liv Two,${email.toUpperCase()},student,`,
+    "Liv Three,nowhere,student,",
+    `Liv Four,${newAddress()},dean,`,
+    `,${newAddress()},student,`,
+    `Liv Six,${newAddress()},student,soon`,
+  );
+  expect(
+    (await admin.importPeople({ file, preview: "true" })).errors.map(
+      ({ line, column }) => `${line} ${column}`,
+    ),
+  ).toEqual(["3 E-mail", "4 E-mail", "5 Role", "6 Name", "7 Class of"]);
+  await expect(admin.importPeople({ file })).toBeRefused("rows_invalid");
+  expect((await admin.listUsers({ q: "Liv" })).items).toEqual([]);
+});
+
+test("Home shows an administrator what the school has so far", async ({
+  school,
+  admin,
+  preceptor,
+}) => {
+  expect((await admin.getHome()).setUp).toEqual({
+    clinic: true,
+    term: true,
+    people: true,
+    sessions: false,
+  });
+  await school.addSession();
+  expect((await admin.getHome()).setUp.sessions).toBe(true);
+  expect((await preceptor.getHome()).setUp).toBeNull();
 });

@@ -18,7 +18,7 @@ test("the queue holds what waits for this preceptor, oldest first", async ({
     [requests, entries, [ben.case, ana.case]].map(idsOf),
   );
   expect(Object.values(await otherPreceptor.getQueue())).toEqual(
-    Array(4).fill({ count: 0, items: [] }),
+    Array(5).fill({ count: 0, items: [] }),
   );
 });
 

@@ -1,6 +1,6 @@
 import { dbOn } from "../../src/config/database";
 import { csv, plainPicture } from "./files";
-import { addSchool, newAddress, PLAN, ref } from "./school";
+import { addSchool, FORM, newAddress, PLAN, ref, REFLECTION } from "./school";
 import { at } from "./server";
 
 /**
@@ -94,6 +94,30 @@ export async function addBusySchool(server) {
   const sparePhoto = await owner.addAttachment(photoFields);
   const withPhotos = await owner.getEntry({ id: submitted.id });
   const comment = await supervisor.saveComment({ text: "Well done" });
+  const form = await admin.createForm(FORM);
+  const marks = {
+    scores: { technique: 4, asepsis: 1 },
+    comment: "Steady",
+    sessionId: session.id,
+  };
+  const evaluationFields = { ...marks, formId: form.id, studentId: owner.id };
+  const evaluationDraft = await supervisor.createEvaluation(evaluationFields);
+  const evaluation = await supervisor.submitEvaluation(
+    await supervisor.createEvaluation(evaluationFields),
+  );
+  const reflection = {
+    ...REFLECTION,
+    linkedCaseId: of.id,
+    linkedEvaluationId: evaluation.id,
+  };
+  const portfolioDraft = await owner.createPortfolioEntry(reflection);
+  const portfolioEntry = await owner.submitPortfolioEntry(
+    await owner.createPortfolioEntry(REFLECTION),
+  );
+  const deletion = await third.requestDeletion();
+  const departed = await admin.deactivateUser({
+    id: (await school.addPerson("student")).id,
+  });
   const [notice] = (await owner.listNotices()).items;
 
   const { termId, firstDate, lastDate, ...pattern } =
@@ -137,6 +161,8 @@ export async function addBusySchool(server) {
     verifyMagicLink: { email: owner.email, code: "123456" },
     acceptInvitation: { token: "unknown", password: "a long password" },
     setPassword: { password: "a long password" },
+    changeEmail: { email: newAddress(), currentPassword: "a long password" },
+    confirmEmail: { token: "unknown" },
     editMe: { version: 2, fullName: "New Name", phone: "(212) 555-0142" },
     listUsers: {
       q: "Person",
@@ -151,6 +177,14 @@ export async function addBusySchool(server) {
       role: "student",
       cohortYear: 2028,
     },
+    editUser: {
+      ...ref(await classmate.getMe()),
+      fullName: "New Name",
+      role: "preceptor",
+      cohortYear: 2029,
+    },
+    getCommitments: id(owner),
+    reactivateUser: id(departed),
     resendInvitation: id(invited),
     deactivateUser: id(third),
     editSchool: {
@@ -271,6 +305,9 @@ export async function addBusySchool(server) {
         `NEW-2,${owner.email},Restorative,Ache`,
       ),
     },
+    importPeople: {
+      file: csv("Name,E-mail,Role", `Pat Lee,${newAddress()},Student`),
+    },
     importCredit: {
       file: csv("Student,Category,Count", `${owner.email},Restorative,2`),
     },
@@ -324,6 +361,26 @@ export async function addBusySchool(server) {
     withdrawEntry: id(submitted),
     addAddendum: { ...id(approved), text: "Correction" },
     getProgress: id(owner),
+    getForm: id(form),
+    createForm: { ...FORM, active: true },
+    editForm: { ...ref(form), ...FORM, active: false },
+    listEvaluations: { studentId: owner.id },
+    getEvaluation: id(evaluation),
+    createEvaluation: evaluationFields,
+    editEvaluation: { ...ref(evaluationDraft), ...marks },
+    deleteEvaluation: id(evaluationDraft),
+    submitEvaluation: id(evaluationDraft),
+    acknowledgeEvaluation: id(evaluation),
+    listPortfolio: { studentId: owner.id },
+    getPortfolioEntry: id(portfolioEntry),
+    createPortfolioEntry: reflection,
+    editPortfolioEntry: { ...ref(portfolioDraft), ...reflection },
+    deletePortfolioEntry: id(portfolioDraft),
+    submitPortfolioEntry: id(portfolioDraft),
+    reviewPortfolioEntry: { ...id(portfolioEntry), feedback: "Honest" },
+    listDeletionRequests: { userId: third.id },
+    completeDeletion: id(deletion),
+    rejectDeletion: { ...id(deletion), reason: "Still enrolled" },
     readNotice: id(notice),
     getChairUse: period,
     exportChairUse: period,

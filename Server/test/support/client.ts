@@ -64,7 +64,7 @@ function multipart({ file, ...fields }) {
   );
 }
 
-/** `input.id` fills the path; the rest is the query of a GET or an import, and the body of anything else. */
+/** `input.id` fills the path, if that takes one; the rest is the query of a GET or an import, and the body of anything else. */
 export function requestFor(name, { id, ...rest } = {}, headers = {}) {
   const { method, path } = splitRoute(endpoints[name]);
   const url = path.replace(":id", id);
@@ -87,7 +87,7 @@ export function requestFor(name, { id, ...rest } = {}, headers = {}) {
       method,
       url,
       headers: { "content-type": "application/json", ...headers },
-      body: JSON.stringify(rest),
+      body: JSON.stringify(url === path ? { id, ...rest } : rest),
     };
   return { method, url: `${url}?${new URLSearchParams(given)}`, headers };
 }

@@ -31,6 +31,8 @@ export async function expectWorkForEveryone(people) {
     if (role !== "student")
       expect(requests.count, `${role}'s requests`).toBeGreaterThan(0);
   }
+  expect((await people.student.getHome()).evaluations.count).toBe(1);
+  expect((await people.preceptor.getHome()).portfolios.count).toBe(1);
 }
 
 export async function addSampleAt(server, wallTime) {

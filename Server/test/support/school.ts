@@ -14,6 +14,24 @@ export const PLAN = [
     category: "Endodontics",
   },
 ];
+export const FORM = {
+  title: "Daily evaluation",
+  criteria: [
+    {
+      key: "technique",
+      label: "Technique",
+      scale: "five_point",
+      required: true,
+    },
+    { key: "asepsis", label: "Asepsis", scale: "pass_fail", required: true },
+    { key: "rapport", label: "Rapport", scale: "five_point", required: false },
+  ],
+};
+export const REFLECTION = {
+  title: "My first crown",
+  body: "I cut the margin too deep",
+  competency: "Prosthodontics",
+};
 
 let serial = 0;
 

@@ -1,4 +1,4 @@
-import { mkdtemp, readFile, rm } from "node:fs/promises";
+import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { schoolInstant } from "@chairtime/contract";
@@ -86,6 +86,11 @@ export async function openServer() {
       );
       return JSON.stringify(rows);
     },
+    /** The paths of this photo's files. */
+    filesOf: async ({ id }) =>
+      (await readdir(dataDir, { recursive: true })).filter((path) =>
+        path.includes(id),
+      ),
     async close() {
       await app.close();
       await services.close();
