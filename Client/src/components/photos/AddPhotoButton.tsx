@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import type { PhotoTarget } from "../../services/photos/photoOwner";
 import type { PickedPhoto } from "../../services/photos/pickPhotos";
 import { startUploads } from "../../services/photos/uploads";
 import { t } from "../../translations/i18n";
@@ -6,17 +7,11 @@ import ActionButton from "../buttons/ActionButton";
 import Sheet from "../dialogs/Sheet";
 import PhotoPicker from "./PhotoPicker";
 
-export default function AddPhotoButton({
-  caseId,
-  entryId,
-}: {
-  caseId: string;
-  entryId?: string;
-}): ReactElement {
+export default function AddPhotoButton(target: PhotoTarget): ReactElement {
   const [open, setOpen] = useState(false);
   const [photos, setPhotos] = useState<PickedPhoto[]>([]);
   const upload = (): void => {
-    startUploads(photos, { caseId, entryId });
+    startUploads(photos, target);
     setPhotos([]);
     setOpen(false);
   };

@@ -96,9 +96,9 @@ export default function PhotoViewer({
               text={[
                 photo.entryId &&
                   t("It belongs to an entry, which may already be signed."),
-                t(
-                  "It is deleted for good. The case's timeline records who removed it.",
-                ),
+                t("It is deleted for good."),
+                photo.ownerType === "case" &&
+                  t("The case's timeline records who removed it."),
               ]
                 .filter(Boolean)
                 .join(" ")}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import type { PhotoOwner } from "../../services/photos/photoOwner";
 import {
   discardUpload,
   retryUpload,
@@ -11,14 +12,17 @@ import ButtonRow from "../layout/ButtonRow";
 import Callout from "../states/Callout";
 import Words from "../text/Words";
 
-/** The photos that are on their way, or failed to get there. Without `caseId`, those of every case. */
+/** The photos that are on their way, or failed to get there. Without `owner` or `caseId`, all of them. */
 export default function UploadList({
+  owner,
   caseId,
 }: {
+  owner?: PhotoOwner;
   caseId?: string;
 }): ReactElement {
+  const ownerId = owner?.id ?? caseId;
   const uploads = useUploads((state) => state.uploads).filter(
-    (upload) => !caseId || upload.caseId === caseId,
+    (upload) => !ownerId || upload.owner.id === ownerId,
   );
   return (
     <>

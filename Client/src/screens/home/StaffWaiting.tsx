@@ -19,6 +19,7 @@ const NONE = { count: 0, items: [] };
 const EMPTY_QUEUE = {
   requests: NONE,
   entries: NONE,
+  portfolios: NONE,
   proposals: NONE,
   cases: NONE,
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import Figure from "../../components/cards/Figure";
 import Panel from "../../components/cards/Panel";
@@ -16,8 +16,11 @@ const RECENT_ENTRIES = 10;
 
 export default function ProgressReport({
   studentId,
+  portfolio,
 }: {
   studentId: string;
+  /** Goes below the competency chart. */
+  portfolio?: ReactNode;
 }): ReactElement {
   const progress = useRead("getProgress", { id: studentId });
   const recent =
@@ -67,6 +70,7 @@ export default function ProgressReport({
                   )
                 }
               />
+              {portfolio}
             </>
             {recent.length > 0 && (
               <RowGroup title={t("Latest entries")}>

@@ -27,6 +27,12 @@ function describe(
         title: workName(item.entry),
         subtitle: dots(t("Entry"), item.entry.studentName, item.entry.caseCode),
       };
+    case "portfolio":
+      return {
+        icon: "folderAccountOutline",
+        title: item.entry.title,
+        subtitle: dots(t("Portfolio"), item.entry.studentName),
+      };
     case "proposal":
       return {
         icon: "plus",

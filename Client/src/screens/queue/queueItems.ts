@@ -1,6 +1,7 @@
 import type {
   Booking,
   EntrySummary,
+  PortfolioEntry,
   Queue,
   WaitingCase,
 } from "@chairtime/contract";
@@ -9,6 +10,7 @@ import type { Destination } from "../../routes/screenMap";
 type Kinded =
   | { kind: "request"; booking: Booking }
   | { kind: "entry"; entry: EntrySummary }
+  | { kind: "portfolio"; entry: PortfolioEntry }
   | { kind: "proposal" | "case"; summary: WaitingCase };
 
 export type QueueItem = Kinded & { id: string; since: string; to: Destination };
@@ -17,6 +19,7 @@ export type QueueItem = Kinded & { id: string; since: string; to: Destination };
 export function queueItems({
   requests,
   entries,
+  portfolios,
   proposals,
   cases,
 }: Queue): QueueItem[] {
@@ -44,6 +47,13 @@ export function queueItems({
       since: entry.submittedAt,
       to: { name: "Entry", params: { id: entry.id } },
     })),
+    ...portfolios.items.map((entry): QueueItem => ({
+      kind: "portfolio",
+      entry,
+      id: entry.id,
+      since: entry.updatedAt,
+      to: { name: "PortfolioEntry", params: { id: entry.id } },
+    })),
     ...proposals.items.map(ofCase("proposal")),
     ...cases.items.map(ofCase("case")),
   ].sort((one, other) => Date.parse(one.since) - Date.parse(other.since));
@@ -52,8 +62,15 @@ export function queueItems({
 export function queueCount({
   requests,
   entries,
+  portfolios,
   proposals,
   cases,
 }: Queue): number {
-  return requests.count + entries.count + proposals.count + cases.count;
+  return (
+    requests.count +
+    entries.count +
+    portfolios.count +
+    proposals.count +
+    cases.count
+  );
 }

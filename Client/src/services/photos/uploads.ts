@@ -2,10 +2,11 @@ import { create } from "zustand";
 import { ApiError } from "../api/apiError";
 import { sendWrite } from "../api/useWrite";
 import { useSignIn } from "../signIn";
+import { ownerOf, type PhotoOwner, type PhotoTarget } from "./photoOwner";
 import type { PickedPhoto } from "./pickPhotos";
 
 export interface PhotoUpload extends PickedPhoto {
-  caseId: string;
+  owner: PhotoOwner;
   entryId?: string;
   share: number;
   failure?: string;
@@ -42,12 +43,12 @@ export function discardUpload(key: string): void {
 async function send(key: string): Promise<void> {
   const upload = useUploads.getState().uploads.find((each) => each.key === key);
   if (!upload) return;
-  const { caseId, entryId, caption, file } = upload;
+  const { owner, entryId, caption, file } = upload;
   try {
     await sendWrite(
       "addAttachment",
       {
-        body: { ownerType: "case", ownerId: caseId, entryId, caption },
+        body: { ownerType: owner.type, ownerId: owner.id, entryId, caption },
         file,
         onProgress: (share) => update(key, { share }),
       },
@@ -70,14 +71,12 @@ export function retryUpload(key: string): void {
   inTurn = inTurn.then(() => send(key));
 }
 
-export function startUploads(
-  photos: PickedPhoto[],
-  owner: Pick<PhotoUpload, "caseId" | "entryId">,
-): void {
+export function startUploads(photos: PickedPhoto[], target: PhotoTarget): void {
+  const [owner, { entryId }] = [ownerOf(target), target];
   useUploads.setState(({ uploads }) => ({
     uploads: [
       ...uploads,
-      ...photos.map((photo) => ({ ...photo, ...owner, share: 0 })),
+      ...photos.map((photo) => ({ ...photo, owner, entryId, share: 0 })),
     ],
   }));
   for (const { key } of photos) retryUpload(key);
