@@ -28,6 +28,12 @@ test("the queue opens its next item by itself, and approves a selection", async 
     await student.api("requestBooking", {
       body: { sessionId: id, caseId: other.id },
     });
+  // The sample school's portfolio entry waits for every preceptor.
+  for (const { id } of (await preceptor.api("getQueue", {})).portfolios.items)
+    await preceptor.api("reviewPortfolioEntry", {
+      id,
+      body: { feedback: "Well seen." },
+    });
   const app = await open(preceptor, "queue");
   await expect(app.tab("Queue", 4)).toBeVisible();
   await expect(app.button(`Open case ${patientCase.caseCode}`)).toBeVisible();
