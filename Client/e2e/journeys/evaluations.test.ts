@@ -124,7 +124,6 @@ test("a draft stays private until it is submitted, and then the student acknowle
   await writer.tap("Back");
   await expect(writer.row(title, "Submitted")).toBeVisible();
 
-  await reader.visit("evaluations");
   await reader.row(title).click();
   await expect(reader.text("3 of 5")).toBeVisible();
   await expect(reader.text("Check the margins.")).toBeVisible();

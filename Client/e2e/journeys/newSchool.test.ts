@@ -20,7 +20,7 @@ const LEARNER = {
   email: "omar@lakeside.example",
 } as Member;
 
-test("a new school reaches its first approved booking with only the app and its mail", async ({
+test("1. Administrator sets up a school, which reaches its first approved booking with only the app and its mail", async ({
   open,
 }) => {
   const DATA_DIR = await mkdtemp(join(tmpdir(), "chairtime-journey-"));
@@ -52,9 +52,15 @@ test("a new school reaches its first approved booking with only the app and its 
   // The server took a free port after the link was printed.
   const admin = await accept(founding.pathname + founding.hash);
   await admin.tap("Add a clinic");
-  await admin.fill({ Name: "Main Clinic", Chairs: "12" });
+  await admin.fill({ Name: "Clinic A", Chairs: "20" });
   await admin.tap("Save clinic");
   await expect(admin.row("Add a clinic", "Done")).toBeVisible();
+  await admin.visit("clinics");
+  await expect(admin.row("Clinic A", "20 chairs")).toBeVisible();
+  await admin.tab("Schedule").click();
+  await admin.row("All clinics").click();
+  await expect(admin.dialog.option("Clinic A")).toBeVisible();
+  await admin.visit("");
 
   await admin.tap("Add a term");
   await admin.fill({
@@ -73,7 +79,7 @@ test("a new school reaches its first approved booking with only the app and its 
     await admin.row("Invite preceptors and students").click();
     await admin.button("Invite").first().click();
     await admin.fill({ "Full name": fullName, "E-mail": email });
-    await admin.option(role).last().click();
+    await admin.choose("Role", role);
     if (role === "Student")
       await admin.fill({ "Cohort year": String(COHORT_YEAR) });
     await admin.tap("Send invitation");
@@ -84,16 +90,16 @@ test("a new school reaches its first approved booking with only the app and its 
 
   await admin.tab("Schedule").click();
   await admin.tap("New session");
-  await steps.fillSession(admin, { name: "Main Clinic" }, TEACHER, 4);
+  await steps.fillSession(admin, { name: "Clinic A" }, TEACHER, 4);
   await admin.tap("Save session");
-  await admin.heading("Main Clinic").waitFor();
+  await admin.heading("Clinic A").waitFor();
   await steps.createCase(admin, "P-1", LEARNER, TEACHER);
   await admin.visit("");
   await admin.heading("Today").waitFor();
   await expect(admin.heading("Set up your school")).not.toBeVisible();
 
   await student.visit(`schedule?date=${MONDAY}`);
-  await student.row("Main Clinic", "4 free").click();
+  await student.row("Clinic A", "4 free").click();
   await student.tap("Request next free chair");
   await preceptor.row(formatDay(MONDAY), "asks for a chair").click();
   await preceptor.tap(`Approve ${LEARNER.fullName}`);

@@ -193,7 +193,7 @@ export const DETAILS: Record<
   StudentPortfolio: {
     path: "students/:id/portfolio",
     tab: "More",
-    roles: STAFF,
+    roles: ["preceptor"],
   },
   PortfolioEntry: { path: "portfolio/:id", tab: "More", roles: ROLES },
   NewPortfolioEntry: { path: "portfolio/new", tab: "More", roles: STUDENT },

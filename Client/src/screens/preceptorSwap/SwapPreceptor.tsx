@@ -53,6 +53,7 @@ export default function SwapPreceptor(): ReactElement {
         name="fromId"
         label={t("Who is away")}
         role="preceptor"
+        formerToo
         required
       />
       <PeopleField

@@ -25,6 +25,11 @@ const PERSONAL = [
   "getProgress",
   "listTimeAway",
   "getDaySheet",
+  "listEvaluations",
+  "getEvaluation",
+  "listPortfolio",
+  "getPortfolioEntry",
+  "listDeletionRequests",
 ];
 
 export const useLive = create(() => ({ connected: false }));
