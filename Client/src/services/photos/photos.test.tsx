@@ -114,15 +114,20 @@ test("a photo goes by the system's uploader, shows why it failed, and arrives on
     .mockImplementationOnce(send as never);
   const caption = `Model ${crypto.randomUUID()}`;
   const id = await openPicker();
-  await press("Library");
-  fireEvent.changeText(
-    await screen.findByLabelText("Caption of photo 1"),
-    caption,
-  );
-  await press("Upload 1 photo");
+  async function upload(): Promise<void> {
+    await press("Library");
+    fireEvent.changeText(
+      await screen.findByLabelText("Caption of photo 1"),
+      caption,
+    );
+    await press("Upload 1 photo");
+  }
+  await upload();
 
   await screen.findByText(/model.png was not added.*JPEG/);
-  await press("Try again");
+  await press("Discard");
+  await press("Add photo");
+  await upload();
   await screen.findByText(/model.png was not added.*cannot be reached/);
   await press("Try again");
   await waitFor(() => expect(start).toHaveBeenCalledTimes(3));
