@@ -37,6 +37,8 @@ test("an entry is submitted, reviewed from the queue, and its feedback read", as
   await staff.tap("Mark reviewed");
   await expect(staff.alert("Write your feedback.")).toBeVisible();
   await staff.fill({ Feedback: "An honest account." });
+  await staff.tap("Close");
+  await staff.dialog.tap("Keep editing");
   await staff.tap("Mark reviewed");
   await expect(staff.announcement("Entry reviewed")).toBeVisible();
   await expect(staff.row(title)).not.toBeVisible();

@@ -73,6 +73,7 @@ test("7. Required criteria on submit", async ({
 
   await score(app, "Asepsis", "Fail");
   await app.tap("Submit");
+  await app.dialog.tap("Submit now");
   await expect(app.announcement("Evaluation submitted")).toBeVisible();
   await expect(app.text(/Asepsis\s*Fail/)).toBeVisible();
 });
@@ -120,6 +121,7 @@ test("a draft stays private until it is submitted, and then the student acknowle
   await score(writer, "Asepsis", "Pass");
   await writer.fill({ "Comment (optional)": "Check the margins." });
   await writer.tap("Submit");
+  await writer.dialog.tap("Submit now");
   await expect(writer.announcement("Evaluation submitted")).toBeVisible();
   await writer.tap("Back");
   await expect(writer.row(title, "Submitted")).toBeVisible();
@@ -144,11 +146,13 @@ test("a submission that fails leaves one draft, which can be submitted again", a
   await score(app, "Asepsis", "Pass");
   await app.page.route("**/submit", (route) => route.abort());
   await app.tap("Submit");
+  await app.dialog.tap("Submit now");
   await expect(app.text("Your draft is saved")).toBeVisible();
   await expect(app.button("Delete draft")).toBeVisible();
 
   await app.page.unroute("**/submit");
   await app.tap("Submit");
+  await app.dialog.tap("Submit now");
   await expect(app.announcement("Evaluation submitted")).toBeVisible();
   expect((await preceptor.api("listEvaluations", {})).items).toHaveLength(1);
 });

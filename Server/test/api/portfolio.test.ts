@@ -112,6 +112,7 @@ test("nobody reviews their own entry after a change of role", async ({
   draft,
 }) => {
   await ana.submitPortfolioEntry(draft);
+  await admin.closeCase({ id: ana.case.id });
   await admin.editUser({ ...ref(await ana.getMe()), role: "preceptor" });
   expect((await ana.getQueue()).portfolios.count).toBe(0);
   await expect(

@@ -180,7 +180,7 @@ export async function addBusySchool(server) {
     editUser: {
       ...ref(await classmate.getMe()),
       fullName: "New Name",
-      role: "preceptor",
+      role: "student",
       cohortYear: 2029,
     },
     getCommitments: id(owner),

@@ -2,11 +2,11 @@ import type { Evaluation } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import ActionButton from "../../components/buttons/ActionButton";
 import ConfirmSheet from "../../components/dialogs/ConfirmSheet";
-import EditorPane from "../../components/forms/EditorPane";
 import { usePanes } from "../../routes/panes";
 import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import { showScores } from "./evaluationValues";
+import EvaluationPane from "./EvaluationPane";
 import MarkFields from "./MarkFields";
 import { useEvaluationForm } from "./useEvaluationForm";
 
@@ -28,11 +28,10 @@ export default function DraftEditor({
     draft,
   });
   return (
-    <EditorPane
+    <EvaluationPane
       title={draft.title}
       subtitle={dots(draft.studentName, t("status.draft"))}
       form={form}
-      submitLabel={t("Submit")}
     >
       <MarkFields form={form} criteria={draft.criteria} />
       <ActionButton
@@ -53,6 +52,6 @@ export default function DraftEditor({
           onClose={() => setDeleting(false)}
         />
       )}
-    </EditorPane>
+    </EvaluationPane>
   );
 }

@@ -1,6 +1,5 @@
 import type { Criterion } from "@chairtime/contract";
 import type { ReactElement } from "react";
-import ActionButton from "../../components/buttons/ActionButton";
 import TextField from "../../components/forms/TextField";
 import Section from "../../components/layout/Section";
 import Words from "../../components/text/Words";
@@ -41,17 +40,8 @@ export default function MarkFields({
         multiline
       />
       <Words size="small" tone="muted">
-        {t(
-          "Only you see a draft. Once you submit, the student can read it and it cannot change.",
-        )}
+        {t("Only you see a draft.")}
       </Words>
-      <ActionButton
-        kind="outline"
-        icon="contentSaveOutline"
-        label={t("Save draft")}
-        disabled={form.pending}
-        onPress={form.saveDraft}
-      />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import type { Criterion, EvaluationForm, Person } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import EditorPane from "../../components/forms/EditorPane";
 import PeopleField from "../../components/forms/PeopleField";
 import SelectField from "../../components/forms/SelectField";
 import LoadedPane from "../../components/layout/LoadedPane";
@@ -11,6 +10,7 @@ import type { ScreenProps } from "../../routes/screenMap";
 import { bothOf, useRead, useWholeList } from "../../services/api/reads";
 import { t } from "../../translations/i18n";
 import { showScores } from "./evaluationValues";
+import EvaluationPane from "./EvaluationPane";
 import MarkFields from "./MarkFields";
 import { useEvaluationForm } from "./useEvaluationForm";
 
@@ -56,11 +56,7 @@ function Editor({
       </Pane>
     );
   return (
-    <EditorPane
-      title={t("New evaluation")}
-      form={form}
-      submitLabel={t("Submit")}
-    >
+    <EvaluationPane title={t("New evaluation")} form={form}>
       <PeopleField
         control={form.control}
         name="student"
@@ -80,7 +76,7 @@ function Editor({
         onChosen={startScores}
       />
       <MarkFields form={form} criteria={criteriaOf(formId)} />
-    </EditorPane>
+    </EvaluationPane>
   );
 }
 

@@ -14,6 +14,7 @@ import { type EvaluationValues, readScores } from "./evaluationValues";
 
 export type EvaluationEditing = ApiForm<EvaluationValues> & {
   saveDraft(): void;
+  isComplete(): boolean;
 };
 
 interface Options {
@@ -87,8 +88,18 @@ export function useEvaluationForm({
     form.submit();
   }
 
+  function isComplete(): boolean {
+    const { student, formId, scores } = form.getValues();
+    const criteria = criteriaOf(formId);
+    const faults = scoreErrors(criteria, readScores(criteria, scores), true);
+    return (
+      student.length > 0 && formId !== "" && Object.keys(faults).length === 0
+    );
+  }
+
   return {
     ...form,
+    isComplete,
     pending: form.pending || submitter.pending,
     submit: () => save(true),
     saveDraft: () => save(false),

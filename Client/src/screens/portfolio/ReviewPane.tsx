@@ -1,5 +1,6 @@
 import type { PortfolioEntry } from "@chairtime/contract";
 import type { ReactElement } from "react";
+import DiscardGuard from "../../components/forms/DiscardGuard";
 import SubmitBar from "../../components/forms/SubmitBar";
 import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
@@ -37,6 +38,8 @@ export default function ReviewPane({
         clinical
         multiline
       />
+      {/* A saved review opens the next item in the queue, which must not ask. */}
+      {!form.pending && <DiscardGuard control={form.control} />}
     </EntryPane>
   );
 }

@@ -1,8 +1,9 @@
-import type { Input, ReplyOf } from "@chairtime/contract";
+import type { Input, ReplyOf, User } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
 import { covers } from "../../policies/supervision";
-import { allOf, endsAfter } from "../../utils/sql/fragments";
+import { refused } from "../../utils/problem";
+import { allOf, endsAfter, live } from "../../utils/sql/fragments";
 import { jsonObject, type JsonText } from "../../utils/sql/json";
 import { caseSummaryView } from "../../views/cases";
 import { userView } from "../../views/people";
@@ -12,6 +13,33 @@ import { sessionView } from "../../views/sessions";
 import { readJson, visibleRows } from "../../views/view";
 
 const ROWS = 50;
+
+function comingSessionsOf({ now }: Viewer, id: string): SQL {
+  return allOf(
+    "sessions.status = 'scheduled'",
+    endsAfter("sessions", now),
+    covers(id, "sessions.id"),
+  );
+}
+
+/** A new role could not carry on the old one's work, and nothing is cancelled behind the administrator's back. */
+export async function requireNoCommitments(
+  viewer: Viewer,
+  { id, fullName }: User,
+): Promise<void> {
+  const school = viewer.school.id;
+  const [held] = await viewer.db.rows<{ what: string }>(sql`
+    select 'active cases' as what from cases where school_id = ${school} and ${allOf(ACTIVE_CASE)} and (student_id = ${id} or preceptor_id = ${id})
+    union all select 'coming sessions' from sessions where school_id = ${school} and ${comingSessionsOf(viewer, id)}
+    union all select 'coming bookings' from bookings where school_id = ${school} and student_id = ${id} and ${live()} and ${endsAfter("bookings", viewer.now)}
+    limit 1`);
+  if (held)
+    throw refused(
+      "has_commitments",
+      `${fullName} has ${held.what}. Give those to someone else, or end them, before changing the role.`,
+      "role",
+    );
+}
 
 export function getCommitments(
   viewer: Viewer,
@@ -28,11 +56,7 @@ export function getCommitments(
     supervisedCases: casesWhere("cases.preceptor_id"),
     sessions: shortlist(viewer, ROWS, {
       view: sessionView,
-      where: allOf(
-        "sessions.status = 'scheduled'",
-        endsAfter("sessions", viewer.now),
-        covers(id, "sessions.id"),
-      ),
+      where: comingSessionsOf(viewer, id),
       orderBy: "sessions.starts_at",
     }),
   });

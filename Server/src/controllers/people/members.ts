@@ -11,6 +11,7 @@ import { load, loadLocked, readPage } from "../../views/view";
 import { endFutureBookings } from "../bookings/endBookings";
 import { saveEdit } from "../school/editRecord";
 import { reshapeSchedule } from "../sessions/scheduleLock";
+import { requireNoCommitments } from "./commitments";
 
 export function listUsers(
   viewer: Viewer,
@@ -117,12 +118,8 @@ export async function editUser(
   const user = await memberToChange(write, id);
   await saveEdit(write, users, user, body);
   await requireAnAdmin(write, "role");
-  if (body.role && body.role !== "student")
-    await endFutureBookings(
-      write,
-      sql`bookings.student_id = ${id}`,
-      "student_left",
-    );
+  if (body.role && body.role !== user.role)
+    await requireNoCommitments(write, user);
   return id;
 }
 

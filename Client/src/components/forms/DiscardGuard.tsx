@@ -1,0 +1,38 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
+import { type Control, type FieldValues, useFormState } from "react-hook-form";
+import { isLeavingAfterSave } from "../../routes/panes";
+import { askBeforeUnload } from "../../services/unloading";
+import { t } from "../../translations/i18n";
+import QuestionSheet from "../dialogs/QuestionSheet";
+
+/** Asks before the screen is left with unsaved changes in this form. */
+export default function DiscardGuard<Values extends FieldValues>({
+  control,
+}: {
+  control: Control<Values>;
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const { isDirty } = useFormState({ control });
+  usePreventRemove(isDirty, ({ data: { action } }) =>
+    isLeavingAfterSave(action)
+      ? navigation.dispatch(action)
+      : setLeaving(action),
+  );
+  useEffect(() => (isDirty ? askBeforeUnload() : undefined), [isDirty]);
+  if (!leaving) return null;
+  return (
+    <QuestionSheet
+      title={t("Discard your changes?")}
+      text={t("What you entered here has not been saved.")}
+      confirm={t("Discard")}
+      onConfirm={() => navigation.dispatch(leaving)}
+      onClose={() => setLeaving(undefined)}
+    />
+  );
+}
