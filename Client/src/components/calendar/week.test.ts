@@ -1,12 +1,11 @@
 import {
-  type Closure,
   HOUR_MS,
   overlaps,
   peakChairs,
   type Session,
 } from "@chairtime/contract";
 import * as fc from "fast-check";
-import { assignLanes, hoursOfSpan, weekDays } from "./week";
+import { assignLanes, type DayNote, hoursOfSpan, weekDays } from "./week";
 
 fc.configureGlobal({ seed: 20270308, numRuns: 500 });
 
@@ -96,12 +95,10 @@ describe("the days of a week", () => {
     const closure = {
       firstDate: "2027-03-09",
       lastDate: "2027-03-11",
-    } as Closure;
+    } as DayNote;
     const days = weekDays("2027-03-08", "2027-03-10", [], [closure], ZONE);
 
-    expect(days.map(({ closures }) => closures.length)).toEqual([
-      0, 1, 1, 1, 0,
-    ]);
+    expect(days.map(({ notes }) => notes.length)).toEqual([0, 1, 1, 1, 0]);
   });
 });
 
