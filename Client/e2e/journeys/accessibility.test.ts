@@ -95,6 +95,14 @@ const TOURS: Record<Role, Record<string, (app: App) => Promise<void>>> = {
       await app.tap("New case");
       await app.field("Procedure code").waitFor();
     },
+    async People(app) {
+      await app.visit("people");
+      await app.row("class of").first().waitFor();
+    },
+    async "Form builder"(app) {
+      await app.visit("evaluation-forms/new");
+      await app.field("Label").waitFor();
+    },
     async Settings(app) {
       await app.visit("school");
       await app.option("Clinic A").waitFor();

@@ -19,7 +19,7 @@ export default function ProgressReport({
   portfolio,
 }: {
   studentId: string;
-  /** Goes below the competency chart. */
+  /** Follows the competency chart. */
   portfolio?: ReactNode;
 }): ReactElement {
   const progress = useRead("getProgress", { id: studentId });
@@ -70,14 +70,16 @@ export default function ProgressReport({
                   )
                 }
               />
-              {portfolio}
             </>
-            {recent.length > 0 && (
-              <RowGroup title={t("Latest entries")}>
-                {recent.map((entry) => (
-                  <EntryRow key={entry.id} entry={entry} />
-                ))}
-              </RowGroup>
+            {(portfolio || recent.length > 0) && (
+              <>
+                {portfolio}
+                <RowGroup title={t("Latest entries")}>
+                  {recent.map((entry) => (
+                    <EntryRow key={entry.id} entry={entry} />
+                  ))}
+                </RowGroup>
+              </>
             )}
           </Columns>
         );
