@@ -106,10 +106,15 @@ export async function registerLive(
     });
   });
 
+  // One at a time, so that a later announcement cannot overtake an earlier one.
+  let delivered = Promise.resolve();
   const stopListening = await services.driver.listen(
     LIVE_CHANNEL,
-    (payload) =>
-      void deliver(JSON.parse(payload) as Announcement).catch(report),
+    (payload) => {
+      delivered = delivered
+        .then(() => deliver(JSON.parse(payload) as Announcement))
+        .catch(report);
+    },
     () => listeners.forEach((listener) => tell(listener, { everything: true })),
   );
   const heartbeat = setInterval(() => {

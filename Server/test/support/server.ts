@@ -68,6 +68,8 @@ export async function openServer() {
     async mailTo(address) {
       for (const { data } of await services.jobs.fetch(MAIL_QUEUE, {
         batchSize: 10_000,
+        // Otherwise a job queued in this very millisecond is not yet due.
+        ignoreStartAfter: true,
       }))
         letters.push(await composeMail(services, data));
       return letters.filter((letter) => letter?.to === address);

@@ -24,7 +24,14 @@ export function createPublisher(db: Db, log: Logger): Publisher {
   let gathered = new Map<string, Set<string>>();
   let timer: NodeJS.Timeout | undefined;
 
-  async function flush(): Promise<void> {
+  let sent = Promise.resolve();
+
+  /** Resolves once this batch and every earlier one has gone out. */
+  function flush(): Promise<void> {
+    return (sent = sent.then(sendGathered));
+  }
+
+  async function sendGathered(): Promise<void> {
     clearTimeout(timer);
     const payloads: string[] = [];
     for (const [schoolId, set] of gathered) {
