@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import type { PhotoOwner } from "../../services/photos/photoOwner";
 import {
   discardUpload,
   retryUpload,
@@ -12,15 +11,12 @@ import ButtonRow from "../layout/ButtonRow";
 import Callout from "../states/Callout";
 import Words from "../text/Words";
 
-/** The photos that are on their way, or failed to get there. Without `owner` or `caseId`, all of them. */
+/** The photos that are on their way, or failed to get there. Without `ownerId`, all of them. */
 export default function UploadList({
-  owner,
-  caseId,
+  ownerId,
 }: {
-  owner?: PhotoOwner;
-  caseId?: string;
+  ownerId?: string;
 }): ReactElement {
-  const ownerId = owner?.id ?? caseId;
   const uploads = useUploads((state) => state.uploads).filter(
     (upload) => !ownerId || upload.owner.id === ownerId,
   );

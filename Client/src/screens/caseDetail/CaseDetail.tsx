@@ -180,7 +180,7 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
         {detail.chiefComplaint}
       </Words>
       <StatusNote detail={detail} />
-      <UploadList caseId={id} />
+      <UploadList ownerId={id} />
       <ToothChart steps={detail.planSteps} />
       <Columns least={340}>
         {toSign.length + proposals.length > 0 && (
@@ -200,7 +200,7 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
           {(active || detail.attachments.length > 0) && (
             <Section title={t("Photos")}>
               <PhotoStrip photos={detail.attachments} />
-              {active && <AddPhotoButton caseId={id} />}
+              {active && <AddPhotoButton owner={{ type: "case", id }} />}
             </Section>
           )}
           <RowGroup title={t("Past visits")}>

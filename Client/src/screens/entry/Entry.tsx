@@ -70,9 +70,9 @@ function Shown({
       ) : null}
       <Panel>
         <EntryWork entry={entry} />
-        <UploadList caseId={caseId} />
+        <UploadList ownerId={caseId} />
         {own && status !== "approved" && entry.caseAvailable && (
-          <AddPhotoButton caseId={caseId} entryId={id} />
+          <AddPhotoButton owner={{ type: "case", id: caseId }} entryId={id} />
         )}
       </Panel>
       {review}

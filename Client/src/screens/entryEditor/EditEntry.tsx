@@ -50,7 +50,7 @@ function Form({ entry }: { entry: ProcedureEntry }): ReactElement {
     }),
     onSaved(): void {
       startUploads(form.getValues("photos"), {
-        caseId: entry.caseId,
+        owner: { type: "case", id: entry.caseId },
         entryId: entry.id,
       });
       finish();

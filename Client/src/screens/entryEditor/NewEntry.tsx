@@ -68,7 +68,10 @@ function Form({
         : { body: { ...entryBody(values, zone), caseId: detail.id } },
     onSaved(saved): void {
       const entryId = "history" in saved ? saved.id : undefined;
-      startUploads(form.getValues("photos"), { caseId: detail.id, entryId });
+      startUploads(form.getValues("photos"), {
+        owner: { type: "case", id: detail.id },
+        entryId,
+      });
       announce(entryId ? t("Sent for review") : t("Progress note saved"));
       finish();
     },

@@ -11,8 +11,7 @@ export function describeOpenWork({
 }: OpenWork): string | undefined {
   const cases = ownCases.count + supervisedCases.count;
   const parts = [
-    cases === 1 && t("1 case"),
-    cases > 1 && t("{{cases}} cases", { cases }),
+    cases > 0 && t("cases", { count: cases }),
     sessions.count > 0 && t("sessions", { count: sessions.count }),
   ].filter(Boolean);
   return parts.length > 0

@@ -61,7 +61,7 @@ export default function EntryPane({
             <Words tone="mutedOnCard">{t("Nothing written yet.")}</Words>
           )}
           <PhotoStrip photos={entry.attachments} />
-          <UploadList owner={{ type: "portfolio", id: entry.id }} />
+          <UploadList ownerId={entry.id} />
           {belowPhotos}
         </Panel>
       </Section>

@@ -104,7 +104,7 @@ export default function AtTheChair({
           />
         ))}
       </RowGroup>
-      <UploadList caseId={caseId ?? undefined} />
+      <UploadList ownerId={caseId ?? undefined} />
       <RowGroup>
         {session.entries.map((entry) => (
           <EntryRow key={entry.id} entry={entry} />

@@ -5,11 +5,8 @@ export interface PhotoOwner {
   id: string;
 }
 
-/** Where photos go. A case can be named by its id alone, and only a case has procedure entries. */
-export type PhotoTarget =
-  | { owner: PhotoOwner; entryId?: undefined }
-  | { caseId: string; entryId?: string };
-
-export function ownerOf(target: PhotoTarget): PhotoOwner {
-  return "owner" in target ? target.owner : { type: "case", id: target.caseId };
+export interface PhotoTarget {
+  owner: PhotoOwner;
+  /** The procedure entry, for a photo of a case. */
+  entryId?: string;
 }

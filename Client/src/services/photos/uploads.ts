@@ -2,7 +2,7 @@ import { create } from "zustand";
 import { ApiError } from "../api/apiError";
 import { sendWrite } from "../api/useWrite";
 import { useSignIn } from "../signIn";
-import { ownerOf, type PhotoOwner, type PhotoTarget } from "./photoOwner";
+import type { PhotoOwner, PhotoTarget } from "./photoOwner";
 import type { PickedPhoto } from "./pickPhotos";
 
 export interface PhotoUpload extends PickedPhoto {
@@ -71,8 +71,10 @@ export function retryUpload(key: string): void {
   inTurn = inTurn.then(() => send(key));
 }
 
-export function startUploads(photos: PickedPhoto[], target: PhotoTarget): void {
-  const [owner, { entryId }] = [ownerOf(target), target];
+export function startUploads(
+  photos: PickedPhoto[],
+  { owner, entryId }: PhotoTarget,
+): void {
   useUploads.setState(({ uploads }) => ({
     uploads: [
       ...uploads,
