@@ -9,6 +9,7 @@ import {
 import type { FastifyInstance } from "fastify";
 import type { Services } from "../config/services";
 import { authenticate, type Caller } from "../middleware/authenticate";
+import { keepRepliesSmall } from "../middleware/smallReplies";
 import { notAvailable, Problem } from "../utils/problem";
 import { JsonText } from "../utils/sql/json";
 import { handlers } from "./bindings";
@@ -103,6 +104,7 @@ export async function registerApi(
     (request, text, done) =>
       text === "" ? done(null) : void parseJson(request, text, done),
   );
+  await keepRepliesSmall(app);
   await app.register(multipart, { limits: UPLOAD_LIMITS });
   for (const name of Object.keys(endpoints) as EndpointName[])
     register(app, services, name);
