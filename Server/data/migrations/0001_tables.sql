@@ -353,6 +353,15 @@ CREATE TABLE "attachments" (
 	CONSTRAINT "attachments_one_owner" CHECK (("attachments"."case_id" is null) <> ("attachments"."portfolio_entry_id" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "earned_credits" (
+	"school_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "earned_credits_school_id_student_id_category_id_pk" PRIMARY KEY("school_id","student_id","category_id"),
+	CONSTRAINT "earned_credits_count" CHECK ("earned_credits"."count" >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "entry_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "entry_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -539,6 +548,8 @@ ALTER TABLE "attachments" ADD CONSTRAINT "attachments_case_fk" FOREIGN KEY ("cas
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader_fk" FOREIGN KEY ("uploader_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_portfolio_fk" FOREIGN KEY ("portfolio_entry_id","school_id") REFERENCES "public"."portfolio_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earned_credits" ADD CONSTRAINT "earned_credits_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earned_credits" ADD CONSTRAINT "earned_credits_category_fk" FOREIGN KEY ("category_id","school_id") REFERENCES "public"."categories"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_actor_fk" FOREIGN KEY ("actor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -605,7 +616,6 @@ CREATE INDEX "entry_events_by_entry" ON "entry_events" USING btree ("entry_id");
 CREATE UNIQUE INDEX "entries_one_per_step" ON "procedure_entries" USING btree ("plan_step_id") WHERE "procedure_entries"."status" <> 'returned';--> statement-breakpoint
 CREATE INDEX "entries_by_case" ON "procedure_entries" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "entries_by_session" ON "procedure_entries" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "entries_credit" ON "procedure_entries" USING btree ("student_id","category_id") WHERE "procedure_entries"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "entries_competencies" ON "procedure_entries" USING btree ("student_id") WHERE "procedure_entries"."competency_passed";--> statement-breakpoint
 CREATE INDEX "entries_by_student" ON "procedure_entries" USING btree ("student_id","status");--> statement-breakpoint
 CREATE INDEX "entries_by_time" ON "procedure_entries" USING btree ("school_id","performed_at","id");--> statement-breakpoint

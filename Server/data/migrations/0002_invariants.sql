@@ -43,6 +43,23 @@ END $$;
 CREATE TRIGGER guard AFTER UPDATE ON sessions
   FOR EACH ROW WHEN (NEW.capacity < OLD.capacity OR NEW.status <> OLD.status) EXECUTE FUNCTION guard_session();
 --> statement-breakpoint
+-- Keeps earned_credits equal to a recount of the approved entries, however an entry changes.
+CREATE FUNCTION count_credit() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF OLD.status = 'approved' THEN
+    UPDATE earned_credits SET count = count - 1
+    WHERE school_id = OLD.school_id AND student_id = OLD.student_id AND category_id = OLD.category_id;
+  END IF;
+  IF NEW.status = 'approved' THEN
+    INSERT INTO earned_credits (school_id, student_id, category_id, count) VALUES (NEW.school_id, NEW.student_id, NEW.category_id, 1)
+    ON CONFLICT (school_id, student_id, category_id) DO UPDATE SET count = earned_credits.count + 1;
+  END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER credit AFTER INSERT OR DELETE OR UPDATE OF status, student_id, category_id ON procedure_entries
+  FOR EACH ROW EXECUTE FUNCTION count_credit();
+--> statement-breakpoint
 CREATE FUNCTION raise_version() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   NEW.version := OLD.version + 1;

@@ -12,8 +12,10 @@ import {
   check,
   foreignKey,
   index,
+  integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   unique,
   uniqueIndex,
@@ -29,6 +31,7 @@ import {
   version,
 } from "./columns";
 import { users } from "./people";
+import { categories } from "./school";
 import { sessions } from "./sessions";
 
 export const procedureEntries = pgTable(
@@ -38,7 +41,7 @@ export const procedureEntries = pgTable(
     schoolId: uuid().notNull(),
     caseId: uuid().notNull(),
     planStepId: uuid().notNull(),
-    /** Its step's, kept so by a cascading key, so that credit is counted from this table's index alone. */
+    /** Its step's, kept so by a cascading key, so that credit is counted from this table alone. */
     categoryId: uuid().notNull(),
     changedStep: jsonb().$type<StepLabel & { categoryId: string }>(),
     /** What the plan said until a signature put `changedStep` in its place. */
@@ -80,9 +83,6 @@ export const procedureEntries = pgTable(
     }).onUpdate("cascade"),
     index("entries_by_case").on(t.caseId),
     index("entries_by_session").on(t.sessionId),
-    index("entries_credit")
-      .on(t.studentId, t.categoryId)
-      .where(sql`${t.status} = 'approved'`),
     index("entries_competencies")
       .on(t.studentId)
       .where(sql`${t.competencyPassed}`),
@@ -96,6 +96,23 @@ export const procedureEntries = pgTable(
       .where(sql`${t.status} = 'submitted'`),
     oneOf("entries_status", t.status, ENTRY_STATUSES),
     check("entries_not_own_reviewer", sql`${t.reviewerId} <> ${t.studentId}`),
+  ],
+);
+
+/** How many approved entries each student has in each category. Only a trigger writes it: see the invariants migration. */
+export const earnedCredits = pgTable(
+  "earned_credits",
+  {
+    schoolId: uuid().notNull(),
+    studentId: uuid().notNull(),
+    categoryId: uuid().notNull(),
+    count: integer().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.schoolId, t.studentId, t.categoryId] }),
+    sameSchool("earned_credits_student_fk", t, t.studentId, users),
+    sameSchool("earned_credits_category_fk", t, t.categoryId, categories),
+    check("earned_credits_count", sql`${t.count} >= 0`),
   ],
 );
 

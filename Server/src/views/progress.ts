@@ -10,7 +10,7 @@ export const ACTIVE_CASE =
   "cases.status in ('open', 'in_treatment', 'transferred')";
 
 // Each of these gives counts by category for the row named `users`.
-export const APPROVED_BY_CATEGORY = sql`select category_id, count(*)::int from procedure_entries where student_id = users.id and status = 'approved' group by 1`;
+export const APPROVED_BY_CATEGORY = sql`select category_id, count from earned_credits where school_id = users.school_id and student_id = users.id and count > 0`;
 export const IMPORTED_BY_CATEGORY = sql`select category_id, sum(count)::int as count from imported_credits where student_id = users.id group by 1`;
 export const TO_REVIEW_BY_CATEGORY = sql`select category_id, count(*)::int from procedure_entries where student_id = users.id and status = 'submitted' group by 1`;
 export const PLANNED_BY_CATEGORY = sql.raw(`

@@ -71,7 +71,7 @@ test.for([
   await expect(server.sql(statement)).rejects.toThrow("append-only");
 });
 
-test("every school-owned table is tracked, but for the trail and the notices", async ({
+test("every school-owned table is tracked, but for the trail, the notices and a derived count", async ({
   server,
 }) => {
   const untracked = await server.sql(`
@@ -79,6 +79,7 @@ test("every school-owned table is tracked, but for the trail and the notices", a
     and not exists (select from pg_trigger where tgrelid = (quote_ident(table_schema) || '.' || quote_ident(table_name))::regclass and tgname = 'audit') order by 1`);
   expect(untracked.map(({ name }) => name)).toEqual([
     "audit_events",
+    "earned_credits",
     "notices",
   ]);
 });
