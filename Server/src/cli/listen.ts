@@ -49,7 +49,7 @@ export async function listen(
   for (const signal of ["SIGINT", "SIGTERM"])
     process.on(signal, () => void (stopping ??= stop()));
 
-  const mail = settings.smtpUrl
+  const mail = settings.smtp
     ? undefined
     : `SMTP_URL is not set, so mail is written to ${mailFolder(settings)}`;
   console.log(

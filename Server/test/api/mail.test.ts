@@ -14,7 +14,7 @@ const test = base.extend({
     await provide((smtpUrl) =>
       startMailWorker({
         ...services,
-        settings: { ...services.settings, smtpUrl },
+        settings: { ...services.settings, smtp: smtpUrl && { url: smtpUrl } },
       }),
     );
     await services.jobs.offWork(MAIL_QUEUE);

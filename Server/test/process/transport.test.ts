@@ -26,7 +26,7 @@ test.for([
     { ...BEHIND_PROXY, PUBLIC_URL: "http://chairtime.example" },
     "Set PUBLIC_URL",
   ],
-  [{ TLS_CERT: "cert.pem" }, "Set both"],
+  [{ TLS_CERT: "cert.pem" }, "TLS_KEY"],
   [{ PORT: "http" }, "PORT"],
 ])("the settings %j are refused", ([variables, message]) => {
   expect(() => readSettings(variables)).toThrow(message);

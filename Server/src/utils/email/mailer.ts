@@ -5,7 +5,7 @@ import { join } from "node:path";
 import Mustache from "mustache";
 import nodemailer from "nodemailer";
 import { MAIL_TEMPLATES_DIR } from "../../config/paths";
-import { isLoopback, type Settings } from "../../config/settings";
+import type { Settings } from "../../config/settings";
 import type { Letter } from "./composeMail";
 
 export function mailFolder({ dataDir }: Settings): string {
@@ -47,12 +47,12 @@ export function createMailer(
   const [html = "", text = ""] = ["letter.html", "letter.txt"].map((file) =>
     readFileSync(join(MAIL_TEMPLATES_DIR, file), "utf8"),
   );
-  const { smtpUrl } = settings;
+  const { smtp } = settings;
   // Sign-in links must not cross a network in the clear.
-  const transport = smtpUrl
+  const transport = smtp
     ? nodemailer.createTransport({
-        url: smtpUrl,
-        requireTLS: !isLoopback(new URL(smtpUrl).hostname),
+        url: smtp.url,
+        requireTLS: smtp.requireTls,
       })
     : nodemailer.createTransport({
         streamTransport: true,
@@ -68,7 +68,7 @@ export function createMailer(
       html: Mustache.render(html, letter),
       text: Mustache.render(text, letter),
     });
-    if (!smtpUrl)
+    if (!smtp)
       await saveToFolder(
         mailFolder(settings),
         (sent as { message: Buffer }).message,
