@@ -77,13 +77,19 @@ const WEB_INPUTS = [
 await whenStale(
   "web app",
   "Client/dist",
-  WEB_INPUTS.map((path) => join("Client", path)),
-  () => {
+  [
+    ...WEB_INPUTS.map((path) => join("Client", path)),
+    "scripts/serviceWorker.ts",
+    "scripts/writeServiceWorker.ts",
+  ],
+  async () => {
     run("expo export --platform web", {
       cwd: "Client",
       toStderr: true,
       env: { NODE_ENV: "production" },
     });
+    const { writeServiceWorker } = await import("./writeServiceWorker");
+    await writeServiceWorker("Client/dist");
     for (const file of filesIn("Client/dist").filter((path) =>
       /\.(js|css|html)$/.test(path),
     )) {

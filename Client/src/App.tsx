@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import Announcer from "./components/states/Announcer";
+import ReleaseOffer from "./components/states/ReleaseOffer";
 import LookProvider from "./provider/LookProvider";
 import Entrance from "./routes/Entrance";
 import { queryClient, watchDevice } from "./services/api/queryClient";
@@ -22,6 +23,7 @@ export default function App(): ReactElement {
         <QueryClientProvider client={queryClient}>
           <LookProvider>
             <Entrance />
+            <ReleaseOffer />
             <Announcer />
           </LookProvider>
         </QueryClientProvider>

@@ -107,6 +107,11 @@ export class App extends Region {
     await this.page.goto(new URL(path, `${this.serverUrl}/app/`).href);
   }
 
+  /** Waits until the browser holds the app's files, and can start it offline. */
+  async installed(): Promise<void> {
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+  }
+
   /** With whatever count it carries, unless one is given. */
   tab(name: string, count?: number): Locator {
     return this.page.getByRole("tab", {

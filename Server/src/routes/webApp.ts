@@ -3,6 +3,14 @@ import type { FastifyInstance } from "fastify";
 import { WEB_APP_DIR } from "../config/paths";
 import { notAvailable } from "../utils/problem";
 
+const FIXED_NAMES = [
+  "favicon.ico",
+  "manifest.webmanifest",
+  "sw.js",
+  "logo/icon-192.png",
+  "logo/icon-512.png",
+];
+
 export async function registerWebApp(app: FastifyInstance): Promise<void> {
   await app.register(fastifyStatic, {
     root: WEB_APP_DIR,
@@ -21,7 +29,8 @@ export async function registerWebApp(app: FastifyInstance): Promise<void> {
       }),
     );
   }
-  app.get("/app/favicon.ico", (_, reply) => reply.sendFile("favicon.ico"));
+  for (const file of FIXED_NAMES)
+    app.get(`/app/${file}`, (_, reply) => reply.sendFile(file));
   // Every other path is a screen, which the app finds by itself.
   app.get("/app/*", (_, reply) => reply.sendFile("index.html"));
   app.setNotFoundHandler(() => Promise.reject(notAvailable()));
