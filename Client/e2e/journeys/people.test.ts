@@ -91,7 +91,7 @@ test("a person is invited, invited again and corrected", async ({
   await app.tap("Send invitation");
   await school.letterTo({ email }, "Join");
 
-  await app.fill({ "Search by name": fullName });
+  await app.fill({ "Search by name or e-mail": email });
   await app.row(fullName, `class of ${COHORT_YEAR}`, "Invited").click();
   await app.tap("Resend invitation");
   await expect(app.announcement("Invitation sent again")).toBeVisible();

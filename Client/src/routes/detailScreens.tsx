@@ -16,7 +16,8 @@ import OpenSlots from "../screens/openSlots/OpenSlots";
 import Password from "../screens/password/Password";
 import SwapPreceptor from "../screens/preceptorSwap/SwapPreceptor";
 import StudentProgress from "../screens/progress/StudentProgress";
-import NewRotation from "../screens/rotations/NewRotation";
+import EditRotation from "../screens/rotations/EditRotation";
+import RotationForm from "../screens/rotations/RotationForm";
 import Rotations from "../screens/rotations/Rotations";
 import SchoolSettings from "../screens/schoolSettings/SchoolSettings";
 import Session from "../screens/session/Session";
@@ -89,7 +90,8 @@ export const DETAIL_SCREENS: {
   NewClosure,
   SwapPreceptor,
   Rotations,
-  NewRotation,
+  NewRotation: () => <RotationForm />,
+  EditRotation,
   TimeAway,
   NewTimeAway,
   ChairUse,

@@ -69,9 +69,10 @@ export type StackParams = {
   BuildTerm: { termId?: string } | undefined;
   Closures: undefined;
   NewClosure: { date?: string; clinicId?: string } | undefined;
-  SwapPreceptor: undefined;
+  SwapPreceptor: { fromId?: string } | undefined;
   Rotations: undefined;
   NewRotation: undefined;
+  EditRotation: ById;
   TimeAway: undefined;
   NewTimeAway: undefined;
   ChairUse: undefined;
@@ -171,6 +172,7 @@ export const DETAILS: Record<
   SwapPreceptor: { path: "swap-preceptor", tab: "Planning", roles: ADMIN },
   Rotations: { path: "rotations", tab: "More", roles: STAFF },
   NewRotation: { path: "rotations/new", tab: "More", roles: STAFF },
+  EditRotation: { path: "rotations/:id", tab: "More", roles: STAFF },
   TimeAway: { path: "time-away", tab: "More", roles: STUDENT_OR_ADMIN },
   NewTimeAway: { path: "time-away/new", tab: "More", roles: STUDENT_OR_ADMIN },
   ChairUse: { path: "chair-use", tab: "Planning", roles: ADMIN },

@@ -87,6 +87,7 @@ export const home = queue.extend({
       term: z.boolean(),
       people: z.boolean(),
       sessions: z.boolean(),
+      cases: z.boolean(),
     })
     .nullable()
     .describe("For administrators: what the school has so far"),

@@ -19,6 +19,8 @@ import {
 import { caseSummary } from "./cases";
 import { session } from "./sessions";
 
+export const INVITATION_DAYS = 7;
+
 export const fullName = singleLine(120, "Enter a name.");
 export const role = z.enum(ROLES, "Choose student, preceptor or admin.");
 
@@ -44,6 +46,14 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
+export const me = user.extend({
+  pendingEmail: z
+    .string()
+    .nullable()
+    .describe("A new address that has yet to be confirmed"),
+});
+export type Me = z.infer<typeof me>;
+
 const phone = optionalText(40).regex(
   /^(\+?[\d\s().-]{7,}(\s*(x|ext\.?)\s*\d+)?)?$/i,
   "Enter a phone number, such as (212) 555-0142.",
@@ -54,7 +64,7 @@ export const peopleEndpoints = defineEndpoints({
     route: "GET /me",
     summary: "The signed-in user",
     access: ROLES,
-    reply: user,
+    reply: me,
   },
   editMe: {
     route: "PATCH /me",
@@ -72,7 +82,9 @@ export const peopleEndpoints = defineEndpoints({
     summary: "List people; a student sees only preceptors and themselves",
     access: ROLES,
     query: paging.extend({
-      q: optionalText(120).optional(),
+      q: optionalText(120)
+        .optional()
+        .describe("Part of a name or, for an administrator, of an address"),
       role: role.optional(),
       cohortYear: z.coerce.number<number>().pipe(cohortYear).optional(),
       active: z.enum(["true", "false"]).optional(),
@@ -95,11 +107,13 @@ export const peopleEndpoints = defineEndpoints({
   },
   editUser: {
     route: "PATCH /users/:id",
-    summary: "Correct a name, role or class",
+    summary:
+      "Correct a name, role or class, or the address of someone who has yet to join",
     access: ADMIN,
     body: z.object({
       version,
       fullName: fullName.optional(),
+      email: email.optional(),
       role: role.optional(),
       cohortYear: cohortYear.nullish(),
     }),

@@ -96,13 +96,15 @@ const preceptorSwap = z
     error: "Choose someone else.",
   });
 
+export const PARTS_OF_DAY = ["all", "morning", "afternoon"] as const;
+
 const rotationFields = z
   .object({
     name: singleLine(80, "Enter a name."),
     clinicId,
     studentIds: idList(200, "Choose at least one student."),
     weekdays,
-    partOfDay: z.enum(["all", "morning", "afternoon"]).default("all"),
+    partOfDay: z.enum(PARTS_OF_DAY).default("all"),
     skipClashes: z.boolean().default(false),
     ...dateRange,
   })
@@ -113,9 +115,14 @@ export const rotation = z.object({
   clinicId: id,
   clinicName: z.string(),
   ...dateRange,
-  students: z.array(person),
+  weekdays,
+  partOfDay: z.enum(PARTS_OF_DAY),
+  students: z
+    .array(person)
+    .describe("Those on the roster who are still active"),
   dutyCount: z.int(),
   comingDutyCount: z.int(),
+  version,
 });
 export type Rotation = z.infer<typeof rotation>;
 
@@ -233,6 +240,27 @@ export const planningEndpoints = defineEndpoints({
     summary: "What a rotation would book and clash with; stores nothing",
     access: STAFF,
     body: rotationFields,
+    reply: impact,
+  },
+  getRotation: {
+    route: "GET /rotations/:id",
+    summary: "Read a rotation",
+    access: STAFF,
+    reply: rotation,
+  },
+  editRotation: {
+    route: "PATCH /rotations/:id",
+    summary:
+      "Correct a rotation: coming duties that still fit stay, the others are cancelled, and missing ones are added",
+    access: STAFF,
+    body: rotationFields.safeExtend({ version }),
+    reply: rotation,
+  },
+  previewRotationEdit: {
+    route: "POST /rotations/:id/preview",
+    summary: "What a correction would add and cancel; stores nothing",
+    access: STAFF,
+    body: rotationFields.safeExtend({ version }),
     reply: impact,
   },
   endRotation: {

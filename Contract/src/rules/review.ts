@@ -1,6 +1,7 @@
 import type { CaseSummary } from "../api/cases";
 import type { EntrySummary } from "../api/entries";
 import { refusal, type Refusal } from "./refusal";
+import { millis, type Moment } from "./schoolTime";
 import type { PlanStep } from "../api/steps";
 import type { Role } from "../endpoint";
 
@@ -39,6 +40,20 @@ export function completionRefusal(patientCase: CaseState): Refusal | null {
 export function closingRefusal(patientCase: CaseState): Refusal | null {
   if (patientCase.toReviewCount > 0)
     return refusal("review_pending", "An entry still awaits review.");
+  return endedCaseRefusal(patientCase);
+}
+
+/** A student who lost the case in the middle of a visit could not log that visit. */
+export function transferRefusal(
+  patientCase: Pick<CaseSummary, "status" | "nextVisit" | "studentName">,
+  now: Moment,
+): Refusal | null {
+  const { nextVisit, studentName } = patientCase;
+  if (nextVisit && millis(nextVisit) <= millis(now))
+    return refusal(
+      "in_a_chair",
+      `${studentName} has this patient in a chair now. The case can move once the visit has ended.`,
+    );
   return endedCaseRefusal(patientCase);
 }
 

@@ -49,7 +49,11 @@ CREATE TABLE "rotations" (
 	"name" text NOT NULL,
 	"first_date" date NOT NULL,
 	"last_date" date NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"part_of_day" text NOT NULL,
+	"student_ids" uuid[] NOT NULL,
 	"created_by" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "rotations_in_school" UNIQUE("id","school_id")
 );
 --> statement-breakpoint

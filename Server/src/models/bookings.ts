@@ -3,6 +3,7 @@ import {
   CANCEL_CAUSES,
   CHECK_KINDS,
   CHECK_STATUSES,
+  PARTS_OF_DAY,
   VISIT_OUTCOMES,
 } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
@@ -41,7 +42,11 @@ export const rotations = pgTable(
     name: text().notNull(),
     firstDate: date().notNull(),
     lastDate: date().notNull(),
+    weekdays: integer().array().notNull(),
+    partOfDay: text({ enum: PARTS_OF_DAY }).notNull(),
+    studentIds: uuid().array().notNull(),
     createdBy: uuid().notNull(),
+    version: version(),
   },
   (t) => [
     unique("rotations_in_school").on(t.id, t.schoolId),

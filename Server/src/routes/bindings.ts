@@ -63,9 +63,11 @@ import {
 } from "../controllers/planning/closures";
 import {
   createRotation,
+  editRotation,
   endRotation,
   listRotations,
   previewRotation,
+  previewRotationEdit,
 } from "../controllers/planning/rotations";
 import {
   handOverSession,
@@ -109,7 +111,7 @@ import { caseView } from "../views/cases";
 import { entryView, savedCommentView } from "../views/entries";
 import { readHome, readQueue } from "../views/home";
 import { noticeView } from "../views/notices";
-import { userView } from "../views/people";
+import { meView, userView } from "../views/people";
 import { closureView, rotationView, timeAwayView } from "../views/planning";
 import {
   categoryNameOf,
@@ -212,7 +214,7 @@ export const handlers: Handlers = {
   confirmEmail: open(confirmEmail),
   logout: forAccount(logout),
 
-  getMe: read((viewer) => readOne(viewer, userView, viewer.actor.id)),
+  getMe: read((viewer) => readOne(viewer, meView, viewer.actor.id)),
   editMe: write(editMe, userView),
   listUsers: read(listUsers),
   getUser: readById(userView),
@@ -269,6 +271,9 @@ export const handlers: Handlers = {
   listRotations: read(listRotations),
   createRotation: write(createRotation, rotationView),
   previewRotation: read(previewRotation),
+  getRotation: read((viewer, { id }) => readOne(viewer, rotationView, id)),
+  editRotation: write(editRotation, rotationView),
+  previewRotationEdit: read(previewRotationEdit),
   endRotation: write(endRotation, rotationView),
   listTimeAway: read(listTimeAway),
   addTimeAway: write(addTimeAway, timeAwayView),

@@ -40,6 +40,7 @@ function setUpJson({ school }: Viewer): SQL {
     term: has("terms"),
     people: has("users", "role = 'preceptor'"),
     sessions: has("sessions"),
+    cases: has("cases"),
   });
 }
 

@@ -41,12 +41,15 @@ export const rotationView: View<Rotation> = {
       clinicName: clinicNameOf("rotations.clinic_id"),
       firstDate: "rotations.first_date",
       lastDate: "rotations.last_date",
+      weekdays: "rotations.weekdays",
+      partOfDay: "rotations.part_of_day",
       students: jsonArray(
         personJson,
-        "from users where users.id in (select student_id from bookings where rotation_id = rotations.id) order by users.full_name",
+        "from users where users.id = any(rotations.student_ids) and users.active and users.role = 'student' order by users.full_name",
       ),
       dutyCount: sql`(select count(*) from bookings where rotation_id = rotations.id and ${live()})`,
       comingDutyCount: sql`(select count(*) from bookings where rotation_id = rotations.id and ${live()} and starts_at > ${at(now)})`,
+      version: "rotations.version",
     }),
 };
 

@@ -1,6 +1,6 @@
 import type { Standing } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
-import { live, overlapping } from "../utils/sql/fragments";
+import { live, overlapping, uuids } from "../utils/sql/fragments";
 import { jsonArray, jsonObject } from "../utils/sql/json";
 
 // The facts that the booking rules read. Each is about the row named `sessions`.
@@ -20,14 +20,16 @@ export function isAway(studentId: SQL, start: SQL, zone: string): SQL {
       and (${start} at time zone ${zone})::date between time_away.first_date and time_away.last_date)`;
 }
 
-/** `leaving` is a booking that would be given up for this one, and so is not in its way. */
+/** `leaving` are bookings that would be given up for this one, and so are not in its way. */
 export function standingJson(
   studentId: SQL,
   zone: string,
-  leaving?: string,
+  leaving?: string[],
 ): SQL {
   const held = sql`from bookings held where held.student_id = ${studentId} and ${live("held")}`;
-  const kept = leaving ? sql`${held} and held.id <> ${leaving}` : held;
+  const kept = leaving
+    ? sql`${held} and held.id <> all(${uuids(leaving)})`
+    : held;
   const monday = sql`date_trunc('week', sessions.starts_at at time zone ${zone})`;
   return jsonObject<Standing>({
     cohortYear: sql`(select student.cohort_year from users student where student.id = ${studentId})`,

@@ -75,6 +75,9 @@ const EXPECTED = `
   listRotations        403 403 ok  ok  ok  403 ok  ok  401
   createRotation       403 403 ok  422 ok  403 422 422 401
   previewRotation      403 403 ok  ok  ok  403 422 422 401
+  getRotation          403 403 ok  404 ok  403 404 404 401
+  editRotation         403 403 ok  404 ok  403 404 404 401
+  previewRotationEdit  403 403 ok  404 ok  403 404 404 401
   endRotation          403 403 ok  404 ok  403 404 404 401
   listTimeAway         ok  ok  403 403 ok  ok  403 ok  401
   addTimeAway          ok  422 403 403 ok  422 403 422 401

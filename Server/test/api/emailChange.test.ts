@@ -25,7 +25,12 @@ test("a new address counts once it is confirmed, by a link that works once", asy
   const token = tokenIn((await server.mailTo(email))[0].link);
   expect(await server.everythingStored()).not.toContain(token);
   await expect(guest.login({ email, password })).toBeRefused("bad_credentials");
+  expect(await ana.getMe()).toMatchObject({
+    email: ana.email,
+    pendingEmail: email,
+  });
   await guest.confirmEmail({ token });
+  expect(await ana.getMe()).toMatchObject({ email, pendingEmail: null });
   expect((await guest.login({ email, password })).user).toMatchObject({
     id: ana.id,
     email,

@@ -86,6 +86,7 @@ test("a booking cannot be moved onto the student who took over its case", async 
   const { id, caseId } = await ana.book(session);
   const next = await school.addSession({ day: "2027-03-17" });
   clock.set("2027-03-10 10:00");
+  await admin.endVisit({ id, outcome: "patient_no_show" });
   await admin.transferCase({ id: caseId, studentId: ben.id });
   await ben.acceptCase({ id: caseId });
   await expect(admin.moveBooking({ id, sessionId: next.id })).toBeRefused(

@@ -249,8 +249,81 @@ test("Home shows an administrator what the school has so far", async ({
     term: true,
     people: true,
     sessions: false,
+    cases: false,
   });
   await school.addSession();
   expect((await admin.getHome()).setUp.sessions).toBe(true);
   expect((await preceptor.getHome()).setUp).toBeNull();
+});
+
+test("only an administrator finds people by address", async ({
+  admin,
+  preceptor,
+  ana,
+}) => {
+  const q = ana.email.toUpperCase();
+  expect(idsOf(await admin.listUsers({ q }))).toEqual([ana.id]);
+  expect(idsOf(await preceptor.listUsers({ q }))).toEqual([]);
+});
+
+test("a mistyped address is corrected: its link stops working, and the right one is invited", async ({
+  server,
+  admin,
+  ana,
+}) => {
+  const [wrong, email, password] = [
+    newAddress(),
+    newAddress(),
+    "a long password",
+  ];
+  const invited = await admin.inviteUser({
+    email: wrong,
+    fullName: "Liv Aas",
+    role: "student",
+  });
+  const tokenTo = async (address) =>
+    tokenIn((await server.mailTo(address)).at(-1).link);
+  const token = await tokenTo(wrong);
+  await expect(
+    admin.editUser({ ...ref(invited), email: ana.email }),
+  ).toBeRefused("duplicate", "email");
+  await admin.editUser({ ...ref(invited), email });
+
+  await expect(server.guest.acceptInvitation({ token, password })).toBeRefused(
+    "link_invalid",
+  );
+  const { user } = await server.guest.acceptInvitation({
+    token: await tokenTo(email),
+    password,
+  });
+  expect(user).toMatchObject({ id: invited.id, email });
+  await expect(admin.editUser({ ...ref(user), email: wrong })).toBeRefused(
+    "already_joined",
+    "email",
+  );
+});
+
+test("the records of a former member who is invited afresh cannot be sent to another address", async ({
+  server,
+  admin,
+}) => {
+  const [email, password] = [newAddress(), "a long password"];
+  async function joinAt(office) {
+    const { id } = await office.inviteUser({
+      email,
+      fullName: "Liv Aas",
+      role: "student",
+    });
+    const token = tokenIn((await server.mailTo(email)).at(-1).link);
+    await server.guest.acceptInvitation({ token, password });
+    return { id };
+  }
+  const member = await joinAt(admin);
+  await admin.deactivateUser(member);
+  await joinAt((await addSchool(server)).admin);
+  const back = await admin.reactivateUser(member);
+  expect(back.invitationPending).toBe(true);
+  await expect(
+    admin.editUser({ ...ref(back), email: newAddress() }),
+  ).toBeRefused("already_joined", "email");
 });

@@ -1,4 +1,4 @@
-import { expect, idsOf, test } from "../support/harness";
+import { expect, idsOf, ref, test } from "../support/harness";
 
 function rosterOf(school, students, fields) {
   return {
@@ -142,4 +142,76 @@ test("where chairs are short the duties are shared out, and whoever gets none is
     expect((await student.listBookings({ duty: "true" })).items).toHaveLength(
       1,
     );
+});
+
+test("a correction keeps the duties that still fit, and gives a freed chair to the newcomer", async ({
+  school,
+  admin,
+  ana,
+  ben,
+  cy,
+  clock,
+}) => {
+  await school.addSeries({ capacity: 2 });
+  const rotation = await admin.createRotation(rosterOf(school, [ana, ben]));
+  const [anasDuties, anasNotices] = [
+    await ana.listBookings(),
+    await ana.notices(),
+  ];
+  clock.set("2027-03-11 08:00");
+  const corrected = { ...rosterOf(school, [ana, cy]), ...ref(rotation) };
+  expect(await admin.previewRotationEdit(corrected)).toMatchObject({
+    bookingCount: 2,
+    clashes: { count: 0 },
+    warnings: { items: [{ detail: "Ben Osei comes off duty.", times: 2 }] },
+  });
+  expect(await admin.editRotation(corrected)).toMatchObject({
+    students: [{ id: ana.id }, { id: cy.id }],
+    dutyCount: 6,
+    comingDutyCount: 4,
+  });
+  expect(idsOf(await ana.listBookings({ status: "approved" }))).toEqual(
+    idsOf(anasDuties),
+  );
+  expect(await ana.notices()).toEqual(anasNotices);
+  expect((await ben.listBookings()).items.map(({ status }) => status)).toEqual([
+    "approved",
+    "cancelled",
+    "cancelled",
+  ]);
+  await expect(admin.editRotation(corrected)).toBeRefused("stale_version");
+});
+
+test("a correction can move a rotation to another clinic at the same hours", async ({
+  school,
+  admin,
+  ana,
+}) => {
+  await school.addSession();
+  const clinic = await admin.createClinic({ name: "Clinic B", chairCount: 4 });
+  const there = await school.addSession({ clinicId: clinic.id, capacity: 4 });
+  const rotation = await admin.createRotation(rosterOf(school, [ana]));
+  await admin.editRotation({
+    ...rosterOf(school, [ana], { clinicId: clinic.id }),
+    ...ref(rotation),
+  });
+  expect((await ana.listBookings({ status: "approved" })).items).toMatchObject([
+    { sessionId: there.id },
+  ]);
+});
+
+test("a correction does not bring back a duty that staff cancelled", async ({
+  school,
+  admin,
+  ana,
+}) => {
+  await school.addSeries();
+  const rotation = await admin.createRotation(rosterOf(school, [ana]));
+  await admin.cancelBooking({ id: idsOf(await ana.listBookings())[0] });
+  expect(
+    await admin.editRotation({
+      ...rosterOf(school, [ana], { name: "Urgent care" }),
+      ...ref(rotation),
+    }),
+  ).toMatchObject({ name: "Urgent care", dutyCount: 2 });
 });

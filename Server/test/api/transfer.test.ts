@@ -81,7 +81,7 @@ test("the former student keeps their own entries, which can be resubmitted and s
   });
 });
 
-test("a case that is in a chair with its former student cannot be in a second one", async ({
+test("a case moves only once its visit has ended, and cannot take a second chair in that time", async ({
   school,
   admin,
   ana,
@@ -90,9 +90,13 @@ test("a case that is in a chair with its former student cannot be in a second on
   session,
 }) => {
   const { id } = ana.case;
-  await ana.book(session);
+  const visit = await ana.book(session);
   const later = await school.addSession({ from: "11:00", to: "14:00" });
   clock.set("2027-03-10 10:00");
+  await expect(admin.transferCase({ id, studentId: ben.id })).toBeRefused(
+    "in_a_chair",
+  );
+  await admin.endVisit({ id: visit.id, outcome: "seen" });
   await admin.transferCase({ id, studentId: ben.id });
   await ben.acceptCase({ id });
   await expect(ben.book(later, { caseId: id })).toBeRefused(

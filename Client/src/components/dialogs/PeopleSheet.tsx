@@ -1,5 +1,6 @@
-import type { Person, Role } from "@chairtime/contract";
+import { LIMITS, type Person, type Role, type User } from "@chairtime/contract";
 import { type ReactElement, type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { useRead } from "../../services/api/reads";
 import { useDebounced } from "../../services/useDebounced";
 import { dots, personDetail } from "../../services/wording";
@@ -8,6 +9,7 @@ import ActionButton from "../buttons/ActionButton";
 import Row from "../cards/Row";
 import RowGroup from "../cards/RowGroup";
 import SearchBox from "../forms/SearchBox";
+import ClassFilter from "../planning/ClassFilter";
 import Loaded from "../states/Loaded";
 import Words from "../text/Words";
 import Sheet from "./Sheet";
@@ -18,10 +20,13 @@ interface Props {
   title: string;
   role?: Role;
   chosen: Person[];
-  multiple?: boolean;
   /** Also lists people who were deactivated. */
   formerToo?: boolean;
+  /** What to know about someone before choosing them, by id. */
+  notes?: Record<string, string>;
   onPick(person: Person): void;
+  /** Given where several people may be chosen. */
+  onPickAll?(people: Person[], wanted: boolean): void;
   onClose(): void;
   /** Shortcuts above the search's results. */
   children?: ReactNode;
@@ -31,13 +36,16 @@ export default function PeopleSheet({
   title,
   role,
   chosen,
-  multiple,
   formerToo,
+  notes,
   onPick,
+  onPickAll,
   onClose,
   children,
 }: Props): ReactElement {
   const [typed, setTyped] = useState("");
+  const [cohortYear, setCohortYear] = useState<number>();
+  const multiple = Boolean(onPickAll);
   const people = useRead(
     "listUsers",
     {
@@ -45,11 +53,18 @@ export default function PeopleSheet({
         q: useDebounced(typed),
         role,
         active: formerToo ? undefined : "true",
-        limit: SHOWN,
+        cohortYear,
+        limit: cohortYear ? LIMITS.pageSize : SHOWN,
       },
     },
     { keepPrevious: true },
   );
+  const isChosen = ({ id }: Person): boolean =>
+    chosen.some((person) => person.id === id);
+  const narrowed = Boolean(typed || cohortYear);
+  const detailOf = (person: User): string =>
+    notes?.[person.id] ??
+    dots(personDetail(person), !person.active && t("deactivated"));
   const row = (person: Person, detail?: string): ReactElement => (
     <Row
       key={person.id}
@@ -57,7 +72,7 @@ export default function PeopleSheet({
       subtitle={detail}
       choice={{
         role: multiple ? "checkbox" : "radio",
-        checked: chosen.some(({ id }) => id === person.id),
+        checked: isChosen(person),
       }}
       onPress={() => onPick(person)}
     />
@@ -67,43 +82,76 @@ export default function PeopleSheet({
       title={title}
       onClose={onClose}
       header={
-        <SearchBox
-          label={t("Search by name")}
-          value={typed}
-          onChange={setTyped}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <View className="min-w-[200px] flex-1">
+            <SearchBox
+              label={t("Search by name")}
+              value={typed}
+              onChange={setTyped}
+            />
+          </View>
+          {role === "student" && (
+            <ClassFilter year={cohortYear} onChoose={setCohortYear} />
+          )}
+        </View>
       }
-      footer={multiple && <ActionButton label={t("Done")} onPress={onClose} />}
+      footer={
+        multiple && (
+          <View className="flex-row items-center justify-between gap-3">
+            <Words aria-live="polite" tone="muted">
+              {t("{{total}} chosen", { total: chosen.length })}
+            </Words>
+            <ActionButton label={t("Done")} onPress={onClose} />
+          </View>
+        )
+      }
     >
-      {!typed && children}
+      {!narrowed && children}
       <Loaded reading={people}>
         {({ items, nextCursor }) => (
           <>
             <RowGroup>
+              {onPickAll &&
+                role === "student" &&
+                items.length > 1 &&
+                !nextCursor && (
+                  <Row
+                    title={t("Select all {{total}}", { total: items.length })}
+                    choice={{
+                      role: "checkbox",
+                      checked: items.every(isChosen),
+                    }}
+                    onPress={() => onPickAll(items, !items.every(isChosen))}
+                  />
+                )}
               {/* Someone chosen earlier may be past the first page or no longer active, and must still be removable. */}
               {chosen
                 .filter(
                   ({ id }) =>
-                    multiple && !typed && !items.some((item) => item.id === id),
+                    multiple &&
+                    !narrowed &&
+                    !items.some((item) => item.id === id),
                 )
                 .map((person) => row(person))}
               {items
                 .filter((person) => person.role !== "admin")
-                .map((person) =>
-                  row(
-                    person,
-                    dots(
-                      personDetail(person),
-                      !person.active && t("deactivated"),
-                    ),
-                  ),
-                )}
+                .map((person) => row(person, detailOf(person)))}
             </RowGroup>
             {items.length === 0 && (
-              <Words tone="muted">{t("Nobody has that name.")}</Words>
+              <Words tone="muted">
+                {narrowed
+                  ? t("Nobody matches.")
+                  : t(
+                      "There is nobody to choose yet. Administrators invite people under Planning, People.",
+                    )}
+              </Words>
             )}
             {nextCursor ? (
-              <Words tone="muted">{t("Type a name to find others.")}</Words>
+              <Words tone="muted">
+                {role === "student" && !cohortYear
+                  ? t("Type a name, or choose a class, to find others.")
+                  : t("Type a name to find others.")}
+              </Words>
             ) : null}
           </>
         )}

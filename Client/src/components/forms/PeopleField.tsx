@@ -13,6 +13,17 @@ export function idsOf(people: Person[]): string[] {
   return people.map(({ id }) => id);
 }
 
+const NAMED = 4;
+
+/** "Ana, Ben, Cy and 77 more" */
+export function someNamesOf(people: Person[]): string {
+  if (people.length <= NAMED) return namesOf(people);
+  return t("{{names}} and {{others}} more", {
+    names: namesOf(people.slice(0, NAMED - 1)),
+    others: people.length - NAMED + 1,
+  });
+}
+
 /** Holds a list even where only one may be chosen. Tapping someone chosen lets go of them, unless the field is `required`. */
 export default function PeopleField<Values extends FieldValues>({
   control,
@@ -24,6 +35,7 @@ export default function PeopleField<Values extends FieldValues>({
   required,
   formerToo,
   suggested = [],
+  notes,
   onChosen,
 }: FieldProps<Values, Person[]> & {
   role: Role;
@@ -32,6 +44,7 @@ export default function PeopleField<Values extends FieldValues>({
   required?: boolean;
   formerToo?: boolean;
   suggested?: (Person & { detail: string })[];
+  notes?: Record<string, string>;
   onChosen?(): void;
 }): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -49,11 +62,20 @@ export default function PeopleField<Values extends FieldValues>({
     if (!multiple) setOpen(false);
   }
 
+  function pickAll(people: Person[], wanted: boolean): void {
+    const ids = idsOf(people);
+    field.onChange([
+      ...chosen.filter(({ id }) => !ids.includes(id)),
+      ...(wanted ? people.map(({ id, fullName }) => ({ id, fullName })) : []),
+    ]);
+    onChosen?.();
+  }
+
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
       <PickerBox
         label={label}
-        value={namesOf(chosen)}
+        value={someNamesOf(chosen)}
         invalid={fieldState.invalid}
         onPress={() => setOpen(true)}
       />
@@ -62,7 +84,8 @@ export default function PeopleField<Values extends FieldValues>({
           title={label}
           role={role}
           chosen={chosen}
-          multiple={multiple}
+          notes={notes}
+          onPickAll={multiple ? pickAll : undefined}
           formerToo={formerToo}
           onPick={pick}
           onClose={() => setOpen(false)}

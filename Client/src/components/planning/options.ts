@@ -28,14 +28,20 @@ export function termOptions(terms: Term[]): Option[] {
 }
 
 /** The classes now in a four-year program, and any already chosen. */
-export function classOptions(chosen: number[] = []): Option<number>[] {
+export function classYears(chosen: number[] = []): number[] {
   const thisYear = new Date(serverNow()).getFullYear();
-  return [
-    ...new Set([
-      ...chosen,
-      ...[0, 1, 2, 3, 4].map((ahead) => thisYear + ahead),
-    ]),
-  ]
-    .sort()
-    .map((value) => ({ value, label: String(value) }));
+  const enrolled = [0, 1, 2, 3, 4].map((ahead) => thisYear + ahead);
+  return [...new Set([...chosen, ...enrolled])].sort();
+}
+
+export function classOptions(chosen: number[]): Option<number>[] {
+  return classYears(chosen).map((value) => ({ value, label: String(value) }));
+}
+
+/** For choosing a single class. */
+export function classChoices(years: number[]): Option[] {
+  return years.map((year) => ({
+    value: String(year),
+    label: t("Class of {{year}}", { year }),
+  }));
 }

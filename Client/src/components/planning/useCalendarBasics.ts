@@ -1,16 +1,29 @@
 import type { Clinic, Term } from "@chairtime/contract";
-import { bothOf, type Reading, useWholeList } from "../../services/api/reads";
+import {
+  bothOf,
+  type Reading,
+  useRead,
+  useWholeList,
+} from "../../services/api/reads";
 
 export interface CalendarBasics {
   clinics: Clinic[];
   terms: Term[];
+  hasPreceptors: boolean;
 }
 
 /** What every form that makes sessions needs first. */
 export function useCalendarBasics(): Reading<CalendarBasics> {
-  return bothOf(
+  const lists = bothOf(
     useWholeList("listClinics"),
     useWholeList("listTerms"),
     (clinics, terms) => ({ clinics, terms }),
   );
+  const preceptors = useRead("listUsers", {
+    query: { role: "preceptor", active: "true", limit: 1 },
+  });
+  return bothOf(lists, preceptors, (basics, { items }) => ({
+    ...basics,
+    hasPreceptors: items.length > 0,
+  }));
 }

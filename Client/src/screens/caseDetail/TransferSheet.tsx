@@ -1,4 +1,8 @@
-import type { CaseSummary, Person } from "@chairtime/contract";
+import {
+  type CaseSummary,
+  type Person,
+  transferRefusal,
+} from "@chairtime/contract";
 import type { ReactElement } from "react";
 import Sheet from "../../components/dialogs/Sheet";
 import StudentField from "../../components/steps/StudentField";
@@ -7,8 +11,8 @@ import SubmitBar from "../../components/forms/SubmitBar";
 import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import { announce } from "../../services/announcements";
+import { useNow } from "../../services/clock";
 import { t } from "../../translations/i18n";
-import InChairWarning from "../../components/steps/InChairWarning";
 
 export default function TransferSheet({
   detail,
@@ -23,6 +27,7 @@ export default function TransferSheet({
       exceptId: detail.studentId,
     },
   }).data?.items[0];
+  const refusal = transferRefusal(detail, useNow());
   const form = useApiForm({
     endpoint: "transferCase",
     defaults: { studentId: [] as Person[], note: "" },
@@ -39,9 +44,10 @@ export default function TransferSheet({
     <Sheet
       title={t("Transfer this case")}
       onClose={onClose}
-      footer={<SubmitBar form={form} label={t("Transfer")} />}
+      footer={
+        <SubmitBar form={form} label={t("Transfer")} reason={refusal?.detail} />
+      }
     >
-      <InChairWarning summary={detail} />
       <StudentField
         control={form.control}
         name="studentId"

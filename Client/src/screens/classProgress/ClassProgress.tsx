@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import IconAction from "../../components/buttons/IconAction";
-import OptionFilter from "../../components/buttons/OptionFilter";
 import SearchBox from "../../components/forms/SearchBox";
 import Page from "../../components/layout/Page";
 import Pane from "../../components/layout/Pane";
+import ClassFilter from "../../components/planning/ClassFilter";
 import Loaded from "../../components/states/Loaded";
 import Placeholder from "../../components/states/Placeholder";
 import { usePanes } from "../../routes/panes";
@@ -17,13 +17,9 @@ import ClassTable from "./ClassTable";
 export default function ClassProgress(): ReactElement {
   const Frame = usePanes().side === "list" ? Page : Pane;
   const [typed, setTyped] = useState("");
-  const [year, setYear] = useState("");
-  const query = { cohortYear: Number(year) || undefined };
+  const [cohortYear, setCohortYear] = useState<number>();
+  const query = { cohortYear };
   const grid = useRead("getClassGrid", { query }, { keepPrevious: true });
-  const years = (grid.data?.cohortYears ?? []).map((each) => ({
-    value: String(each),
-    label: t("Class of {{year}}", { year: each }),
-  }));
   return (
     <Frame
       fixed
@@ -46,11 +42,10 @@ export default function ClassProgress(): ReactElement {
             onChange={setTyped}
           />
         </View>
-        <OptionFilter
-          name={t("Class")}
-          options={[{ value: "", label: t("All classes") }, ...years]}
-          value={year}
-          onChoose={setYear}
+        <ClassFilter
+          year={cohortYear}
+          years={grid.data?.cohortYears ?? []}
+          onChoose={setCohortYear}
         />
       </View>
       <Loaded reading={grid}>

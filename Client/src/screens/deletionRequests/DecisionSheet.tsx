@@ -1,7 +1,9 @@
 import type { DeletionRequest } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import ConfirmSheet from "../../components/dialogs/ConfirmSheet";
+import { useRead } from "../../services/api/reads";
 import { t } from "../../translations/i18n";
+import { describeOpenWork } from "../people/openWork";
 
 export interface Decision {
   request: DeletionRequest;
@@ -10,7 +12,7 @@ export interface Decision {
 
 export default function DecisionSheet({
   decision: {
-    request: { id, userName },
+    request: { id, userId, userName },
     outcome,
   },
   onClose,
@@ -18,12 +20,17 @@ export default function DecisionSheet({
   decision: Decision;
   onClose(): void;
 }): ReactElement {
+  const commitments = useRead("getCommitments", { id: userId }).data;
+  const consequences = [
+    t(
+      "This removes their personal details and portfolio, deactivates their account and cancels their future bookings. Bookings, procedure entries and evaluations stay under a pseudonym. It cannot be undone.",
+    ),
+    commitments && describeOpenWork(commitments),
+  ];
   return outcome === "completed" ? (
     <ConfirmSheet
       title={t("Delete the data of {{userName}}?", { userName })}
-      text={t(
-        "This removes their personal details and portfolio, deactivates their account and cancels their future bookings. Bookings, procedure entries and evaluations stay under a pseudonym. It cannot be undone.",
-      )}
+      text={consequences.filter(Boolean).join("\n\n")}
       confirm={t("Delete data")}
       done={t("Personal data deleted")}
       endpoint="completeDeletion"

@@ -1,4 +1,9 @@
-import type { CaseSummary, Person, Suggestion } from "@chairtime/contract";
+import {
+  type CaseSummary,
+  type Person,
+  type Suggestion,
+  transferRefusal,
+} from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -9,24 +14,26 @@ import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import LoadedPane from "../../components/layout/LoadedPane";
 import Pane from "../../components/layout/Pane";
+import Callout from "../../components/states/Callout";
 import Placeholder from "../../components/states/Placeholder";
 import StudentField, { reasonFor } from "../../components/steps/StudentField";
 import Words from "../../components/text/Words";
 import { useFinish } from "../../routes/panes";
 import type { ScreenProps } from "../../routes/screenMap";
 import { bothOf, useRead, useWholeList } from "../../services/api/reads";
+import { serverNow } from "../../services/clock";
 import { dots, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
-import InChairWarning from "../../components/steps/InChairWarning";
 
 const TITLE = t("Hand over cases");
 
 function Form(props: {
   cases: CaseSummary[];
+  inChair: CaseSummary[];
   suggestions: Suggestion[][];
 }): ReactElement {
   // The rows stay as they were opened, whatever else changes meanwhile.
-  const [{ cases, suggestions }] = useState(props);
+  const [{ cases, inChair, suggestions }] = useState(props);
   const finish = useFinish(t("Cases handed over"));
   const form = useApiForm({
     endpoint: "transferCases",
@@ -50,13 +57,27 @@ function Form(props: {
     onSaved: () => finish(),
   });
   const chosen = useWatch({ control: form.control, name: "transfers" });
+  const leftOut = inChair.map(({ id, caseCode }) => (
+    <Callout
+      key={id}
+      kind="warning"
+      text={t(
+        "{{caseCode}} is in a chair now. Hand it over once the visit has ended.",
+        { caseCode },
+      )}
+    />
+  ));
   if (cases.length === 0)
     return (
       <Pane title={TITLE}>
-        <Placeholder
-          icon="checkCircleOutline"
-          title={t("This student has no active cases")}
-        />
+        {leftOut.length > 0 ? (
+          leftOut
+        ) : (
+          <Placeholder
+            icon="checkCircleOutline"
+            title={t("This student has no active cases")}
+          />
+        )}
       </Pane>
     );
 
@@ -70,6 +91,7 @@ function Form(props: {
       form={form}
       submitLabel={t("handOverCases", { count: cases.length })}
     >
+      {leftOut}
       {cases.map(({ id, caseCode, discipline, openSteps }, index) => {
         const suggested = suggestions[index]?.find(
           (each) => each.id === chosen[index]?.studentId[0]?.id,
@@ -83,7 +105,6 @@ function Form(props: {
                   {openSteps.map(workName).join("; ") || t("No steps left")}
                 </Words>
               </View>
-              {cases[index] && <InChairWarning summary={cases[index]} />}
               <StudentField
                 control={form.control}
                 name={`transfers.${index}.studentId`}
@@ -111,7 +132,10 @@ function OfStudent({ studentId }: { studentId: string }): ReactElement {
     { status: "active", studentId },
     { afresh: true },
   );
-  const plans = cases.data?.map(({ openSteps }) =>
+  const movable = cases.data?.filter(
+    (each) => !transferRefusal(each, serverNow()),
+  );
+  const plans = movable?.map(({ openSteps }) =>
     openSteps.map(({ category }) => category),
   );
   const suggestions = useRead(
@@ -123,7 +147,8 @@ function OfStudent({ studentId }: { studentId: string }): ReactElement {
     <LoadedPane
       title={TITLE}
       reading={bothOf(cases, suggestions, (own, { items }) => ({
-        cases: own,
+        cases: movable ?? [],
+        inChair: own.filter((each) => !movable?.includes(each)),
         suggestions: items,
       }))}
     >

@@ -13,16 +13,16 @@ const STEPS = [
     to: { name: "NewClinic" },
   },
   {
-    key: "term",
-    icon: "calendarRangeOutline",
-    title: t("Add a term"),
-    to: { name: "NewTerm" },
-  },
-  {
     key: "people",
     icon: "accountPlusOutline",
     title: t("Invite preceptors and students"),
     to: { name: "People" },
+  },
+  {
+    key: "term",
+    icon: "calendarRangeOutline",
+    title: t("Add a term"),
+    to: { name: "NewTerm" },
   },
   {
     key: "sessions",
@@ -30,15 +30,25 @@ const STEPS = [
     title: t("Add sessions"),
     to: { name: "BuildTerm" },
   },
+  {
+    key: "cases",
+    icon: "toothOutline",
+    title: t("Assign cases"),
+    to: { name: "NewCase" },
+  },
 ] as const;
 
-/** Leads a new school's administrator to the first bookable session, and then goes away. */
+/** Leads a new school's administrator to the point where students can book, and then goes away. */
 export default function SetUpSteps({
   setUp,
 }: Pick<Home, "setUp">): ReactElement | null {
-  if (!setUp || STEPS.every(({ key }) => setUp[key])) return null;
+  const done = STEPS.filter(({ key }) => setUp?.[key]).length;
+  if (!setUp || done === STEPS.length) return null;
   return (
-    <RowGroup title={t("Set up your school")}>
+    <RowGroup
+      title={t("Set up your school")}
+      aside={t("{{done}} of {{total}} done", { done, total: STEPS.length })}
+    >
       {STEPS.map(({ key, ...step }) => (
         <LinkRow
           key={key}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import EditorPane from "../../components/forms/EditorPane";
 import NewPasswordField from "../../components/forms/NewPasswordField";
-import TextField from "../../components/forms/TextField";
+import CurrentPasswordField from "../../components/forms/CurrentPasswordField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import { useFinish } from "../../routes/panes";
 import { t } from "../../translations/i18n";
@@ -23,14 +23,7 @@ export default function Password(): ReactElement {
       form={form}
       submitLabel={t("Save password")}
     >
-      <TextField
-        control={form.control}
-        name="currentPassword"
-        label={t("Current password")}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
-      />
+      <CurrentPasswordField control={form.control} name="currentPassword" />
       <NewPasswordField control={form.control} onSubmit={form.submit} />
     </EditorPane>
   );

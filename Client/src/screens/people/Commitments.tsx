@@ -44,7 +44,7 @@ export default function Commitments({
           <LinkRow
             icon="accountSwitchOutline"
             title={t("Swap a preceptor")}
-            to={{ name: "SwapPreceptor" }}
+            to={{ name: "SwapPreceptor", params: { fromId: person.id } }}
           />
         )}
       </RowGroup>

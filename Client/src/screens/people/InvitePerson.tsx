@@ -1,6 +1,8 @@
+import { INVITATION_DAYS } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import EditorPane from "../../components/forms/EditorPane";
-import TextField from "../../components/forms/TextField";
+import EmailField from "../../components/forms/EmailField";
+import FullNameField from "../../components/forms/FullNameField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import { useFinish } from "../../routes/panes";
 import { t } from "../../translations/i18n";
@@ -9,37 +11,23 @@ import RoleFields from "./RoleFields";
 
 export default function InvitePerson(): ReactElement {
   const finish = useFinish(t("Invitation sent"));
-  const form = useApiForm<"inviteUser", PersonValues & { email: string }>({
+  const form = useApiForm<"inviteUser", PersonValues>({
     endpoint: "inviteUser",
     defaults: { fullName: "", email: "", role: "student", cohortYear: "" },
-    toCall: (values) => ({
-      body: { ...readPerson(values), email: values.email },
-    }),
+    toCall: (values) => ({ body: readPerson(values) }),
     onSaved: () => finish(),
   });
   return (
     <EditorPane
       title={t("Invite someone")}
-      subtitle={t("They get a link by e-mail, which works for 7 days.")}
+      subtitle={t("They get a link by e-mail, which works for {{days}} days.", {
+        days: INVITATION_DAYS,
+      })}
       form={form}
       submitLabel={t("Send invitation")}
     >
-      <TextField
-        control={form.control}
-        name="fullName"
-        label={t("Full name")}
-        autoCapitalize="words"
-        autoComplete="off"
-      />
-      <TextField
-        control={form.control}
-        name="email"
-        label={t("E-mail")}
-        inputMode="email"
-        autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <FullNameField control={form.control} name="fullName" />
+      <EmailField control={form.control} name="email" />
       <RoleFields control={form.control} />
     </EditorPane>
   );

@@ -1,7 +1,8 @@
 import type { User } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import EditorPane from "../../components/forms/EditorPane";
-import TextField from "../../components/forms/TextField";
+import EmailField from "../../components/forms/EmailField";
+import FullNameField from "../../components/forms/FullNameField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import { useFinish } from "../../routes/panes";
 import { t } from "../../translations/i18n";
@@ -14,13 +15,18 @@ export default function PersonForm({ person }: { person: User }): ReactElement {
     endpoint: "editUser",
     defaults: {
       fullName: person.fullName,
+      email: person.email ?? "",
       role: person.role,
       cohortYear: String(person.cohortYear ?? ""),
     },
     version: person.version,
     toCall: (values, version) => ({
       id: person.id,
-      body: { ...readPerson(values), version },
+      body: {
+        ...readPerson(values),
+        email: person.invitationPending ? values.email : undefined,
+        version,
+      },
     }),
     onSaved: () => finish(),
   });
@@ -30,13 +36,16 @@ export default function PersonForm({ person }: { person: User }): ReactElement {
       form={form}
       submitLabel={t("Save changes")}
     >
-      <TextField
-        control={form.control}
-        name="fullName"
-        label={t("Full name")}
-        autoCapitalize="words"
-        autoComplete="off"
-      />
+      <FullNameField control={form.control} name="fullName" />
+      {person.invitationPending && (
+        <EmailField
+          control={form.control}
+          name="email"
+          hint={t(
+            "A corrected address gets a new invitation, and the old link stops working.",
+          )}
+        />
+      )}
       <RoleFields control={form.control} />
     </EditorPane>
   );

@@ -8,10 +8,11 @@ import type { PersonValues } from "./personValues";
 
 const OPTIONS = ROLES.map((value) => ({ value, label: t(`role.${value}`) }));
 
-export default function RoleFields<Values extends PersonValues>(props: {
-  control: Control<Values>;
+export default function RoleFields({
+  control,
+}: {
+  control: Control<PersonValues>;
 }): ReactElement {
-  const control = props.control as unknown as Control<PersonValues>;
   const role = useWatch({ control, name: "role" });
   return (
     <>

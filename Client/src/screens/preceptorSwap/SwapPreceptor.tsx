@@ -1,5 +1,6 @@
 import type { Person } from "@chairtime/contract";
 import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import DateRangeFields, {
   readRange,
   showRange,
@@ -7,14 +8,20 @@ import DateRangeFields, {
 import EditorPane from "../../components/forms/EditorPane";
 import PeopleField from "../../components/forms/PeopleField";
 import SelectField from "../../components/forms/SelectField";
+import LoadedPane from "../../components/layout/LoadedPane";
+import { busyNotes, useShifts } from "../../components/planning/busyPreceptors";
 import { clinicOptions } from "../../components/planning/options";
 import { usePreviewedForm } from "../../components/planning/usePreviewedForm";
 import { useToday } from "../../provider/viewer";
 import { useFinish } from "../../routes/panes";
-import { useWholeList } from "../../services/api/reads";
+import type { ScreenProps } from "../../routes/screenMap";
+import { useRead, useWholeList } from "../../services/api/reads";
+import { readTypedDay } from "../../services/typedTime";
 import { t } from "../../translations/i18n";
 
-export default function SwapPreceptor(): ReactElement {
+const TITLE = t("Swap a preceptor");
+
+function Form({ away }: { away: Person[] }): ReactElement {
   const [today, finish, clinics] = [
     useToday(),
     useFinish(t("Preceptor swapped")),
@@ -26,7 +33,7 @@ export default function SwapPreceptor(): ReactElement {
     labels: { sessions: "sessionsChanged", bookings: "bookingsAffected" },
     confirm: t("Swap"),
     defaults: {
-      fromId: [] as Person[],
+      fromId: away,
       toId: [] as Person[],
       clinicId: "",
       ...showRange(today),
@@ -41,9 +48,17 @@ export default function SwapPreceptor(): ReactElement {
     }),
     onSaved: () => finish(),
   });
+  const [[absent], firstDay, lastDay] = useWatch({
+    control: form.control,
+    name: ["fromId", "firstDate", "lastDate"],
+  });
+  const shifts = useShifts(readTypedDay(firstDay), readTypedDay(lastDay));
+  const uncovered = shifts.filter(
+    ({ preceptorIds }) => absent && preceptorIds.includes(absent.id),
+  );
   return (
     <EditorPane
-      title={t("Swap a preceptor")}
+      title={TITLE}
       subtitle={t("For a single session, edit that session.")}
       form={form}
       submitLabel={t("Preview")}
@@ -56,14 +71,15 @@ export default function SwapPreceptor(): ReactElement {
         formerToo
         required
       />
+      <DateRangeFields control={form.control} />
       <PeopleField
         control={form.control}
         name="toId"
+        notes={busyNotes(uncovered, shifts)}
         label={t("Who covers")}
         role="preceptor"
         required
       />
-      <DateRangeFields control={form.control} />
       <SelectField
         control={form.control}
         name="clinicId"
@@ -75,5 +91,18 @@ export default function SwapPreceptor(): ReactElement {
       />
       {sheet}
     </EditorPane>
+  );
+}
+
+export default function SwapPreceptor({
+  params,
+}: ScreenProps<"SwapPreceptor">): ReactElement {
+  const id = params?.fromId ?? "";
+  const absent = useRead("getUser", { id }, { enabled: Boolean(id) });
+  if (!id) return <Form away={[]} />;
+  return (
+    <LoadedPane title={TITLE} reading={absent}>
+      {({ fullName }) => <Form away={[{ id, fullName }]} />}
+    </LoadedPane>
   );
 }

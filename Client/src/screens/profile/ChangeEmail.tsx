@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import EditorPane from "../../components/forms/EditorPane";
-import TextField from "../../components/forms/TextField";
+import CurrentPasswordField from "../../components/forms/CurrentPasswordField";
+import EmailField from "../../components/forms/EmailField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import { useViewer } from "../../provider/viewer";
 import { useFinish } from "../../routes/panes";
@@ -15,7 +16,6 @@ export default function ChangeEmail(): ReactElement {
     toCall: ({ email, currentPassword }) => ({
       body: { email, currentPassword: currentPassword || undefined },
     }),
-    refreshes: false,
     onSaved: () => finish(),
   });
   return (
@@ -28,22 +28,15 @@ export default function ChangeEmail(): ReactElement {
       form={form}
       submitLabel={t("Send the link")}
     >
-      <TextField
+      <EmailField
         control={form.control}
         name="email"
         label={t("New e-mail")}
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
       />
-      <TextField
+      <CurrentPasswordField
         control={form.control}
         name="currentPassword"
-        label={t("Current password")}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
         onSubmitEditing={form.submit}
       />
     </EditorPane>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import EditorPane from "../../components/forms/EditorPane";
+import FullNameField from "../../components/forms/FullNameField";
 import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import { useViewer } from "../../provider/viewer";
@@ -24,12 +25,10 @@ export default function EditProfile(): ReactElement {
       form={form}
       submitLabel={t("Save changes")}
     >
-      <TextField
+      <FullNameField
         control={form.control}
         name="fullName"
-        label={t("Full name")}
         autoComplete="name"
-        autoCapitalize="words"
       />
       <TextField
         control={form.control}

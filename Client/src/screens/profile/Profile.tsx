@@ -3,7 +3,9 @@ import LinkRow from "../../components/cards/LinkRow";
 import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import Pane from "../../components/layout/Pane";
+import Callout from "../../components/states/Callout";
 import { useViewer } from "../../provider/viewer";
+import { useRead } from "../../services/api/reads";
 import { signOut } from "../../services/signOut";
 import { dots, personDetail } from "../../services/wording";
 import { t } from "../../translations/i18n";
@@ -11,6 +13,7 @@ import OwnDeletion from "./OwnDeletion";
 
 export default function Profile(): ReactElement {
   const { user, school } = useViewer();
+  const pendingEmail = useRead("getMe", {}).data?.pendingEmail;
   return (
     <Pane
       title={t("Profile and privacy")}
@@ -33,6 +36,14 @@ export default function Profile(): ReactElement {
           to={{ name: "ChangeEmail" }}
         />
       </RowGroup>
+      {pendingEmail ? (
+        <Callout
+          text={t(
+            "Your address changes to {{pendingEmail}} once you open the link that we sent there.",
+            { pendingEmail },
+          )}
+        />
+      ) : null}
       <RowGroup title={t("Account")}>
         <LinkRow
           icon="lockOutline"

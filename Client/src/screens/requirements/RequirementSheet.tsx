@@ -6,7 +6,7 @@ import SelectField from "../../components/forms/SelectField";
 import SubmitBar from "../../components/forms/SubmitBar";
 import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
-import { classOptions } from "../../components/planning/options";
+import { classChoices, classYears } from "../../components/planning/options";
 import CategoryField from "../../components/steps/CategoryField";
 import { announce } from "../../services/announcements";
 import { useAction } from "../../services/api/useAction";
@@ -47,12 +47,9 @@ export default function RequirementSheet({
       onClose();
     },
   });
-  const classes = classOptions(
-    requirement?.cohortYear ? [requirement.cohortYear] : [],
-  ).map(({ label }) => ({
-    value: label,
-    label: t("Class of {{year}}", { year: label }),
-  }));
+  const classes = classChoices(
+    classYears(requirement?.cohortYear ? [requirement.cohortYear] : []),
+  );
   const removeButton = requirement && (
     <ActionButton
       grow

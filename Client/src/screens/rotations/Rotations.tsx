@@ -1,13 +1,14 @@
 import type { Rotation } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import IconAction from "../../components/buttons/IconAction";
-import Row from "../../components/cards/Row";
+import LinkRow from "../../components/cards/LinkRow";
 import RowGroup from "../../components/cards/RowGroup";
 import ConfirmSheet from "../../components/dialogs/ConfirmSheet";
 import ListPane from "../../components/layout/ListPane";
+import { someNamesOf } from "../../components/forms/PeopleField";
 import { useToday } from "../../provider/viewer";
 import { useWholeList } from "../../services/api/reads";
-import { daysOf, dots, namesOf } from "../../services/wording";
+import { daysOf, dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
 export default function Rotations(): ReactElement {
@@ -30,10 +31,11 @@ export default function Rotations(): ReactElement {
         {(items) => (
           <RowGroup>
             {items.map((rotation) => (
-              <Row
+              <LinkRow
+                to={{ name: "EditRotation", params: { id: rotation.id } }}
                 key={rotation.id}
                 title={rotation.name}
-                subtitle={`${dots(rotation.clinicName, daysOf(rotation.firstDate, rotation.lastDate), t("dutiesToCome", { count: rotation.comingDutyCount }))}\n${namesOf(rotation.students)}`}
+                subtitle={`${dots(rotation.clinicName, daysOf(rotation.firstDate, rotation.lastDate), t("dutiesToCome", { count: rotation.comingDutyCount }))}\n${someNamesOf(rotation.students)}`}
                 accessory={
                   rotation.comingDutyCount > 0 && (
                     <IconAction

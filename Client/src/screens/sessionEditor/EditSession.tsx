@@ -51,7 +51,11 @@ function Form({
       submitLabel={t("Preview")}
       reason={sessionChangeRefusal(session, now)?.detail}
     >
-      <SessionFields form={form} clinics={basics.clinics} />
+      <SessionFields
+        form={form}
+        clinics={basics.clinics}
+        sessionId={session.id}
+      />
       {session.seriesId ? <ScopeField control={form.control} /> : null}
       {sheet}
     </EditorPane>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import EditorPane from "../../components/forms/EditorPane";
 import { useApiForm } from "../../components/forms/useApiForm";
 import LoadedPane from "../../components/layout/LoadedPane";
+import FirstThingsFirst from "../../components/planning/FirstThingsFirst";
 import {
   type CalendarBasics,
   useCalendarBasics,
@@ -62,7 +63,11 @@ export default function NewSession({
 }: ScreenProps<"NewSession">): ReactElement {
   return (
     <LoadedPane title={t("New session")} reading={useCalendarBasics()}>
-      {(basics) => <Form basics={basics} params={params} />}
+      {(basics) => (
+        <FirstThingsFirst title={t("New session")} basics={basics}>
+          <Form basics={basics} params={params} />
+        </FirstThingsFirst>
+      )}
     </LoadedPane>
   );
 }

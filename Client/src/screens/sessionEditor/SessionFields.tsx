@@ -9,8 +9,10 @@ import TextField from "../../components/forms/TextField";
 import TimeField from "../../components/forms/TimeField";
 import type { ApiForm } from "../../components/forms/useApiForm";
 import Columns from "../../components/layout/Columns";
+import { busyNotes, useShifts } from "../../components/planning/busyPreceptors";
 import { classOptions, clinicOptions } from "../../components/planning/options";
 import { useViewer } from "../../provider/viewer";
+import { readTypedClock, readTypedDay } from "../../services/typedTime";
 import { zoneName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import type { SessionValues } from "./sessionValues";
@@ -18,16 +20,33 @@ import type { SessionValues } from "./sessionValues";
 export default function SessionFields({
   form,
   clinics,
+  sessionId,
 }: {
   form: ApiForm<SessionValues>;
   clinics: Clinic[];
+  sessionId?: string;
 }): ReactElement {
   const { control } = form;
   const { school } = useViewer();
-  const [capacity, preceptors, cohortYears] = useWatch({
+  const [capacity, preceptors, cohortYears, date, start, end] = useWatch({
     control,
-    name: ["capacity", "preceptors", "cohortYears"],
+    name: [
+      "capacity",
+      "preceptors",
+      "cohortYears",
+      "date",
+      "startTime",
+      "endTime",
+    ],
   });
+  const sameDay = useShifts(readTypedDay(date)).filter(
+    ({ id }) => id !== sessionId,
+  );
+  const hours = {
+    weekdays: sameDay[0]?.weekdays ?? [],
+    startTime: readTypedClock(start),
+    endTime: readTypedClock(end),
+  };
   const suggestCapacity = (clinicId: string): void => {
     if (!capacity)
       form.setValue(
@@ -59,6 +78,7 @@ export default function SessionFields({
         name="preceptors"
         label={t("Preceptors")}
         role="preceptor"
+        notes={busyNotes([hours], sameDay)}
         multiple
       />
       <TextField

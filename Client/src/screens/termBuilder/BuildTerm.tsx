@@ -1,6 +1,6 @@
 import type { Term } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
-import { useFieldArray } from "react-hook-form";
+import { useFieldArray, useWatch } from "react-hook-form";
 import ActionButton from "../../components/buttons/ActionButton";
 import OptionSheet from "../../components/dialogs/OptionSheet";
 import DateRangeFields, {
@@ -12,21 +12,22 @@ import EditorPane from "../../components/forms/EditorPane";
 import SelectField from "../../components/forms/SelectField";
 import Columns from "../../components/layout/Columns";
 import LoadedPane from "../../components/layout/LoadedPane";
-import Pane from "../../components/layout/Pane";
 import Section from "../../components/layout/Section";
+import { useShifts } from "../../components/planning/busyPreceptors";
+import FirstThingsFirst from "../../components/planning/FirstThingsFirst";
 import { termOptions } from "../../components/planning/options";
 import {
   type CalendarBasics,
   useCalendarBasics,
 } from "../../components/planning/useCalendarBasics";
 import { usePreviewedForm } from "../../components/planning/usePreviewedForm";
-import Placeholder from "../../components/states/Placeholder";
 import Words from "../../components/text/Words";
 import { useToday } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import type { ScreenProps } from "../../routes/screenMap";
 import { announce, announceFailure } from "../../services/announcements";
 import { readOnce } from "../../services/api/reads";
+import { readTypedDay } from "../../services/typedTime";
 import { t } from "../../translations/i18n";
 import AddPatternsSheet from "./AddPatternsSheet";
 import PatternCard from "./PatternCard";
@@ -74,6 +75,11 @@ function Form({
     insert,
     remove,
   } = useFieldArray({ control: form.control, name: "patterns" });
+  const [firstDay, lastDay] = useWatch({
+    control: form.control,
+    name: ["firstDate", "lastDate"],
+  });
+  const stored = useShifts(readTypedDay(firstDay), readTypedDay(lastDay));
   const sources = terms.filter(({ sessionCount }) => sessionCount > 0);
 
   function followTerm(termId: string): void {
@@ -121,9 +127,8 @@ function Form({
             key={pattern.id}
             control={form.control}
             index={index}
-            clinicName={
-              clinics.find(({ id }) => id === pattern.clinicId)?.name ?? ""
-            }
+            clinics={clinics}
+            stored={stored}
             onRemove={() => remove(index)}
             onSplit={() => {
               const values = form.getValues(`patterns.${index}`);
@@ -179,7 +184,7 @@ function Form({
 export default function BuildTerm({
   params,
 }: ScreenProps<"BuildTerm">): ReactElement {
-  const [today, { finish }] = [useToday(), usePanes()];
+  const today = useToday();
   const reading = useCalendarBasics();
   // A term that was just saved is not yet in the list, and another must not stand in for it meanwhile.
   const awaited =
@@ -196,19 +201,10 @@ export default function BuildTerm({
           basics.terms.find(({ id, endDate }) =>
             params?.termId ? id === params.termId : endDate >= today,
           ) ?? basics.terms.at(-1);
-        if (term) return <Form key={term.id} basics={basics} term={term} />;
         return (
-          <Pane title={t("Add weekly sessions")}>
-            <Placeholder
-              icon="calendarRangeOutline"
-              title={t("No terms yet")}
-              text={t("Every session belongs to a term, so start with one.")}
-              action={{
-                label: t("New term"),
-                onPress: () => finish({ name: "NewTerm" }),
-              }}
-            />
-          </Pane>
+          <FirstThingsFirst title={t("Add weekly sessions")} basics={basics}>
+            {term && <Form key={term.id} basics={basics} term={term} />}
+          </FirstThingsFirst>
         );
       }}
     </LoadedPane>

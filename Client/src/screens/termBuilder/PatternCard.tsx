@@ -1,4 +1,4 @@
-import { staffingWarning } from "@chairtime/contract";
+import { type Clinic, staffingWarning } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { type Control, useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -11,6 +11,10 @@ import TextField from "../../components/forms/TextField";
 import TimeField from "../../components/forms/TimeField";
 import Columns from "../../components/layout/Columns";
 import {
+  busyNotes,
+  type Shift,
+} from "../../components/planning/busyPreceptors";
+import {
   classOptions,
   WEEKDAY_OPTIONS,
 } from "../../components/planning/options";
@@ -18,12 +22,14 @@ import Words from "../../components/text/Words";
 import { useViewer } from "../../provider/viewer";
 import { dots, weekdayName } from "../../services/wording";
 import { t } from "../../translations/i18n";
-import type { PlanValues } from "./planValues";
+import { type PlanValues, readPattern } from "./planValues";
 
 interface Props {
   control: Control<PlanValues>;
   index: number;
-  clinicName: string;
+  clinics: Clinic[];
+  /** The sessions that the term already has. */
+  stored: Shift[];
   onRemove(): void;
   onSplit(): void;
 }
@@ -32,15 +38,26 @@ interface Props {
 export default function PatternCard({
   control,
   index,
-  clinicName,
+  clinics,
+  stored,
   onRemove,
   onSplit,
 }: Props): ReactElement {
   const at = `patterns.${index}` as const;
   const { school } = useViewer();
   const [unfolded, setUnfolded] = useState(false);
+  const pattern = useWatch({ control, name: at });
   const { weekdays, startTime, endTime, capacity, preceptorIds, cohortYears } =
-    useWatch({ control, name: at });
+    pattern;
+  const nameOf = (clinicId: string): string =>
+    clinics.find(({ id }) => id === clinicId)?.name ?? "";
+  const clinicName = nameOf(pattern.clinicId);
+  const planned = useWatch({ control, name: "patterns" })
+    .filter((_, other) => other !== index)
+    .map((other) => ({
+      ...readPattern(other),
+      clinicName: nameOf(other.clinicId),
+    }));
   const errors = useFormState({ control, name: at }).errors.patterns?.[index];
   const open =
     unfolded ||
@@ -78,6 +95,7 @@ export default function PatternCard({
             name={`${at}.preceptorIds`}
             label={t("Preceptors")}
             role="preceptor"
+            notes={busyNotes([readPattern(pattern)], [...stored, ...planned])}
             multiple
           />
           <TextField

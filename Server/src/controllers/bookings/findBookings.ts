@@ -53,7 +53,7 @@ export async function listOpenSlots(
   const standing = standingJson(
     uuid(moving?.studentId ?? id),
     viewer.school.timezone,
-    query.movingBookingId,
+    query.movingBookingId ? [query.movingBookingId] : undefined,
   );
   const items: Session[] = [];
 

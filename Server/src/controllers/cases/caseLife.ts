@@ -5,6 +5,7 @@ import {
   endedCaseRefusal,
   formatMoment,
   type Input,
+  transferRefusal,
 } from "@chairtime/contract";
 import { eq, sql } from "drizzle-orm";
 import type { Write } from "../../context";
@@ -88,7 +89,7 @@ export async function transferCase(
   { id, body }: Pick<Input<"transferCase">, "id" | "body">,
 ): Promise<string> {
   const current = await caseToChange(write, id);
-  refuseIf(endedCaseRefusal(current));
+  refuseIf(transferRefusal(current, write.now));
   await requirePeople(write, [body.studentId], "student", "studentId");
   if (body.studentId === current.studentId)
     throw refused(

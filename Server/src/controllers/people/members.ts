@@ -1,5 +1,5 @@
 import type { BodyOf, Input, Page, User } from "@chairtime/contract";
-import { eq, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 import type { Db } from "../../config/database";
 import type { Viewer, Write } from "../../context";
 import { accounts, invitations, signIns, users } from "../../models";
@@ -9,16 +9,25 @@ import type { JsonText } from "../../utils/sql/json";
 import { userView } from "../../views/people";
 import { load, loadLocked, readPage } from "../../views/view";
 import { endFutureBookings } from "../bookings/endBookings";
+import { eraseAccount } from "../privacy/erasePerson";
 import { saveEdit } from "../school/editRecord";
 import { reshapeSchedule } from "../sessions/scheduleLock";
 import { requireNoCommitments } from "./commitments";
+
+/** Only those who may read addresses can search by them. */
+function matches({ actor }: Viewer, text: string): SQL {
+  const byName = contains("users.full_name", text);
+  return actor.role === "admin"
+    ? sql`(${byName} or exists (select from accounts where accounts.id = users.account_id and ${contains("accounts.email", text)}))`
+    : byName;
+}
 
 export function listUsers(
   viewer: Viewer,
   { query }: Input<"listUsers">,
 ): Promise<JsonText<Page<User>>> {
   const filters = allOf(
-    query.q && contains("users.full_name", query.q),
+    query.q && matches(viewer, query.q),
     query.role && sql`users.role = ${query.role}`,
     query.cohortYear && sql`users.cohort_year = ${query.cohortYear}`,
     query.active && sql`users.active = ${query.active === "true"}`,
@@ -33,22 +42,26 @@ export function listUsers(
 }
 
 /** Goes the same way whether or not the address has an account, so it reveals nothing of other schools. */
-export async function addMember(
-  db: Db,
-  schoolId: string,
-  { email, ...member }: BodyOf<"inviteUser">,
-): Promise<string> {
-  const account = found(
+async function accountFor(db: Db, email: string): Promise<string> {
+  return found(
     await db
       .insert(accounts)
       .values({ email })
       .onConflictDoUpdate({ target: accounts.email, set: { email } })
       .returning({ id: accounts.id }),
-  );
+  ).id;
+}
+
+export async function addMember(
+  db: Db,
+  schoolId: string,
+  { email, ...member }: BodyOf<"inviteUser">,
+): Promise<string> {
+  const accountId = await accountFor(db, email);
   return found(
     await db
       .insert(users)
-      .values({ ...member, schoolId, accountId: account.id })
+      .values({ ...member, schoolId, accountId })
       .returning({ id: users.id }),
   ).id;
 }
@@ -111,12 +124,45 @@ async function memberToChange(write: Write, id: string): Promise<User> {
   return user;
 }
 
+/** Moves an invitation to another address. The link sent to the first stops working. */
+async function readdress(
+  write: Write,
+  user: User,
+  email: string,
+): Promise<void> {
+  const { db } = write;
+  // A former member who was invited afresh has records, which must not pass to whoever holds another mailbox.
+  const acted = await db.rows(
+    sql`select from audit_events where record_id = ${user.id} and actor_id = ${user.id} limit 1`,
+  );
+  if (!user.invitationPending || acted.length > 0)
+    throw refused(
+      "already_joined",
+      `${user.fullName} has signed in before, so only they can change their address.`,
+      "email",
+    );
+
+  const mistyped = found(
+    await db.rows<{ id: string; email: string; shared: boolean }>(sql`
+      select id, email, exists (select from users where account_id = accounts.id and users.id <> ${user.id}) as shared
+      from accounts where email = ${user.email} for update`),
+  );
+  await db.delete(invitations).where(eq(invitations.userId, user.id));
+  await db
+    .update(users)
+    .set({ accountId: await accountFor(db, email) })
+    .where(eq(users.id, user.id));
+  if (!mistyped.shared) await eraseAccount(write, mistyped);
+  write.mail.push({ kind: "invitation", id: user.id });
+}
+
 export async function editUser(
   write: Write,
-  { id, body }: Input<"editUser">,
+  { id, body: { email, ...body } }: Input<"editUser">,
 ): Promise<string> {
   const user = await memberToChange(write, id);
   await saveEdit(write, users, user, body);
+  if (email && email !== user.email) await readdress(write, user, email);
   await requireAnAdmin(write, "role");
   if (body.role && body.role !== user.role)
     await requireNoCommitments(write, user);

@@ -59,7 +59,7 @@ export async function erasePerson(
 }
 
 /** An address that another school also knows is that school's to remove. The credentials stay only if they are in use there. */
-async function eraseAccount(
+export async function eraseAccount(
   write: Write,
   account: { id: string; email: string },
 ): Promise<boolean> {

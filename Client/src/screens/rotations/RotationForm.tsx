@@ -1,4 +1,4 @@
-import { type Person, shiftDay } from "@chairtime/contract";
+import { PARTS_OF_DAY, type Rotation, shiftDay } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import CheckField from "../../components/forms/CheckField";
 import ChipsField from "../../components/forms/ChipsField";
@@ -21,13 +21,16 @@ import { useFinish } from "../../routes/panes";
 import { useWholeList } from "../../services/api/reads";
 import { t } from "../../translations/i18n";
 
-const PARTS_OF_DAY = [
-  { value: "all", label: t("Mornings and afternoons") },
-  { value: "morning", label: t("Mornings") },
-  { value: "afternoon", label: t("Afternoons") },
-];
+const PART_OPTIONS = PARTS_OF_DAY.map((value) => ({
+  value,
+  label: t(`partOfDay.${value}`),
+}));
 
-export default function NewRotation(): ReactElement {
+export default function RotationForm({
+  rotation,
+}: {
+  rotation?: Rotation;
+}): ReactElement {
   const [{ role }, today, finish, clinics] = [
     useViewer(),
     useToday(),
@@ -35,33 +38,45 @@ export default function NewRotation(): ReactElement {
     useWholeList("listClinics").data,
   ];
   const { form, sheet } = usePreviewedForm({
-    endpoint: "createRotation",
-    preview: "previewRotation",
+    endpoint: rotation ? "editRotation" : "createRotation",
+    preview: rotation ? "previewRotationEdit" : "previewRotation",
     labels: { sessions: "sessionsCovered", bookings: "dutiesMade" },
-    confirm: t("Roster them"),
+    confirm: rotation ? t("Save changes") : t("Roster them"),
     defaults: {
-      name: "",
-      clinicId: "",
-      studentIds: [] as Person[],
-      weekdays: [1, 2, 3, 4, 5],
-      partOfDay: "all" as "all" | "morning" | "afternoon",
+      name: rotation?.name ?? "",
+      clinicId: rotation?.clinicId ?? "",
+      studentIds: rotation?.students ?? [],
+      weekdays: rotation?.weekdays ?? [1, 2, 3, 4, 5],
+      partOfDay: rotation?.partOfDay ?? "all",
       skipClashes: false,
-      ...showRange(shiftDay(today, 1), shiftDay(today, 14)),
+      ...(rotation
+        ? showRange(rotation.firstDate, rotation.lastDate)
+        : showRange(shiftDay(today, 1), shiftDay(today, 14))),
     },
-    toCall: (values) => ({
-      body: {
+    version: rotation?.version,
+    toCall(values, version) {
+      const body = {
         ...values,
         ...readRange(values),
         studentIds: idsOf(values.studentIds),
-      },
-    }),
+      };
+      return rotation
+        ? { id: rotation.id, body: { ...body, version } }
+        : { body };
+    },
     onSaved: () => finish(),
   });
   const { control } = form;
   return (
     <EditorPane
-      title={t("New rotation")}
-      subtitle={role === "preceptor" ? t("Into your own sessions.") : undefined}
+      title={rotation ? t("Edit rotation") : t("New rotation")}
+      subtitle={
+        rotation
+          ? t("Duties that still fit stay as they are.")
+          : role === "preceptor"
+            ? t("Into your own sessions.")
+            : undefined
+      }
       form={form}
       submitLabel={t("Preview")}
     >
@@ -92,7 +107,7 @@ export default function NewRotation(): ReactElement {
         control={control}
         name="partOfDay"
         label={t("Sessions")}
-        options={PARTS_OF_DAY}
+        options={PART_OPTIONS}
       />
       <CheckField
         control={control}
