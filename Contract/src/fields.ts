@@ -13,7 +13,9 @@ export const LIMITS = {
   uploadBytes: 10 * 1024 * 1024,
   picturePixels: 64_000_000,
   importRows: 20_000,
-  unpackedSheetBytes: 100 * 1024 * 1024,
+  importCells: 1_000_000,
+  unpackedSheetBytes: 50 * 1024 * 1024,
+  socketsPerSignIn: 20,
   savedComments: 50,
   criteria: 100,
 } as const;
@@ -36,10 +38,17 @@ export function requiredText(max: number, missing: string): z.ZodString {
   return optionalText(max, missing).min(1, missing);
 }
 
-export function singleLine(max: number, missing: string): z.ZodString {
-  return requiredText(max, missing).overwrite((text) =>
-    text.normalize("NFC").replace(/\s+/g, " "),
+export function optionalLine(max: number, wrongType?: string): z.ZodString {
+  return (
+    optionalText(max, wrongType)
+      .overwrite((text) => text.normalize("NFC").replace(/\s+/g, " "))
+      // Normalising makes some letters longer.
+      .max(max, `Use at most ${max} characters.`)
   );
+}
+
+export function singleLine(max: number, missing: string): z.ZodString {
+  return optionalLine(max, missing).min(1, missing);
 }
 
 export function wholeNumber(min: number, max: number): z.ZodInt {
@@ -69,6 +78,7 @@ export const version = z
   .max(2 ** 31 - 1);
 export const instant = z.iso
   .datetime({ offset: true, error: "Enter a date and time." })
+  .max(40, "Enter a date and time.")
   // Replies are in UTC, and an offset can carry an instant over the century's edge.
   .refine(
     (value) => inThisCentury(String(new Date(value).getUTCFullYear())),

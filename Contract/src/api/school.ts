@@ -25,6 +25,7 @@ export const schoolSettings = z.object({
     .string(STATE_MESSAGE)
     .trim()
     .toUpperCase()
+    .max(2, STATE_MESSAGE)
     .refine((code) => US_STATES.includes(code), STATE_MESSAGE),
   timezone: z
     .string(ZONE_MESSAGE)

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, optionalText, version } from "../fields";
+import { id, optionalLine, optionalText, version } from "../fields";
 import { formatSite, hasItsSurfaces, parseSite } from "../rules/site";
 
 export const PHASES = [
@@ -41,17 +41,12 @@ export const site = optionalText(40)
     "A front tooth has an incisal edge (I), and a back tooth an occlusal surface (O).",
   );
 
-const label = (max: number): z.ZodString =>
-  optionalText(max).overwrite((text) =>
-    text.normalize("NFC").replace(/\s+/g, " "),
-  );
-
 export const stepFields = z.object({
   procedureCode,
-  description: label(200)
+  description: optionalLine(200)
     .optional()
     .describe("When blank, taken from the school's procedure list"),
-  category: label(60)
+  category: optionalLine(60)
     .optional()
     .describe(
       "When blank, taken from the school's procedure list, else from the code's range",
