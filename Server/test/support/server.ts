@@ -44,7 +44,8 @@ export async function openServer() {
   const dataDir = await mkdtemp(join(tmpdir(), "chairtime-test-"));
   const { driver, url, drop } = await openTestDatabase();
   const services = await openServices(
-    readSettings({ DATA_DIR: dataDir }),
+    // A test sends in seconds what a person sends in a term.
+    readSettings({ DATA_DIR: dataDir, REQUESTS_PER_MINUTE: "1000000" }),
     driver,
     clock.now,
   );
