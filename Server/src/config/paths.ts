@@ -13,3 +13,4 @@ export const VERSION = (
 export const WEB_APP_DIR = join(ROOT, "Client", "dist");
 export const MIGRATIONS_DIR = join(ROOT, "Server", "data", "migrations");
 export const MAIL_TEMPLATES_DIR = join(ROOT, "Server", "data", "email");
+export const WORKBOOK_READER = join(ROOT, "Server", "data", "readWorkbook.js");

@@ -32,13 +32,17 @@ export async function stillSignedIn(
   return new Map(rows.map((row) => [row.token_hash, row.role]));
 }
 
+export function tokenHashOf(authorization = ""): string {
+  return fingerprint(authorization.replace(/^bearer +/i, ""));
+}
+
 /** Checks the token, the user's `active` flag and their role, on every request. */
 export async function authenticate(
   services: Services,
   access: Exclude<Access, "public">,
-  authorization = "",
+  authorization: string | undefined,
 ): Promise<Caller> {
-  const tokenHash = fingerprint(authorization.replace(/^bearer +/i, ""));
+  const tokenHash = tokenHashOf(authorization);
   const [row] = await services.db.rows<{
     account_id: string;
     id: string | null;

@@ -6,9 +6,10 @@ import {
   type Picture,
   splitRoute,
 } from "@chairtime/contract";
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Services } from "../config/services";
-import { authenticate, type Caller } from "../middleware/authenticate";
+import type { Caller } from "../middleware/authenticate";
+import { type RateLimits, rateLimits } from "../middleware/rateLimits";
 import { keepRepliesSmall } from "../middleware/smallReplies";
 import { notAvailable, Problem } from "../utils/problem";
 import { JsonText } from "../utils/sql/json";
@@ -16,7 +17,7 @@ import { handlers } from "./bindings";
 import type { Handler } from "./handlers";
 import multipart from "@fastify/multipart";
 import { hash } from "node:crypto";
-import { readUpload, UPLOAD_LIMITS } from "../middleware/upload";
+import { UPLOAD_LIMITS, withUpload } from "../middleware/upload";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -29,6 +30,7 @@ const NO_FILE = new Uint8Array();
 function register(
   app: FastifyInstance,
   services: Services,
+  limits: RateLimits,
   name: EndpointName,
 ): void {
   const endpoint: Endpoint = endpoints[name];
@@ -36,17 +38,36 @@ function register(
   const { method, path } = splitRoute(endpoint);
   const { access, reply: replySchema, status = 200 } = endpoint;
 
+  function run(
+    request: FastifyRequest,
+    id: string | undefined,
+    body: unknown,
+    file: Uint8Array,
+  ): Promise<unknown> {
+    const input = {
+      id: id?.toLowerCase(),
+      query: endpoint.query?.parse(request.query),
+      body: endpoint.body?.parse(body ?? {}),
+    };
+    const repeatable = {
+      key: request.headers["idempotency-key"]?.toString(),
+      request: [name, input, endpoint.upload && hash("sha256", file)],
+    };
+    return handle({
+      services,
+      caller: request.caller,
+      input: { ...input, file },
+      repeatable,
+    });
+  }
+
   app.route<{ Params: { id?: string } }>({
     method,
     url: path,
     // Before the body is read, so that a stranger's upload costs nothing.
-    async onRequest(request) {
-      if (access !== "public")
-        request.caller = await authenticate(
-          services,
-          access,
-          request.headers.authorization,
-        );
+    async onRequest(request, reply) {
+      if (access === "public") await limits.admitStranger(request, reply);
+      else request.caller = await limits.admitCaller(request, reply, access);
     },
     async handler(request, reply) {
       const { id } = request.params;
@@ -54,24 +75,9 @@ function register(
         throw notAvailable();
       if (!endpoint.upload && request.isMultipart())
         throw new Problem(415, "bad_request", "Send JSON.");
-      const { body, file } = endpoint.upload
-        ? await readUpload(request)
-        : { body: request.body, file: NO_FILE };
-      const input = {
-        id: id?.toLowerCase(),
-        query: endpoint.query?.parse(request.query),
-        body: endpoint.body?.parse(body ?? {}),
-      };
-      const repeatable = {
-        key: request.headers["idempotency-key"]?.toString(),
-        request: [name, input, endpoint.upload && hash("sha256", file)],
-      };
-      const result = await handle({
-        services,
-        caller: request.caller,
-        input: { ...input, file },
-        repeatable,
-      });
+      const result = await (endpoint.upload
+        ? withUpload(request, (body, file) => run(request, id, body, file))
+        : run(request, id, request.body, NO_FILE));
 
       void reply.code(status).header("cache-control", "no-store");
       if (!replySchema) return reply.send();
@@ -106,6 +112,7 @@ export async function registerApi(
   );
   await keepRepliesSmall(app);
   await app.register(multipart, { limits: UPLOAD_LIMITS });
+  const limits = await rateLimits(app, services);
   for (const name of Object.keys(endpoints) as EndpointName[])
-    register(app, services, name);
+    register(app, services, limits, name);
 }

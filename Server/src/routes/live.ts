@@ -1,4 +1,5 @@
 import {
+  LIMITS,
   LIVE_HEARTBEAT_MS,
   LIVE_PATH,
   LIVE_SIGNED_OUT,
@@ -10,6 +11,7 @@ import type { FastifyInstance } from "fastify";
 import type { Services } from "../config/services";
 import type { Actor } from "../context";
 import { authenticate, stillSignedIn } from "../middleware/authenticate";
+import { rateLimits } from "../middleware/rateLimits";
 import { addressees, idsOf } from "../utils/live/audience";
 import { type Announcement, LIVE_CHANNEL } from "../utils/live/publisher";
 import { loggable } from "../utils/loggable";
@@ -17,6 +19,7 @@ import { Problem } from "../utils/problem";
 
 const TOKEN_WAIT_MS = 10_000;
 const SERVER_FAULT = 1011;
+const TRY_LATER = 1013;
 
 interface Listener {
   socket: WebSocket;
@@ -80,6 +83,11 @@ export async function registerLive(
       token,
     );
     if (!actor || !school || socket.readyState !== socket.OPEN) return;
+    if (
+      [...listeners].filter((open) => open.tokenHash === tokenHash).length >=
+      LIMITS.socketsPerSignIn
+    )
+      return socket.close(TRY_LATER);
     const listener = {
       socket,
       tokenHash,
@@ -94,17 +102,29 @@ export async function registerLive(
     tell(listener, {});
   }
 
+  const { admitStranger } = await rateLimits(app, services);
   await app.register(websocket, { options: { maxPayload: 1024 } });
   // The token comes as a message, since an address would reach logs and a browser cannot set a header here.
-  app.get(LIVE_PATH, { websocket: true }, (socket) => {
-    const waiting = setTimeout(() => socket.terminate(), TOKEN_WAIT_MS).unref();
-    socket.once("message", (token) => {
-      clearTimeout(waiting);
-      admit(socket, String(token)).catch((error: unknown) =>
-        socket.close(error instanceof Problem ? LIVE_SIGNED_OUT : SERVER_FAULT),
-      );
-    });
-  });
+  app.get(
+    LIVE_PATH,
+    { websocket: true, onRequest: admitStranger },
+    (socket) => {
+      const waiting = setTimeout(
+        () => socket.terminate(),
+        TOKEN_WAIT_MS,
+      ).unref();
+      socket.once("message", (token) => {
+        clearTimeout(waiting);
+        // The token is all that a client has to say.
+        socket.once("message", () => socket.terminate());
+        admit(socket, String(token)).catch((error: unknown) =>
+          socket.close(
+            error instanceof Problem ? LIVE_SIGNED_OUT : SERVER_FAULT,
+          ),
+        );
+      });
+    },
+  );
 
   // One at a time, so that a later announcement cannot overtake an earlier one.
   let delivered = Promise.resolve();

@@ -7,7 +7,7 @@ export async function connect(origin, token) {
   const socket = new WebSocket(origin.replace("http", "ws") + LIVE_PATH);
   onTestFinished(() => socket.terminate());
   const messages = on(socket, "message");
-  const closed = once(socket, "close").then(([code]) => code);
+  const closed = new Promise((resolve) => socket.once("close", resolve));
   await once(socket, "open");
   socket.send(token);
   /** Every message up to and including the first that passes the check. */

@@ -6,6 +6,8 @@ import {
 } from "../../utils/sheets/readTables";
 
 const TITLE_ROWS = 30;
+/** As in Excel. Each column has a lower limit of its own, which gives a better message. */
+const LONGEST_CELL = 32_767;
 /** Leaves room for a blank row after every row. */
 const ROWS_READ = 2 * (LIMITS.importRows + TITLE_ROWS);
 
@@ -22,7 +24,7 @@ export interface Sheet<Field extends string> {
 }
 
 function plain(heading: string): string {
-  return heading.toLowerCase().replace(/\(.*\)|[^a-z0-9]/g, "");
+  return heading.toLowerCase().replace(/\([^()]*\)|[^a-z0-9]/g, "");
 }
 
 /** A column formatted as numbers saves 14 as "14.0". Three zeros could be a thousand, and stay. */
@@ -83,13 +85,14 @@ export async function readRows<Field extends string>(
     );
 
   const all = table(ROWS_READ + 1);
+  const repeatedHeadings = names.join();
   const rows = all
     .map((cells, index) => ({ line: index + 1, cells }))
     .slice(at + 1)
     .filter(
       ({ cells }) =>
         cells.some((cell, index) => named[index] && cell.trim()) &&
-        cells.join() !== names.join(),
+        cells.join() !== repeatedHeadings,
     );
   if (rows.length > LIMITS.importRows || all.length > ROWS_READ)
     throw unreadable(
@@ -103,6 +106,13 @@ export async function readRows<Field extends string>(
   if (overlong)
     throw unreadable(
       `Line ${overlong.line} has more cells than there are headings. Text that holds the separator needs quotation marks around it.`,
+    );
+  const wordy = rows.find(({ cells }) =>
+    cells.some((cell, index) => named[index] && cell.length > LONGEST_CELL),
+  );
+  if (wordy)
+    throw unreadable(
+      `Line ${wordy.line} has a cell of more than ${LONGEST_CELL.toLocaleString("en-US")} characters.`,
     );
 
   const places = fields.map((field) => [field, named.indexOf(field)] as const);
@@ -118,6 +128,7 @@ export async function readRows<Field extends string>(
     ) as Partial<Record<Field, string>>,
     ignored: names
       .filter((name, index) => !named[index] && name.trim())
-      .slice(0, 50),
+      .slice(0, 50)
+      .map((name) => name.slice(0, 200)),
   };
 }

@@ -1,13 +1,19 @@
 import { isUtf8 } from "node:buffer";
+import { execFile, type ExecFileException } from "node:child_process";
+import { promisify } from "node:util";
 import { LIMITS } from "@chairtime/contract";
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
-import { unzipSync } from "fflate";
 import { fileTypeFromBuffer } from "file-type";
 import Papa from "papaparse";
-import readWorkbook from "read-excel-file/node";
+import { WORKBOOK_READER } from "../../config/paths";
 import { type Problem, refused } from "../problem";
+import { inTurns } from "../turns";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+const WORKBOOK_MS = 60_000;
+const DAMAGED_EXIT = 2;
+
+const workbookTurn = inTurns(1);
 
 /** A reading of the file, which gives its first `limit` rows of text. */
 export type Table = (limit: number) => string[][];
@@ -16,36 +22,48 @@ export function unreadable(detail: string): Problem {
   return refused("unreadable", detail, "file");
 }
 
-async function workbookTables(bytes: Uint8Array): Promise<Table[]> {
-  let unpacked = 0;
-  try {
-    // Only adds up the sizes in the archive's index; nothing is unpacked.
-    unzipSync(bytes, {
-      filter: ({ originalSize }) => (unpacked += originalSize) < 0,
-    });
-    if (unpacked <= LIMITS.unpackedSheetBytes) {
-      return (await readWorkbook(Buffer.from(bytes))).map(
-        ({ data }) =>
-          (limit) =>
-            data
-              .slice(0, limit)
-              .map((row) =>
-                row.map((cell) =>
-                  cell instanceof Date
-                    ? cell.toISOString().slice(0, 10)
-                    : String(cell ?? ""),
-                ),
-              ),
-      );
-    }
-  } catch {
-    throw unreadable(
-      "This workbook cannot be read. Save it again as .xlsx or CSV.",
-    );
-  }
-  throw unreadable(
-    "This workbook is larger than 100 MB when unpacked. Save the sheet as CSV.",
+function tooLarge(): Problem {
+  return unreadable(
+    `A file holds at most ${LIMITS.importCells.toLocaleString("en-US")} cells, empty ones included, and ${LIMITS.unpackedSheetBytes / 2 ** 20} MB when unpacked. Copy just the rows to import into a new file.`,
   );
+}
+
+/**
+ * A tiny workbook can name a cell a million rows down, or lie about its sizes, and the library would
+ * fill the memory. So it runs in a process of its own, which can run out of memory or time alone.
+ */
+async function workbookTables(bytes: Uint8Array): Promise<Table[]> {
+  const { stdout } = await workbookTurn(() => {
+    const reading = promisify(execFile)(
+      process.execPath,
+      [
+        "--max-old-space-size=256",
+        WORKBOOK_READER,
+        String(LIMITS.unpackedSheetBytes),
+        String(LIMITS.importCells),
+      ],
+      { env: {}, timeout: WORKBOOK_MS, maxBuffer: 2 * LIMITS.uploadBytes },
+    );
+    // A reader that ends early closes the pipe, and its exit tells why.
+    reading.child.stdin?.on("error", () => undefined).end(bytes);
+    return reading;
+  }).catch((error: ExecFileException) => {
+    if (error.syscall) throw error;
+    throw error.code === DAMAGED_EXIT
+      ? unreadable(
+          "This workbook cannot be read. Save it again as .xlsx or CSV.",
+        )
+      : tooLarge();
+  });
+  return (JSON.parse(stdout) as string[][][]).map(
+    (rows) => (limit) => rows.slice(0, limit),
+  );
+}
+
+function occursMoreThan(times: number, mark: RegExp, text: string): boolean {
+  let count = 0;
+  while (mark.test(text)) if (++count > times) return true;
+  return false;
 }
 
 function textTable(text: string, delimiter: string): Table {
@@ -78,6 +96,12 @@ export async function readTables(bytes: Uint8Array): Promise<Table[]> {
   const text = legacyHookDecode(
     bytes,
     isUtf8(bytes) ? "utf-8" : "windows-1252",
-  ).replace(/\r\n?/g, "\n");
-  return DELIMITERS.map((delimiter) => textTable(text, delimiter));
+  );
+  if (
+    occursMoreThan(LIMITS.importCells, /[,;\t|\n]|\r\n?/g, text) ||
+    occursMoreThan(2 * LIMITS.importCells, /"/g, text)
+  )
+    throw tooLarge();
+  const lines = text.replace(/\r\n?/g, "\n");
+  return DELIMITERS.map((delimiter) => textTable(lines, delimiter));
 }

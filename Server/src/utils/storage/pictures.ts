@@ -2,11 +2,14 @@ import { LIMITS } from "@chairtime/contract";
 import { fileTypeFromBuffer } from "file-type";
 import sharp, { type Sharp } from "sharp";
 import { refused } from "../problem";
+import { inTurns } from "../turns";
 
 const THUMBNAIL_SIDE = 360;
 
 // Each upload is seen once, so caching would only hold memory.
 sharp.cache(false);
+// A small file can hold a picture that takes hundreds of megabytes to decode.
+const decodingTurn = inTurns(2);
 
 export interface CleanPicture {
   mime: string;
@@ -16,8 +19,7 @@ export interface CleanPicture {
   thumbnail: Buffer;
 }
 
-/** Decodes and encodes again, upright, which leaves every kind of metadata behind. */
-export async function cleanPicture(bytes: Uint8Array): Promise<CleanPicture> {
+async function reencode(bytes: Uint8Array): Promise<CleanPicture> {
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
   if (type?.ext !== "jpg" && type?.ext !== "png")
     throw refused(
@@ -74,4 +76,9 @@ export async function cleanPicture(bytes: Uint8Array): Promise<CleanPicture> {
     picture: data,
     thumbnail,
   };
+}
+
+/** Decodes and encodes again, upright, which leaves every kind of metadata behind. */
+export function cleanPicture(bytes: Uint8Array): Promise<CleanPicture> {
+  return decodingTurn(() => reencode(bytes));
 }
