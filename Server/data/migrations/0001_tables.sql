@@ -89,6 +89,7 @@ CREATE TABLE "case_events" (
 	"kind" text NOT NULL,
 	"actor_id" uuid NOT NULL,
 	"student_id" uuid,
+	"session_id" uuid,
 	"subject" text,
 	"text" text,
 	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL
@@ -517,6 +518,7 @@ ALTER TABLE "waitlist_places" ADD CONSTRAINT "waitlist_case_fk" FOREIGN KEY ("ca
 ALTER TABLE "case_events" ADD CONSTRAINT "case_events_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "case_events" ADD CONSTRAINT "case_events_actor_fk" FOREIGN KEY ("actor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "case_events" ADD CONSTRAINT "case_events_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_events" ADD CONSTRAINT "case_events_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_preceptor_fk" FOREIGN KEY ("preceptor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

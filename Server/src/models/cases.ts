@@ -20,6 +20,7 @@ import {
 import { createdAt, oneOf, primaryId, sameSchool, version } from "./columns";
 import { users } from "./people";
 import { categories, schoolId } from "./school";
+import { sessions } from "./sessions";
 
 export const cases = pgTable(
   "cases",
@@ -96,6 +97,8 @@ export const caseEvents = pgTable(
     actorId: uuid().notNull(),
     /** The student who got the case. */
     studentId: uuid(),
+    /** The session at which a walk-in's case was opened. */
+    sessionId: uuid(),
     subject: text(),
     text: text(),
     createdAt: createdAt(),
@@ -104,6 +107,7 @@ export const caseEvents = pgTable(
     sameSchool("case_events_case_fk", t, t.caseId, cases),
     sameSchool("case_events_actor_fk", t, t.actorId, users),
     sameSchool("case_events_student_fk", t, t.studentId, users),
+    sameSchool("case_events_session_fk", t, t.sessionId, sessions),
     index("case_events_by_case").on(t.caseId),
   ],
 );

@@ -23,7 +23,7 @@ import { at } from "../utils/sql/fragments";
 import { PROCEDURES, RETURN_COMMENTS } from "./cast";
 import type { Founded, SampleCase } from "./founding";
 import { nth, type Stage } from "./stage";
-import { callForCheck, endVisit } from "../controllers/checks/calls";
+import { callForCheck, endVisit, passCheck } from "../controllers/checks/calls";
 import { addStep } from "../controllers/plans/steps";
 
 const DAYS_BOOKED_AHEAD = 12;
@@ -65,19 +65,35 @@ async function book(
       { id, body: {} },
     );
 
-  // In a session that is under way, some students are waiting for a check.
-  const underWay =
-    millis(session.start) <= millis(stage.now) &&
-    millis(stage.now) < millis(session.end);
-  if (underWay && stage.roll(2) === 0)
-    await stage.act(
-      student,
-      millis(stage.now) - stage.roll(8) * MINUTE_MS,
-      "callForCheck",
-      callForCheck,
-      { id, body: { kind: "start" } },
-    );
   return id;
+}
+
+/** In a session that is under way, every third chair waits for a check, longest first, and the others have passed theirs. */
+async function begin(
+  stage: Stage,
+  { session, patientCase }: Visit,
+  bookingId: string,
+  chair: number,
+): Promise<void> {
+  const waits = chair % 3 === 0;
+  const called = waits
+    ? millis(stage.now) - (10 - chair) * MINUTE_MS
+    : millis(session.start);
+  const id = await stage.act(
+    patientCase.student,
+    called,
+    "callForCheck",
+    callForCheck,
+    { id: bookingId, body: { kind: "start" } },
+  );
+  if (!waits)
+    await stage.act(
+      preceptorOf(session),
+      called + 5 * MINUTE_MS,
+      "passCheck",
+      passCheck,
+      { id },
+    );
 }
 
 async function treat(
@@ -227,6 +243,8 @@ export async function liveClinicDays(
       busy.push(visit.patientCase.student);
       visits.push(visit);
       const bookingId = await book(stage, visit);
+      if (!past && millis(session.start) <= now)
+        await begin(stage, visit, bookingId, chair);
 
       const unsigned =
         session === lastEnded ||

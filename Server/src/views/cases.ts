@@ -71,6 +71,15 @@ const progressNotes = jsonArray(
   "from progress_notes note where note.case_id = cases.id order by note.performed_at desc",
 );
 
+/** The case's own bookings, and the duties on which its patient walked in or was treated. */
+const VISIT_IDS = `select id from bookings own where own.case_id = cases.id
+  union all
+  select duty.id from (
+    select session_id, student_id from case_events where case_id = cases.id
+    union select session_id, student_id from procedure_entries where case_id = cases.id
+    union select session_id, student_id from progress_notes where case_id = cases.id
+  ) seen join bookings duty using (session_id, student_id) where duty.case_id is null`;
+
 export const caseSummaryView: View<CaseSummary> = {
   policy: casePolicy,
   json: (viewer) => jsonObject(summaryShape(viewer), STEP_COUNTS),
@@ -94,7 +103,7 @@ export const caseView: View<CaseDetail> = {
         visits: nestedList(
           viewer,
           bookingView,
-          sql`bookings.case_id = cases.id and ${live()}`,
+          sql`bookings.id = any(array(${sql.raw(VISIT_IDS)})) and ${live()}`,
           "bookings.starts_at",
         ),
         progressNotes,

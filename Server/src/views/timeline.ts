@@ -1,4 +1,4 @@
-import type { TimelineItem } from "@chairtime/contract";
+import { AREAS, type TimelineItem } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../context";
 import { casePolicy } from "../policies/records";
@@ -6,8 +6,11 @@ import { clinicNameOf, nameOf } from "../utils/sql/fragments";
 import { jsonArray, jsonObject } from "../utils/sql/json";
 import type { View } from "./view";
 
+/** As `describeSite` words it. */
+const SITE_NAME = `coalesce('${JSON.stringify(AREAS)}'::jsonb ->> site, 'tooth ' || site)`;
+
 function stepNameOf(stepId: string): string {
-  return `(select concat_ws(' · ', procedure_code || ' ' || description, site) from plan_steps where plan_steps.id = ${stepId})`;
+  return `(select concat_ws(' · ', procedure_code || ' ' || description, ${SITE_NAME}) from plan_steps where plan_steps.id = ${stepId})`;
 }
 
 /** Rows of kind, time, an order within one moment, actor, subject and text, for the row named `cases`. */

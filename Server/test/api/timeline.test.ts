@@ -38,7 +38,7 @@ test("the timeline tells a case's life, latest first", async ({
     { kind: "photo_removed" },
     { kind: "entry_submitted" },
     { kind: "entry_approved", subject: "D2391 Composite" },
-    { kind: "step_added", subject: "D2391 Composite · 14 MO" },
+    { kind: "step_added", subject: "D2391 Composite · tooth 14 MO" },
     { kind: "visit_ended", subject: "seen" },
     { kind: "transferred", subject: "Ben Osei" },
     { kind: "closed", text: "Moved away" },

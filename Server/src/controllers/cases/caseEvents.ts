@@ -1,10 +1,10 @@
-import type { StepLabel } from "@chairtime/contract";
+import { describeSite, type StepLabel } from "@chairtime/contract";
 import type { Write } from "../../context";
 import { caseEvents } from "../../models";
 
 type Event = Pick<
   typeof caseEvents.$inferInsert,
-  "kind" | "studentId" | "subject" | "text"
+  "kind" | "studentId" | "sessionId" | "subject" | "text"
 >;
 
 export async function recordCaseEvent(
@@ -29,5 +29,5 @@ export function stepSubject({
   description,
   site,
 }: Omit<StepLabel, "category">): string {
-  return `${procedureCode} ${description}${site ? ` · ${site}` : ""}`;
+  return `${procedureCode} ${description}${site ? ` · ${describeSite(site)}` : ""}`;
 }

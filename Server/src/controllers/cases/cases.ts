@@ -25,7 +25,10 @@ const DETAIL_NAMES = {
 
 export async function createCase(
   write: Write,
-  { body: { planSteps, ...values } }: { body: BodyOf<"createCase"> },
+  {
+    body: { planSteps, ...values },
+    sessionId,
+  }: { body: BodyOf<"createCase">; sessionId?: string },
 ): Promise<string> {
   await requirePeople(write, [values.studentId], "student", "studentId");
   if (values.preceptorId)
@@ -45,6 +48,7 @@ export async function createCase(
   await recordCaseEvent(write, id, {
     kind: "opened",
     studentId: values.studentId,
+    sessionId,
   });
   notify(write, [values.studentId, values.preceptorId ?? null], {
     kind: "case_assigned",
@@ -64,6 +68,7 @@ export async function openWalkIn(
   // Paperwork often follows the session.
   refuseIf(changeRefusal(duty, duty.start));
   return createCase(write, {
+    sessionId: duty.sessionId,
     body: {
       ...body,
       studentId: duty.studentId,
