@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 import { program } from "commander";
 import { VERSION } from "../config/paths";
-import { loggable } from "../utils/loggable";
-import { OperatorError } from "../utils/operatorError";
-import { createSchoolCommand } from "./createSchool";
+import { explain } from "./explain";
+import { backup, command } from "./operate";
+import { restore } from "./restore";
 import { serve, start } from "./serve";
 import { standIn } from "./standIn";
 
@@ -29,7 +29,22 @@ program
   .requiredOption("--timezone <zone>", "such as America/New_York")
   .requiredOption("--admin-name <name>", "the first administrator")
   .requiredOption("--admin-email <address>", "their e-mail address")
-  .action(createSchoolCommand);
+  .action(command("create-school"));
+program
+  .command("recover-admin")
+  .description("print a sign-in link for an administrator who is locked out")
+  .requiredOption("--email <address>", "the administrator's e-mail address")
+  .action(command("recover-admin"));
+program
+  .command("backup <file>")
+  .description("write every school's records and photos to one file")
+  .option("--replace", "replace the file if it exists")
+  .option("--skip-missing-photos", "go on where a photo's files are lost")
+  .action(backup);
+program
+  .command("restore <file>")
+  .description("fill an empty database from a backup")
+  .action(restore);
 program
   .command("stand-in")
   .description(
@@ -45,8 +60,6 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(
-    error instanceof OperatorError ? error.message : loggable(error).stack,
-  );
+  console.error(explain(error));
   process.exit(1);
 }

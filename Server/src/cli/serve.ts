@@ -10,11 +10,15 @@ import {
   newSamplePassword,
   sampleSignIns,
 } from "../sample/addSample";
+import { serveOperations } from "./controlSocket";
 import { listen } from "./listen";
+import { OPERATIONS } from "./operate";
 
-export async function openFromEnvironment(): Promise<Services> {
+async function openFromEnvironment(): Promise<Services> {
   const settings = readSettings(process.env);
-  return openServices(settings, await openDriver(settings));
+  const services = await openServices(settings, await openDriver(settings));
+  if (services.driver.embedded) await serveOperations(services, OPERATIONS);
+  return services;
 }
 
 export async function serve(): Promise<void> {

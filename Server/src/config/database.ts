@@ -1,11 +1,11 @@
 import { type SQL, sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import { drizzle, type PgRemoteDatabase } from "drizzle-orm/pg-proxy";
-import { migrate } from "drizzle-orm/pg-proxy/migrator";
 import type { Connection, Driver } from "./driver";
-import { MIGRATIONS_DIR } from "./paths";
 import { type Rendered, renderSql } from "./renderSql";
 import type { Settings } from "./settings";
+
+export { migrateDatabase } from "./migrations";
 
 const dialect = new PgDialect({ casing: "snake_case" });
 
@@ -64,25 +64,12 @@ export function oneAtATime<T>(
   });
 }
 
-export async function migrateDatabase(driver: Driver): Promise<void> {
-  await driver.transaction(async (connection) => {
-    const db = dbOn(connection);
-    await db.rows(
-      sql`select pg_advisory_xact_lock(hashtext('chairtime.migrations'))`,
-    );
-    const run = async (statements: string[]): Promise<void> => {
-      for (const statement of statements) await connection.query(statement, []);
-    };
-    await migrate(db, run, { migrationsFolder: MIGRATIONS_DIR });
-  });
-}
-
-export async function openDriver({
-  databaseUrl,
-  dataDir,
-}: Settings): Promise<Driver> {
+export async function openDriver(
+  { databaseUrl, dataDir }: Settings,
+  { create = true } = {},
+): Promise<Driver> {
   // Loaded on demand, so that a server on PostgreSQL never holds the embedded engine in memory.
   return databaseUrl
     ? (await import("./postgresDriver")).openPostgres(databaseUrl)
-    : (await import("./embeddedDriver")).openEmbedded(dataDir);
+    : (await import("./embeddedDriver")).openEmbedded(dataDir, { create });
 }

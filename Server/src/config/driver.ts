@@ -1,3 +1,5 @@
+import { OperatorError } from "../utils/operatorError";
+
 /** The little that the product needs from either PostgreSQL client. */
 export interface Connection {
   query(text: string, values: unknown[], rowMode?: "array"): Promise<unknown[]>;
@@ -18,6 +20,9 @@ export interface Driver extends Connection {
   ): Promise<() => Promise<void>>;
   close(): Promise<void>;
 }
+
+/** The embedded database allows one process, and another has it. */
+export class DatabaseInUse extends OperatorError {}
 
 const INT8 = 20;
 const DATE = 1082;

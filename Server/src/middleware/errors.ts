@@ -2,6 +2,7 @@ import { fieldErrors } from "@chairtime/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { ZodError } from "zod";
 import { databaseCause, loggable } from "../utils/loggable";
+import { type Outage, outageOf } from "../utils/outage";
 import { Problem, refused, slotUnavailable } from "../utils/problem";
 
 const idInUse = (): Problem => refused("duplicate", "This id is in use.", "id");
@@ -68,6 +69,27 @@ const CONSTRAINT_PROBLEMS: Record<string, () => Problem> = {
     ),
 };
 
+const FAULTS: Record<
+  Outage | "server_error",
+  [status: number, detail: string]
+> = {
+  unavailable: [
+    503,
+    "The server cannot reach its records just now. Please try again in a moment.",
+  ],
+  storage_full: [
+    507,
+    "The server has run out of storage space. Tell your IT department, and try again later.",
+  ],
+  server_error: [500, "Something went wrong on the server. Please try again."],
+};
+
+function faultFrom(error: unknown): Problem {
+  const code = outageOf(error) ?? "server_error";
+  const [status, detail] = FAULTS[code];
+  return new Problem(status, code, detail);
+}
+
 export function problemFrom(error: unknown): Problem | undefined {
   if (error instanceof Problem) return error;
   if (error instanceof ZodError) {
@@ -100,13 +122,7 @@ export function sendProblem(
       { ...loggable(error), route: request.routeOptions.url },
       "request failed",
     );
-  const { body } =
-    problem ??
-    new Problem(
-      500,
-      "server_error",
-      "Something went wrong on the server. Please try again.",
-    );
+  const { body } = problem ?? faultFrom(error);
   if (body.status === 401) void reply.header("www-authenticate", "Bearer");
   void reply
     .code(body.status)

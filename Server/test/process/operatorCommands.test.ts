@@ -1,0 +1,85 @@
+import { readdir, rename, stat, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { expect, test } from "vitest";
+import {
+  CREATE_SCHOOL,
+  migratedFolder,
+  runCommand,
+  startCommand,
+  tempFolder,
+} from "../support/process";
+import { tokenIn } from "../support/server";
+
+const email = "pat.lee@school.example";
+const RECOVER = ["recover-admin", "--email", email];
+
+async function modeOf(path) {
+  return (await stat(path)).mode & 0o777;
+}
+
+test("the commands work through a running server on the embedded database", async () => {
+  // Too long for the path of a socket.
+  const DATA_DIR = join(await tempFolder(), "deep".repeat(30));
+  await rename(await migratedFolder(), DATA_DIR);
+  const server = await startCommand(["serve"], { DATA_DIR });
+  const { guest, clientWith } = server;
+  const linkFrom = async (command) =>
+    tokenIn((await runCommand(command, { DATA_DIR })).output.trim());
+  expect(await modeOf(join(DATA_DIR, "control"))).toBe(0o700);
+
+  // The first invitation is mislaid, then the password is forgotten and guessed at too often.
+  await linkFrom(CREATE_SCHOOL);
+  await guest.acceptInvitation({
+    token: await linkFrom(RECOVER),
+    password: "a forgotten password",
+  });
+  const guess = () => guest.login({ email, password: "a wrong guess" });
+  await Promise.allSettled(Array.from({ length: 10 }, guess));
+  await expect(guess()).toBeRefused("slow_down");
+  const link = await linkFrom(RECOVER);
+  const { token } = await guest.verifyMagicLink({ token: link });
+  await clientWith(token).setPassword({ password: "a new password" });
+  expect(
+    await guest.login({ email, password: "a new password" }),
+  ).toMatchObject({ user: { role: "admin" } });
+  await expect(guest.verifyMagicLink({ token: link })).toBeRefused(
+    "link_invalid",
+  );
+  expect(
+    await runCommand(["recover-admin", "--email", "who@school.example"], {
+      DATA_DIR,
+    }),
+  ).toEqual({
+    exitCode: 1,
+    output: `No active administrator has the address who@school.example.\n  Lakeside Dental: Pat Lee, ${email}\n`,
+  });
+
+  const folder = await tempFolder();
+  const file = join(folder, "school.tar");
+  expect(await runCommand(["backup", file], { DATA_DIR })).toEqual({
+    exitCode: 0,
+    output: expect.stringMatching(/^Backed up\. Records: [1-9]/),
+  });
+  expect(await readdir(folder)).toEqual(["school.tar"]);
+  expect(await modeOf(file)).toBe(0o600);
+  expect(await runCommand(["restore", file], { DATA_DIR })).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/^Another Chairtime process is using/),
+  });
+});
+
+test("a backup that cannot be made says why, and leaves the folder as it was", async () => {
+  const [DATA_DIR, folder] = [await tempFolder(), await tempFolder()];
+  await writeFile(join(folder, "only.tar"), "the only backup");
+  const refusals = {
+    "new.tar": "^There is no database in",
+    "only.tar": "only.tar exists",
+    "nowhere/new.tar": "^ENOENT: no such file or directory[^\n]*\n$",
+  };
+  for (const [name, reason] of Object.entries(refusals))
+    expect(
+      await runCommand(["backup", join(folder, name)], { DATA_DIR }),
+    ).toEqual({ exitCode: 1, output: expect.stringMatching(reason) });
+  expect(await readdir(folder)).toEqual(["only.tar"]);
+  expect(await readdir(DATA_DIR)).toEqual([]);
+});
