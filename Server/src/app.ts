@@ -1,65 +1,47 @@
-import { readFileSync } from "node:fs";
+import { randomUUID } from "node:crypto";
 import { LIMITS } from "@chairtime/contract";
-import helmet from "@fastify/helmet";
-import { sql } from "drizzle-orm";
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import { readCertificate } from "./config/certificate";
 import type { Services } from "./config/services";
 import { sendProblem } from "./middleware/errors";
+import {
+  RequestLog,
+  tellRequestId,
+  traceRequests,
+} from "./middleware/requestLog";
+import { secureTransport } from "./middleware/transport";
 import { registerApi } from "./routes/api";
+import { registerHealth } from "./routes/health";
+import { registerLive } from "./routes/live";
 import { openApiDocument } from "./routes/openApi";
 import { registerWebApp } from "./routes/webApp";
-import { Problem } from "./utils/problem";
-import { registerLive } from "./routes/live";
 
 /** `extend` adds to the app before its routes do, as the stand-in's switches need. */
 export async function buildApp(
   services: Services,
   extend?: (app: FastifyInstance) => Promise<void>,
 ): Promise<FastifyInstance> {
-  const { tls, trustProxy, publicUrl } = services.settings;
+  const { settings } = services;
   const app = Fastify({
-    https: tls
-      ? { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) }
-      : null,
+    https: readCertificate(settings, services.clock()) ?? null,
     loggerInstance: services.log as FastifyBaseLogger,
+    logController: new RequestLog(),
+    genReqId: () => randomUUID(),
     bodyLimit: LIMITS.bodyBytes,
-    trustProxy,
-    frameworkErrors: sendProblem,
+    trustProxy: settings.trustProxy,
+    // A request that slips in while the server stops is served, not refused.
+    return503OnClosing: false,
+    frameworkErrors(error, request, reply) {
+      tellRequestId(request, reply);
+      sendProblem(error, request, reply);
+    },
   }) as unknown as FastifyInstance;
   app.setErrorHandler(sendProblem);
-
-  const secure = publicUrl.startsWith("https:");
-  await app.register(helmet, {
-    strictTransportSecurity: secure,
-    contentSecurityPolicy: {
-      directives: {
-        fontSrc: ["'self'"],
-        connectSrc: ["'self'", "blob:"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", "data:", "blob:"],
-        upgradeInsecureRequests: secure ? [] : null,
-      },
-    },
-  });
-  if (trustProxy) {
-    app.addHook("onRequest", (request, _, done) =>
-      done(
-        request.protocol === "https" || request.url === "/health"
-          ? undefined
-          : new Problem(
-              403,
-              "https_required",
-              `Use ${publicUrl}. A proxy in front must send X-Forwarded-Proto.`,
-            ),
-      ),
-    );
-  }
+  traceRequests(app);
+  secureTransport(app, settings);
   await extend?.(app);
 
-  app.get("/health", async () => {
-    await services.db.rows(sql`select 1`);
-    return { status: "ok" };
-  });
+  registerHealth(app, services);
   let document: object | undefined;
   app.get("/openapi.json", () => (document ??= openApiDocument()));
   await registerLive(app, services);

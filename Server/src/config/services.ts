@@ -1,8 +1,13 @@
+import { sql } from "drizzle-orm";
 import type PgBoss from "pg-boss";
-import { type Logger, pino } from "pino";
+import type { Logger } from "pino";
+import { databaseCause } from "../utils/loggable";
+import { OperatorError, reasonFor } from "../utils/operatorError";
 import { openJobQueue } from "../utils/scheduler/jobQueue";
 import { type Db, dbOn, migrateDatabase, oneAtATime } from "./database";
 import type { Driver } from "./driver";
+import { privateLinkHint } from "./links";
+import { openLog } from "./log";
 import type { Settings } from "./settings";
 import { createPublisher, type Publisher } from "../utils/live/publisher";
 
@@ -18,14 +23,44 @@ export interface Services {
   close(): Promise<void>;
 }
 
+const OLDEST_POSTGRES = 15;
+/** A missing right, a missing extension, and a read-only standby. */
+const UNFIT_DATABASE = ["42501", "0A000", "58P01", "25006"];
+
+/** Migrates a PostgreSQL server, and names the setting where that server is out of reach or unfit. */
+async function prepareServer(driver: Driver): Promise<void> {
+  const [server] = await dbOn(driver)
+    .rows<{ major: number }>(
+      sql`select current_setting('server_version_num')::int / 10000 as major`,
+    )
+    .catch((error: unknown) => {
+      const reason = reasonFor(error);
+      throw new OperatorError(
+        `DATABASE_URL: cannot connect (${reason}). ${reason.includes("does not support SSL") ? privateLinkHint("database") : ""}`.trim(),
+      );
+    });
+  if (!server || server.major < OLDEST_POSTGRES)
+    throw new OperatorError(
+      `DATABASE_URL: PostgreSQL ${OLDEST_POSTGRES} or later is needed`,
+    );
+  await migrateDatabase(driver).catch((error: unknown) => {
+    const { code = "" } = databaseCause(error) as { code?: string };
+    throw UNFIT_DATABASE.includes(code)
+      ? new OperatorError(
+          `DATABASE_URL: ${reasonFor(error)}. The user must own a writable database, with btree_gist available.`,
+        )
+      : error;
+  });
+}
+
 export async function openServices(
   settings: Settings,
   driver: Driver,
   clock = (): Date => new Date(),
 ): Promise<Services> {
-  const log = pino({ level: "warn" });
+  const log = openLog(settings);
   try {
-    await migrateDatabase(driver);
+    await (driver.embedded ? migrateDatabase(driver) : prepareServer(driver));
     const jobs = await oneAtATime(driver, () => openJobQueue(driver, log));
     const db = dbOn(driver);
     const live = createPublisher(db, log);

@@ -19,6 +19,7 @@ const LINKS: Record<NoticeWording["opens"], string> = {
   evaluation: "'/evaluations/' || notices.subject_id",
   portfolioEntry: "'/portfolio/' || notices.subject_id",
   deletions: "'/deletion-requests'",
+  person: "'/people/' || notices.subject_id",
   profile: "'/profile'",
   entry: "'/entries/' || notices.subject_id",
 };

@@ -5,7 +5,7 @@ import { simpleParser } from "mailparser";
 import { composeMail } from "../../src/utils/email/composeMail";
 import { createMailer } from "../../src/utils/email/mailer";
 import { MAIL_QUEUE } from "../../src/utils/scheduler/jobQueue";
-import { startMailWorker } from "../../src/utils/scheduler/startJobs";
+import { startMailWorker } from "../../src/utils/email/mailWorker";
 import { addBusySchool } from "../support/busySchool";
 import {
   addSchool,

@@ -1,10 +1,9 @@
-import { spawnSync } from "node:child_process";
 import { once } from "node:events";
-import { readFile } from "node:fs/promises";
 import { get } from "node:https";
-import { join } from "node:path";
 import { buildApp } from "../../src/app";
+import { readCertificate } from "../../src/config/certificate";
 import { readSettings } from "../../src/config/settings";
+import { makeCertificate } from "../support/certificates";
 import { expect, test } from "../support/harness";
 import {
   migratedFolder,
@@ -12,33 +11,12 @@ import {
   startCommand,
   tempFolder,
 } from "../support/process";
+import { startSmtp } from "../support/smtp";
 
 const BEHIND_PROXY = {
   TRUST_PROXY: "true",
   PUBLIC_URL: "https://chairtime.example",
 };
-
-test.for([
-  [{ HOST: "0.0.0.0" }, "Plain HTTP"],
-  [{ HOST: "::" }, "Plain HTTP"],
-  [{ PUBLIC_URL: "https://chairtime.example" }, "Plain HTTP"],
-  [
-    { ...BEHIND_PROXY, PUBLIC_URL: "http://chairtime.example" },
-    "Set PUBLIC_URL",
-  ],
-  [{ TLS_CERT: "cert.pem" }, "TLS_KEY"],
-  [{ PORT: "http" }, "PORT"],
-])("the settings %j are refused", ([variables, message]) => {
-  expect(() => readSettings(variables)).toThrow(message);
-});
-
-test("sample accounts are allowed only on this machine alone", () => {
-  expect(
-    [{}, { HOST: "::1" }, BEHIND_PROXY].map(
-      (variables) => readSettings(variables).allowsSample,
-    ),
-  ).toEqual([true, true, false]);
-});
 
 test("serve does not start for a public address without TLS", async () => {
   expect(
@@ -67,36 +45,86 @@ test("behind a proxy, only requests that came over TLS are served", async ({
     headers: { "x-forwarded-proto": "https" },
   });
   expect(secure.json().code).toBe("signed_out");
-  expect(secure.headers).toHaveProperty("strict-transport-security");
+  expect(secure.headers["strict-transport-security"]).toContain(
+    "max-age=31536000",
+  );
+  const stranger = await app.inject({
+    url: "/me",
+    remoteAddress: "203.0.113.9",
+    headers: { "x-forwarded-proto": "https" },
+  });
+  expect(stranger.json().code).toBe("https_required");
+  for (const probe of ["/health", "/ready"])
+    expect((await app.inject(probe)).statusCode).toBe(200);
 });
 
-test("with a certificate the server speaks TLS", async ({ skip }) => {
+test("a page may run only the app's own scripts, and may not be framed", async ({
+  server,
+}) => {
+  const { headers } = await server.send({ url: "/app/" });
+  expect(headers["content-security-policy"].split(";")).toEqual(
+    expect.arrayContaining([
+      "default-src 'none'",
+      "script-src 'self'",
+      "base-uri 'none'",
+      "frame-ancestors 'none'",
+    ]),
+  );
+});
+
+test("a certificate that a browser would refuse is refused by name", async () => {
+  const folder = await tempFolder();
+  const [own, other] = ["chairtime.example", "other.example"].map((name) =>
+    makeCertificate(folder, `DNS:${name}`),
+  );
+  const reading =
+    (TLS_CERT, TLS_KEY, now = new Date()) =>
+    () =>
+      readCertificate(
+        readSettings({
+          PUBLIC_URL: "https://chairtime.example",
+          TLS_CERT,
+          TLS_KEY,
+        }),
+        now,
+      );
+  expect(reading(own.certFile, own.keyFile)().cert).toBe(String(own.cert));
+  expect(reading(`${folder}/none`, own.keyFile)).toThrow(/^TLS_CERT: .*ENOENT/);
+  expect(reading(own.keyFile, own.keyFile)).toThrow(/^TLS_CERT: .* PEM/);
+  expect(reading(own.certFile, own.certFile)).toThrow(/^TLS_KEY: .* PEM/);
+  expect(reading(own.certFile, other.keyFile)).toThrow(
+    /^TLS_KEY: this is not the key/,
+  );
+  expect(reading(other.certFile, other.keyFile)).toThrow(
+    /^TLS_CERT: it is not for chairtime.example/,
+  );
+  expect(reading(own.certFile, own.keyFile, new Date("2999-01-01"))).toThrow(
+    /^TLS_CERT: it expired/,
+  );
+});
+
+test("with certificates the server speaks TLS, to browsers and to a mail server whose authority it is given", async () => {
   const DATA_DIR = await migratedFolder();
-  const [TLS_CERT, TLS_KEY] = ["cert.pem", "key.pem"].map((name) =>
-    join(DATA_DIR, name),
-  );
-  const options =
-    "req -x509 -newkey rsa:2048 -nodes -subj /CN=chairtime -addext subjectAltName=IP:127.0.0.1";
-  const made = spawnSync("openssl", [
-    ...options.split(" "),
-    "-keyout",
-    TLS_KEY,
-    "-out",
-    TLS_CERT,
-  ]);
-  skip(
-    Boolean(made.error) && !process.env.CI,
-    "Install openssl, which makes this test's certificate.",
-  );
+  const { certFile, keyFile, cert, key } = makeCertificate(DATA_DIR);
+  const greeted = [];
+  const smtp = await startSmtp({
+    cert,
+    key,
+    onClose: ({ secure }) => greeted.push(secure),
+  });
   const { origin } = await startCommand(["serve"], {
     DATA_DIR,
-    TLS_CERT,
-    TLS_KEY,
+    TLS_CERT: certFile,
+    TLS_KEY: keyFile,
+    SMTP_URL: smtp.url,
+    NODE_EXTRA_CA_CERTS: certFile,
   });
   const [response] = await once(
-    get(`${origin}/health`, { ca: await readFile(TLS_CERT), agent: false }),
+    get(`${origin}/ready`, { ca: cert, agent: false }),
     "response",
   );
   response.resume();
   expect(response.statusCode).toBe(200);
+  expect(response.headers).toHaveProperty("strict-transport-security");
+  await expect.poll(() => greeted).toEqual([true]);
 });

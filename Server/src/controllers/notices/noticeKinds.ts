@@ -218,6 +218,16 @@ export const NOTICE_KINDS = {
     many: "{actor} added {count} addenda",
     opens: "entry",
   },
+  mail_delayed: {
+    text: "E-mail to {actor}, and perhaps to others, is held up. It is tried again each minute. If this lasts, tell your IT department",
+    many: "{count} e-mails are held up",
+    opens: "person",
+  },
+  mail_failed: {
+    text: "An e-mail to {actor} could not be delivered. Check the address",
+    many: "{count} e-mails could not be delivered",
+    opens: "person",
+  },
 } satisfies Record<string, NoticeWording>;
 
 export interface NoticeWording {
@@ -231,6 +241,7 @@ export interface NoticeWording {
     | "evaluation"
     | "portfolioEntry"
     | "deletions"
+    | "person"
     | "profile";
   /** Present when the notice also goes out by e-mail. */
   mailSubject?: string;

@@ -20,6 +20,7 @@ export async function storeNotices(work: Work): Promise<void> {
     const actorId = draft.actorId ?? work.actor?.id;
     // A waitlist can answer a student because of their own action, and that is still news.
     if (
+      work.actor &&
       draft.userId === actorId &&
       wordingOf(draft.kind).text.includes("{actor}")
     )

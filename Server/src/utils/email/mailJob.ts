@@ -8,6 +8,14 @@ export interface MailJob {
   id: string;
 }
 
+/** Each minute for three days: an outage may last a weekend, and mail should flow as soon as it ends. */
+const RETRY_SECONDS = 60;
+const RETRIES = 3 * 24 * 60;
+/** After this long, a mail that a crashed process was sending goes back to the queue. */
+const HELD_SECONDS = 60;
+/** Someone is watching their inbox for it, so it overtakes a batch of notices. Nobody watches for long. */
+const SIGN_IN_LINK = { priority: 1, retryLimit: 15 };
+
 export async function queueMail(
   { jobs }: Services,
   { connection }: Db,
@@ -20,12 +28,14 @@ export async function queueMail(
   ): Promise<{ rows: unknown[] }> => ({
     rows: await connection.query(text, values),
   });
-  // Someone is watching their inbox for a sign-in link, so it overtakes a batch of notices.
   await jobs.insert(
     mail.map((data) => ({
       name: MAIL_QUEUE,
       data,
-      priority: data.kind === "magicLink" ? 1 : 0,
+      retryDelay: RETRY_SECONDS,
+      retryLimit: RETRIES,
+      expireInSeconds: HELD_SECONDS,
+      ...(data.kind === "magicLink" && SIGN_IN_LINK),
     })),
     { db: { executeSql } },
   );

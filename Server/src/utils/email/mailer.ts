@@ -7,6 +7,7 @@ import nodemailer from "nodemailer";
 import { MAIL_TEMPLATES_DIR } from "../../config/paths";
 import type { Settings } from "../../config/settings";
 import type { Letter } from "./composeMail";
+import { smtpTransport } from "./smtp";
 
 export function mailFolder({ dataDir }: Settings): string {
   return join(dataDir, "mail");
@@ -48,12 +49,8 @@ export function createMailer(
     readFileSync(join(MAIL_TEMPLATES_DIR, file), "utf8"),
   );
   const { smtp } = settings;
-  // Sign-in links must not cross a network in the clear.
   const transport = smtp
-    ? nodemailer.createTransport({
-        url: smtp.url,
-        requireTLS: smtp.requireTls,
-      })
+    ? smtpTransport(smtp)
     : nodemailer.createTransport({
         streamTransport: true,
         buffer: true,

@@ -20,15 +20,15 @@ async function createQueues(db: PgBoss.Db): Promise<void> {
     schedule: false,
   }).start();
   try {
-    // Twelve doubling delays ride out a mail outage of more than a day.
-    await idle.createQueue(MAIL_QUEUE, {
-      name: MAIL_QUEUE,
-      retryLimit: 12,
-      retryDelay: 15,
-      retryBackoff: true,
-    });
+    await idle.createQueue(MAIL_QUEUE);
     for (const name of SCHEDULED_QUEUES)
-      await idle.createQueue(name, { name, policy: "stately", retryLimit: 0 });
+      await idle.createQueue(name, {
+        name,
+        policy: "stately",
+        retryLimit: 0,
+        // One that a crashed process was running holds up the next until then.
+        expireInSeconds: 300,
+      });
   } finally {
     await idle.stop({ graceful: false });
   }
@@ -47,7 +47,11 @@ export async function openJobQueue(
       : driver.script(text)),
   });
   await createQueues({ executeSql });
-  const jobs = new PgBoss({ db: { executeSql }, deleteAfterDays: 1 });
+  const jobs = new PgBoss({
+    db: { executeSql },
+    deleteAfterDays: 1,
+    maintenanceIntervalSeconds: 30,
+  });
   jobs.on("error", (error) => log.error(loggable(error), "background jobs"));
   return jobs.start();
 }
