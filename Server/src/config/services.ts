@@ -4,10 +4,11 @@ import type { Logger } from "pino";
 import { databaseCause } from "../utils/loggable";
 import { OperatorError, reasonFor } from "../utils/operatorError";
 import { openJobQueue } from "../utils/scheduler/jobQueue";
-import { type Db, dbOn, migrateDatabase, oneAtATime } from "./database";
+import { type Db, dbOn, oneAtATime } from "./database";
 import type { Driver } from "./driver";
 import { privateLinkHint } from "./links";
 import { openLog } from "./log";
+import { migrateDatabase } from "./migrations";
 import type { Settings } from "./settings";
 import { createPublisher, type Publisher } from "../utils/live/publisher";
 

@@ -1,10 +1,7 @@
-import type { Notice } from "@chairtime/contract";
+import { INVITATION_DAYS, type Notice } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Services } from "../../config/services";
-import {
-  INVITATION_DAYS,
-  issueInvitation,
-} from "../../controllers/auth/invitation";
+import { issueInvitation } from "../../controllers/auth/invitation";
 import { issueMagicLink, LINK_MINUTES } from "../../controllers/auth/magicLink";
 import {
   type NoticeKind,

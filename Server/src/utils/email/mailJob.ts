@@ -17,7 +17,7 @@ const HELD_SECONDS = 60;
 const SIGN_IN_LINK = { priority: 1, retryLimit: 15 };
 
 export async function queueMail(
-  { jobs }: Services,
+  { jobs }: Pick<Services, "jobs">,
   { connection }: Db,
   mail: MailJob[],
 ): Promise<void> {
