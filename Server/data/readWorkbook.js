@@ -12,6 +12,16 @@ function textOf(cell) {
     : String(cell ?? "");
 }
 
+/** The library reads a cell such as #N/A as empty. Marked as text, it shows. */
+function withErrorsAsText(xml) {
+  return Buffer.from(
+    Buffer.from(xml)
+      .toString("latin1")
+      .replace(/(<(?:\w+:)?c [^<>]*\bt=["'])e\b/g, "$1str"),
+    "latin1",
+  );
+}
+
 try {
   let unpacked = 0;
   // Unpacking by the archive's index stops each part at its stated size. The library would trust other headers.
@@ -22,6 +32,7 @@ try {
       return unpacked <= maxBytes || process.exit(TOO_LARGE);
     },
   });
+  for (const name in parts) parts[name] = withErrorsAsText(parts[name]);
   const { buffer: repacked } = zipSync(parts, { level: 0 });
   const sheets = (await readWorkbook(Buffer.from(repacked))).map(
     ({ data }) => data,

@@ -1,4 +1,5 @@
 import { csv, expect, refusalOf, test, workbook } from "../support/harness";
+import { cell, workbookWith } from "../support/heavyFiles";
 
 const HEADINGS = ["Procedure code", "Description", "Category"];
 const ROWS = [
@@ -164,4 +165,19 @@ test("a second run adds nothing, and a corrected file updates", async ({
     }),
   ).toMatchObject({ updated: 1 });
   expect(await stored(admin)).toEqual([ROWS[0], ["D3330", "Molar", "Endo"]]);
+});
+
+test("a formula's error is refused by line, not read as a text or as an empty cell", async ({
+  admin,
+}) => {
+  for (const file of [
+    csv("Code,Description", "D2391,#N/A"),
+    await workbookWith(
+      `<row r="2">${cell("A2", "D2391")}<c r="B2" t="e"><f>VLOOKUP(A2,Z:Z,1)</f><v>#N/A</v></c></row>`,
+    ),
+  ])
+    await expect(admin.importProcedures({ file })).rejects.toMatchObject({
+      detail:
+        "Line 2, Description: A formula gave #N/A. Correct it, or empty the cell.",
+    });
 });

@@ -8,6 +8,8 @@ import {
 const TITLE_ROWS = 30;
 /** As in Excel. Each column has a lower limit of its own, which gives a better message. */
 const LONGEST_CELL = 32_767;
+const FORMULA_ERROR =
+  /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!)$/;
 /** Leaves room for a blank row after every row. */
 const ROWS_READ = 2 * (LIMITS.importRows + TITLE_ROWS);
 
@@ -30,6 +32,14 @@ function plain(heading: string): string {
 /** A column formatted as numbers saves 14 as "14.0". Three zeros could be a thousand, and stay. */
 export function withoutZeroDecimals(cell: string): string {
   return cell.replace(/^(\d+)[.,]0{1,2}$/, "$1");
+}
+
+function cellFault(cell: string): string | undefined {
+  if (cell.length > LONGEST_CELL)
+    return `This cell has more than ${LONGEST_CELL.toLocaleString("en-US")} characters.`;
+  if (FORMULA_ERROR.test(cell))
+    return `A formula gave ${cell}. Correct it, or empty the cell.`;
+  return undefined;
 }
 
 /** Finds the heading row among title rows, and gives the rows under it by field. */
@@ -107,13 +117,11 @@ export async function readRows<Field extends string>(
     throw unreadable(
       `Line ${overlong.line} has more cells than there are headings. Text that holds the separator needs quotation marks around it.`,
     );
-  const wordy = rows.find(({ cells }) =>
-    cells.some((cell, index) => named[index] && cell.length > LONGEST_CELL),
-  );
-  if (wordy)
-    throw unreadable(
-      `Line ${wordy.line} has a cell of more than ${LONGEST_CELL.toLocaleString("en-US")} characters.`,
-    );
+  for (const { line, cells } of rows)
+    cells.forEach((cell, index) => {
+      const fault = named[index] && cellFault(cell);
+      if (fault) throw unreadable(`Line ${line}, ${names[index]}: ${fault}`);
+    });
 
   const places = fields.map((field) => [field, named.indexOf(field)] as const);
   return {
