@@ -4,6 +4,7 @@ import { announce } from "../../services/announcements";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
 import ChoiceChips from "../forms/ChoiceChips";
+import DiscardGuard from "../forms/DiscardGuard";
 import SubmitBar from "../forms/SubmitBar";
 import { type ApiForm, useApiForm } from "../forms/useApiForm";
 import CommentField from "./CommentField";
@@ -87,10 +88,18 @@ export default function ReviewForm({
     form.submitTo(endpoint);
   };
   return children(
-    <ReviewFields
-      control={form.control}
-      competencyAttempt={entry.competencyAttempt}
-    />,
+    <>
+      <ReviewFields
+        control={form.control}
+        competencyAttempt={entry.competencyAttempt}
+      />
+      {/* A decision moves the queue on before its form has gone. */}
+      <DiscardGuard
+        control={form.control}
+        field="reviewComment"
+        off={form.pending}
+      />
+    </>,
     <SubmitBar
       form={{
         ...form,

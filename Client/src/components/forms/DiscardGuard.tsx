@@ -13,12 +13,18 @@ import QuestionSheet from "../dialogs/QuestionSheet";
 /** Asks before the screen is left with unsaved changes in this form. */
 export default function DiscardGuard<Values extends FieldValues>({
   control,
+  field,
+  off,
 }: {
   control: Control<Values>;
+  /** Only this one is worth a question, where the others take a tap to set again. */
+  field?: keyof Values;
+  off?: boolean;
 }): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  const { isDirty } = useFormState({ control });
+  const state = useFormState({ control });
+  const isDirty = !off && (field ? field in state.dirtyFields : state.isDirty);
   usePreventRemove(isDirty, ({ data: { action } }) =>
     isLeavingAfterSave(action)
       ? navigation.dispatch(action)

@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import Words from "../text/Words";
+
+/** From here a title leaves no room beside it on a phone. */
+const LARGE_TEXT = 1.3;
 
 interface Props {
   title: string;
@@ -17,9 +20,12 @@ export default function Page({
   fixed,
   children,
 }: Props): ReactElement {
+  const largeText = useWindowDimensions().fontScale >= LARGE_TEXT;
   return (
     <View className="flex-1">
-      <View className="min-h-16 flex-row items-center justify-between gap-2 px-4 py-2">
+      <View
+        className={`min-h-16 flex-row items-center justify-between gap-2 px-4 py-2 ${largeText ? "flex-wrap" : ""}`}
+      >
         <Words size="display" role="heading" aria-level={1}>
           {title}
         </Words>
@@ -28,7 +34,10 @@ export default function Page({
       {fixed ? (
         <View className="flex-1 gap-2.5 px-4 pb-3">{children}</View>
       ) : (
-        <ScrollView contentContainerClassName="grow gap-4 px-4 pb-4">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow gap-4 px-4 pb-4"
+        >
           {children}
         </ScrollView>
       )}

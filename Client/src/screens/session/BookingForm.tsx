@@ -13,6 +13,7 @@ import { type ReactElement, useState } from "react";
 import CaseFields from "../../components/booking/CaseFields";
 import ChairMap from "../../components/booking/ChairMap";
 import ActionButton from "../../components/buttons/ActionButton";
+import DiscardGuard from "../../components/forms/DiscardGuard";
 import SubmitBar from "../../components/forms/SubmitBar";
 import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
@@ -172,13 +173,16 @@ export default function BookingForm({
         </Section>
       )}
       {!reason && !waiting && (
-        <TextField
-          control={form.control}
-          name="note"
-          label={t("Note for the preceptor (optional)")}
-          clinical
-          multiline
-        />
+        <>
+          <TextField
+            control={form.control}
+            name="note"
+            label={t("Note for the preceptor (optional)")}
+            clinical
+            multiline
+          />
+          <DiscardGuard control={form.control} field="note" />
+        </>
       )}
     </SessionPane>
   );
