@@ -1,4 +1,5 @@
 import { formatMoment, type Notice } from "@chairtime/contract";
+import { TabActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import Row from "../../components/cards/Row";
 import { useViewer } from "../../provider/viewer";
@@ -18,11 +19,14 @@ export default function NoticeRow({
     usePanes(),
     useAction("readNotice"),
   ];
+  const navigation = useNavigation();
   const [title = "", ...rest] = notice.text.split(": ");
   const follow = (): void => {
     const destination = destinationOf(notice.link);
     if (!notice.read) markRead.run({ id: notice.id });
     if (destination) open(destination);
+    else if (notice.link === "/cases")
+      navigation.dispatch(TabActions.jumpTo("Cases"));
   };
   const sent = dots(
     !notice.read && t("New"),
