@@ -8,6 +8,7 @@ const TRANSFORMED = [
   "@shopify/flash-list",
   "color",
   "@iconify-icons",
+  "@formatjs",
 ];
 
 function project(platform) {

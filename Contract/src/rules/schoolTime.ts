@@ -26,11 +26,19 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+const WALL_CLOCKS_KEPT = 5000;
+const wallClocks = new Map<string, string>();
+
+/** Remembered, since a calendar asks for the same few instants often, and on a phone a slow polyfill answers. */
 function wallClock(moment: Moment, zone: string): string {
   const date = new Date(moment);
-  return new Date(
-    date.getTime() + tzOffset(zone, date) * MINUTE_MS,
-  ).toISOString();
+  const key = `${zone} ${date.getTime()}`;
+  const shown =
+    wallClocks.get(key) ??
+    new Date(date.getTime() + tzOffset(zone, date) * MINUTE_MS).toISOString();
+  if (wallClocks.size >= WALL_CLOCKS_KEPT) wallClocks.clear();
+  wallClocks.set(key, shown);
+  return shown;
 }
 
 export function schoolDay(moment: Moment, zone: string): string {

@@ -29,16 +29,22 @@ async function fitToUpload({
 }: ImagePickerAsset): Promise<PickedFile> {
   const name = fileName ?? "photo.jpg";
   const needsWork = /hei[cf]/i.test(mimeType) || fileSize > LIMITS.uploadBytes;
-  if (!needsWork || width === 0 || width * height > 4 * LIMITS.picturePixels)
+  // An unreadable picture is 0 wide on iOS and in a browser, and -1 on Android.
+  if (!needsWork || width <= 0 || width * height > 4 * LIMITS.picturePixels)
     return { uri, name };
   const editing = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > SHRUNK_SIDE)
     editing.resize(
       width >= height ? { width: SHRUNK_SIDE } : { height: SHRUNK_SIDE },
     );
-  const saved = await (
-    await editing.renderAsync()
-  ).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  const image = await editing.renderAsync();
+  const saved = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: 0.85,
+  });
+  // Each holds the decoded pixels, which twenty photos would pile up until the next garbage collection.
+  editing.release();
+  image.release();
   return { uri: saved.uri, name };
 }
 
