@@ -122,11 +122,12 @@ export const sessionEndpoints = defineEndpoints({
   listOpenSlots: {
     route: "GET /open-slots",
     summary:
-      "The earliest sessions that the student could book now; staff name the booking that they are moving",
+      "The earliest sessions that the student could book now; staff name the case to book, or the booking to move",
     access: ROLES,
     query: z.object({
       clinicId: id.optional(),
       from: day.optional(),
+      caseId: id.optional(),
       movingBookingId: id.optional(),
     }),
     reply: z.object({ items: z.array(session) }),

@@ -128,3 +128,20 @@ test("the student and staff find slots to move to from any day on", async ({
     ]);
   await expect(otherPreceptor.listOpenSlots({})).toBeRefused("forbidden");
 });
+
+test("staff find the slots that a case's student is free for, if they may see the case", async ({
+  school,
+  admin,
+  preceptor,
+  ana,
+  ben,
+}) => {
+  const [first, second, last] = await school.addSeries();
+  await ana.book(first);
+  const asked = { caseId: ana.case.id };
+  for (const person of [preceptor, admin]) {
+    const ids = (await person.listOpenSlots(asked)).items.map(({ id }) => id);
+    expect(ids).toEqual([second.id, last.id]);
+  }
+  await expect(ben.listOpenSlots(asked)).toBeRefused("not_found");
+});

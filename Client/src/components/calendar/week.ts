@@ -47,6 +47,14 @@ export function weekDays(
     );
 }
 
+export function inOrder(sessions: Session[]): Session[] {
+  return [...sessions].sort(
+    (one, other) =>
+      millis(one.start) - millis(other.start) ||
+      one.clinicName.localeCompare(other.clinicName),
+  );
+}
+
 export function hourOfDay(moment: Span["start"], zone: string): number {
   const [hours = 0, minutes = 0] = schoolClock(moment, zone)
     .split(":")
@@ -94,4 +102,29 @@ export function assignLanes<Item extends Span>(items: Item[]): Laned<Item>[] {
   return clusters.flatMap(({ laneEnds, members }) =>
     members.map((member) => ({ ...member, lanes: laneEnds.length })),
   );
+}
+
+export const HOUR_GUTTER = 44;
+const THINNEST_TILE = 58;
+const GRID_WIDTH = 600;
+
+/**
+ * One person or clinic gets the hours, while every tile stays wide enough to read.
+ * Otherwise a wide screen gets a row per clinic, and a narrow one a list.
+ */
+export function weekLayout(
+  days: Pick<WeekDay, "sessions">[],
+  width: number,
+  filtered: boolean,
+): "hours" | "clinics" | "week list" | "day list" {
+  const lanes = Math.max(
+    1,
+    ...days.flatMap(({ sessions }) =>
+      assignLanes(sessions).map((each) => each.lanes),
+    ),
+  );
+  if (filtered && (width - HOUR_GUTTER) / days.length / lanes >= THINNEST_TILE)
+    return "hours";
+  if (width >= GRID_WIDTH) return "clinics";
+  return filtered ? "week list" : "day list";
 }

@@ -96,6 +96,13 @@ export default function ChairSheet({
           disabled={Boolean(reason)}
           onPress={() => setEnding(true)}
         />
+        {outcome && caseId ? (
+          <Row
+            icon="calendarSearch"
+            title={t("Book again")}
+            onPress={go({ name: "OpenSlots", params: { caseId } })}
+          />
+        ) : null}
       </RowGroup>
       {ending && <OutcomeSheet booking={booking} onClose={onClose} />}
     </Sheet>

@@ -1,4 +1,5 @@
 import {
+  caseBookingRefusal,
   type CaseDetail,
   closingRefusal,
   endedCaseRefusal,
@@ -41,6 +42,13 @@ export default function CaseMenu({
         <ActionMenu
           title={t("Case actions")}
           items={[
+            {
+              icon: "calendarSearch",
+              label: t("Book next visit"),
+              reason: caseBookingRefusal(detail)?.detail,
+              onPress: () =>
+                open({ name: "OpenSlots", params: { caseId: id } }),
+            },
             {
               icon: "chartBoxOutline",
               label: t("Student's progress"),

@@ -23,7 +23,10 @@ export function visitsOf(
   detail: CaseDetail,
   duties: Booking[] = [],
 ): Booking[] {
-  return [...detail.visits, ...duties.filter(isLive)].sort((one, other) =>
+  const others = duties.filter(
+    (duty) => isLive(duty) && !detail.visits.some(({ id }) => id === duty.id),
+  );
+  return [...detail.visits, ...others].sort((one, other) =>
     one.start.localeCompare(other.start),
   );
 }

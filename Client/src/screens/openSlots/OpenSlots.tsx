@@ -1,79 +1,41 @@
-import {
-  type Booking,
-  formatDay,
-  freeSlots,
-  isInsideCutoff,
-  millis,
-  type Session,
-} from "@chairtime/contract";
+import { formatDay, freeSlots, type Session } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import FilterButton from "../../components/buttons/FilterButton";
+import { inOrder } from "../../components/calendar/week";
 import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import StatusChip from "../../components/cards/StatusChip";
 import CalendarSheet from "../../components/dialogs/CalendarSheet";
-import ConfirmSheet from "../../components/dialogs/ConfirmSheet";
 import Pane from "../../components/layout/Pane";
 import ClinicFilter from "../../components/planning/ClinicFilter";
 import Loaded from "../../components/states/Loaded";
 import Placeholder from "../../components/states/Placeholder";
-import { useOccasion, useToday, useViewer } from "../../provider/viewer";
+import { useToday, useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import type { ScreenProps } from "../../routes/screenMap";
 import { useRead } from "../../services/api/reads";
 import { dots, namesOf, whenOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
-
-function MoveSheet({
-  booking,
-  to,
-  onClose,
-}: {
-  booking: Booking;
-  to: Session;
-  onClose(): void;
-}): ReactElement {
-  const [{ zone }, occasion, { restart }] = [
-    useViewer(),
-    useOccasion(),
-    usePanes(),
-  ];
-  const lines = [
-    t("From {{from}}\nto {{to}}", {
-      from: dots(whenOf(booking, zone), booking.clinicName),
-      to: dots(whenOf(to, zone), to.clinicName),
-    }),
-    occasion.role === "student" &&
-      isInsideCutoff(to.start, occasion) &&
-      t("The cutoff has passed, so you could not cancel this yourself."),
-  ];
-  return (
-    <ConfirmSheet
-      title={t("Move this booking?")}
-      text={lines.filter(Boolean).join("\n\n")}
-      confirm={t("Move booking")}
-      done={t("Booking moved")}
-      endpoint="moveBooking"
-      call={() => ({ id: booking.id, body: { sessionId: to.id } })}
-      onDone={() => restart({ name: "Session", params: { id: to.id } })}
-      onClose={onClose}
-    />
-  );
-}
+import BookSheet from "./BookSheet";
+import MoveSheet from "./MoveSheet";
 
 /** The earliest sessions that fit, to book or to move a booking to. */
 export default function OpenSlots({
   params: { caseId, moving } = {},
 }: ScreenProps<"OpenSlots">): ReactElement {
-  const [{ zone }, today, { open }] = [useViewer(), useToday(), usePanes()];
+  const [{ role, zone }, today, { open }] = [
+    useViewer(),
+    useToday(),
+    usePanes(),
+  ];
   const [clinicId, setClinicId] = useState<string>();
   const [from, setFrom] = useState<string>();
   const [picking, setPicking] = useState(false);
   const [target, setTarget] = useState<Session>();
   const slots = useRead(
     "listOpenSlots",
-    { query: { clinicId, from, movingBookingId: moving } },
+    { query: { clinicId, from, caseId, movingBookingId: moving } },
     { keepPrevious: true },
   );
   const booking = useRead(
@@ -108,42 +70,40 @@ export default function OpenSlots({
             <Placeholder
               icon="calendarSearch"
               title={t("Nothing is free")}
-              text={t(
-                "Open a full session in the schedule to join its waitlist.",
-              )}
+              text={
+                role === "student"
+                  ? t(
+                      "Open a full session in the schedule to join its waitlist.",
+                    )
+                  : t("Try another clinic or an earlier day.")
+              }
             />
           ) : (
             <RowGroup>
-              {[...items]
-                .sort(
-                  (one, other) =>
-                    millis(one.start) - millis(other.start) ||
-                    one.clinicName.localeCompare(other.clinicName),
-                )
-                .map((session) => (
-                  <Row
-                    key={session.id}
-                    title={whenOf(session, zone)}
-                    subtitle={dots(
-                      session.clinicName,
-                      namesOf(session.preceptors),
-                    )}
-                    trailing={
-                      <StatusChip
-                        status="in_treatment"
-                        label={t("{{free}} free", { free: freeSlots(session) })}
-                      />
-                    }
-                    onPress={() =>
-                      moving
-                        ? setTarget(session)
-                        : open({
-                            name: "Session",
-                            params: { id: session.id, caseId },
-                          })
-                    }
-                  />
-                ))}
+              {inOrder(items).map((session) => (
+                <Row
+                  key={session.id}
+                  title={whenOf(session, zone)}
+                  subtitle={dots(
+                    session.clinicName,
+                    namesOf(session.preceptors),
+                  )}
+                  trailing={
+                    <StatusChip
+                      status="in_treatment"
+                      label={t("{{free}} free", { free: freeSlots(session) })}
+                    />
+                  }
+                  onPress={() =>
+                    moving || role !== "student"
+                      ? setTarget(session)
+                      : open({
+                          name: "Session",
+                          params: { id: session.id, caseId },
+                        })
+                  }
+                />
+              ))}
             </RowGroup>
           )
         }
@@ -163,6 +123,13 @@ export default function OpenSlots({
           onClose={() => setTarget(undefined)}
         />
       )}
+      {caseId && target ? (
+        <BookSheet
+          caseId={caseId}
+          session={target}
+          onClose={() => setTarget(undefined)}
+        />
+      ) : null}
     </Pane>
   );
 }

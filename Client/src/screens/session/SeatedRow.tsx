@@ -49,6 +49,11 @@ export default function SeatedRow({
           reason,
           onPress: () => open({ name: "OpenSlots", params: { moving: id } }),
         },
+        caseId !== null && {
+          icon: "calendarMultiple",
+          label: t("Book again"),
+          onPress: () => open({ name: "OpenSlots", params: { caseId } }),
+        },
         caseId === null && {
           icon: "plus",
           label: t("Open a walk-in case"),

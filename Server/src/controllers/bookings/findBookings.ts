@@ -11,6 +11,7 @@ import type { Viewer } from "../../context";
 import { allOf, at, startsOnDays, uuid } from "../../utils/sql/fragments";
 import type { JsonText } from "../../utils/sql/json";
 import { bookingView } from "../../views/bookings";
+import { caseSummaryView } from "../../views/cases";
 import { bookedCount, standingJson } from "../../views/seating";
 import { sessionView } from "../../views/sessions";
 import { load, readPage, visibleRows } from "../../views/view";
@@ -46,12 +47,14 @@ export async function listOpenSlots(
   { query }: Input<"listOpenSlots">,
 ): Promise<{ items: Session[] }> {
   const { id, role } = viewer.actor;
-  const moving = query.movingBookingId
+  const wanted = query.movingBookingId
     ? await load(viewer, bookingView, query.movingBookingId)
-    : undefined;
-  if (!moving && role !== "student") throw forbidden();
+    : query.caseId
+      ? await load(viewer, caseSummaryView, query.caseId)
+      : undefined;
+  if (!wanted && role !== "student") throw forbidden();
   const standing = standingJson(
-    uuid(moving?.studentId ?? id),
+    uuid(wanted?.studentId ?? id),
     viewer.school.timezone,
     query.movingBookingId ? [query.movingBookingId] : undefined,
   );
