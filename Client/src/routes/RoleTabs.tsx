@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useMemo } from "react";
 import { Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon, { type IconName } from "../components/icons/Icon";
+import News from "../components/states/News";
 import Placeholder from "../components/states/Placeholder";
 import Words from "../components/text/Words";
 import {
@@ -26,7 +27,9 @@ import { useRead } from "../services/api/reads";
 import { useSplit } from "./panes";
 import Schedule from "../screens/schedule/Schedule";
 import { t } from "../translations/i18n";
+import { dots } from "../services/wording";
 import { linkingFor } from "./links";
+import { newsOf } from "./newsOf";
 import { type TabName, TABLET_ONLY_TABS, tabsFor } from "./screenMap";
 import TabStack, { type TabStackProps } from "./TabStack";
 
@@ -80,7 +83,11 @@ const CONTENTS: Record<
 function Scene({ children }: { children: ReactNode }): ReactElement {
   const inert = !useIsFocused();
   return (
-    <View className="flex-1" {...(Platform.OS === "web" && { inert })}>
+    <View
+      role="main"
+      className="flex-1"
+      {...(Platform.OS === "web" && { inert })}
+    >
       {children}
     </View>
   );
@@ -114,7 +121,9 @@ export default function RoleTabs(): ReactElement {
     <NavigationContainer
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: () => "Chairtime" }}
+      documentTitle={{
+        formatter: (options) => dots(options?.title, "Chairtime"),
+      }}
     >
       <Tabs.Navigator
         backBehavior="history"
@@ -161,7 +170,7 @@ export default function RoleTabs(): ReactElement {
               tone="accent"
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
-              className="-mx-2"
+              style={{ maxWidth: TAB_WIDTH }}
             >
               {t(route.name)}
             </Words>
@@ -172,12 +181,13 @@ export default function RoleTabs(): ReactElement {
           <Tabs.Screen key={tab} name={tab}>
             {() => (
               <Scene>
-                <TabStack {...CONTENTS[tab]} />
+                <TabStack {...CONTENTS[tab]} title={t(tab)} />
               </Scene>
             )}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
+      {home && <News lines={newsOf(home, role)} />}
     </NavigationContainer>
   );
 }

@@ -6,13 +6,18 @@ import {
   type ReactElement,
   type ReactNode,
   useContext,
+  useRef,
 } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import Pane from "../components/layout/Pane";
 import SplitView from "../components/layout/SplitView";
+import Crashed from "../components/states/Crashed";
 import NotAvailable from "../components/states/NotAvailable";
 import { useViewer } from "../provider/viewer";
 import { OnScreenContext } from "../services/api/reads";
+import { useScreenFocus } from "../services/screenFocus";
 import { DETAIL_SCREENS } from "./detailScreens";
 import { type Panes, PanesContext, panesOf, useSplit } from "./panes";
 import { type DetailName, DETAILS, type StackParams } from "./screenMap";
@@ -34,7 +39,9 @@ function ListSide({ List }: TabStackProps): ReactElement {
   return (
     <PanesContext value={useContext(ListPanesContext)}>
       <WhileFocused>
-        <List />
+        <ErrorBoundary FallbackComponent={Crashed}>
+          <List />
+        </ErrorBoundary>
       </WhileFocused>
     </PanesContext>
   );
@@ -50,28 +57,39 @@ function Detail({
     params?: object;
   }> | null;
   const allowed = DETAILS[name].roles.includes(useViewer().role);
+  const frame = useRef<View>(null);
+  useScreenFocus(frame);
   return (
     <WhileFocused>
-      {allowed && Screen ? (
-        <Screen params={route.params} />
-      ) : (
-        <Pane title="">
-          <NotAvailable />
-        </Pane>
-      )}
+      <View ref={frame} tabIndex={-1} className="flex-1 web:outline-none">
+        <ErrorBoundary FallbackComponent={Crashed}>
+          {allowed && Screen ? (
+            <Screen params={route.params} />
+          ) : (
+            <Pane title="">
+              <NotAvailable />
+            </Pane>
+          )}
+        </ErrorBoundary>
+      </View>
     </WhileFocused>
   );
 }
 
 /** One stack per tab. On a phone the list is its first screen; on a tablet the list stands beside it. */
-export default function TabStack({ List, Idle }: TabStackProps): ReactElement {
-  const split = useSplit();
+export default function TabStack({
+  List,
+  Idle,
+  title,
+}: TabStackProps & { title: string }): ReactElement {
+  const [split, still] = [useSplit(), useReducedMotion()];
   return (
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
-        ...(split && { animation: "none" }),
+        title,
+        ...((split || still) && { animation: "none" }),
       }}
       layout={({ state, navigation, children }) => (
         <ListPanesContext

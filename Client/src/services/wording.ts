@@ -65,6 +65,7 @@ export function stepName(
 /** "3 min", "5 h" or "2 d" */
 export function waitedFor(since: Moment, now: number): string {
   const minutes = Math.max(0, Math.floor((now - millis(since)) / MINUTE_MS));
+  if (minutes < 1) return t("<1 min");
   if (minutes < 60) return t("{{minutes}} min", { minutes });
   return minutes < 24 * 60
     ? t("{{hours}} h", { hours: Math.floor(minutes / 60) })
@@ -96,6 +97,14 @@ export function zoneName(zone: string): string {
   return t("{{place}} time", {
     place: (zone.split("/").at(-1) ?? zone).replaceAll("_", " "),
   });
+}
+
+const PHRASES =
+  /\d [AP]M\b|\b(?:Mon,|Tue,|Wed,|Thu,|Fri,|Sat,|Sun,) \w+(?: \d+)?|\b(?:tooth|chair) \w+(?: [A-Z]+\b)?|\d+ of \d+| ·/g;
+
+/** Stops a line from breaking inside a time, a date or a tooth, or before a dot. */
+export function wrapWell(text: string): string {
+  return text.replace(PHRASES, unbroken);
 }
 
 /** Keeps a short phrase on one line. */

@@ -13,13 +13,16 @@ const GUTTER = 122;
 export default function ClinicGrid({
   days,
   clinics,
+  filtered,
 }: {
   days: WeekDay[];
   clinics: Clinic[];
+  /** Leaves out the clinics with no session. */
+  filtered: boolean;
 }): ReactElement {
   const shown = clinics.filter(
     ({ id, active }) =>
-      active ||
+      (active && !filtered) ||
       days.some(({ sessions }) =>
         sessions.some(({ clinicId }) => clinicId === id),
       ),
@@ -31,7 +34,9 @@ export default function ClinicGrid({
         {shown.map((clinic) => (
           <View key={clinic.id} className="flex-row border-b border-line py-2">
             <View className="pr-1" style={{ width: GUTTER }}>
-              <Words size="strong">{clinic.name}</Words>
+              <Words size="strong" numberOfLines={4}>
+                {clinic.name}
+              </Words>
               <Words size="small" tone="muted">
                 {t("chairs", { count: clinic.chairCount })}
               </Words>

@@ -7,7 +7,7 @@ import Callout from "../states/Callout";
 import Placeholder from "../states/Placeholder";
 import Words from "../text/Words";
 import SessionRow from "./SessionRow";
-import type { WeekDay } from "./week";
+import { inOrder, type WeekDay } from "./week";
 
 /** One day at a time, for a screen too narrow for the grid. */
 export default function DayList({
@@ -20,11 +20,7 @@ export default function DayList({
   onPickDay(day: string): void;
 }): ReactElement {
   const shown = days.find(({ day }) => day === date) ?? days.at(-1);
-  const sessions = [...(shown?.sessions ?? [])].sort(
-    (one, other) =>
-      one.start.localeCompare(other.start) ||
-      one.clinicName.localeCompare(other.clinicName),
-  );
+  const sessions = inOrder(shown?.sessions ?? []);
   return (
     <View className="flex-1 gap-3">
       <View

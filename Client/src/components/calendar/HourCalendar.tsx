@@ -6,9 +6,14 @@ import { useNow } from "../../services/clock";
 import Words from "../text/Words";
 import DayHeadings from "./DayHeadings";
 import SessionTile from "./SessionTile";
-import { assignLanes, hourOfDay, hoursOfSpan, type WeekDay } from "./week";
+import {
+  assignLanes,
+  HOUR_GUTTER,
+  hourOfDay,
+  hoursOfSpan,
+  type WeekDay,
+} from "./week";
 
-const GUTTER = 44;
 const LEAST_HOUR_HEIGHT = 48;
 const NARROW_TILE = 100;
 const TOP_MARGIN = 12;
@@ -36,11 +41,11 @@ export default function HourCalendar({
 
   return (
     <View className="flex-1">
-      <DayHeadings days={days} gutter={GUTTER} />
+      <DayHeadings days={days} gutter={HOUR_GUTTER} />
       <ScrollView onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
         <View
           className="flex-row"
-          style={{ height: topOf(last) + TOP_MARGIN, paddingLeft: GUTTER }}
+          style={{ height: topOf(last) + TOP_MARGIN, paddingLeft: HOUR_GUTTER }}
         >
           {Array.from(
             { length: last - first + 1 },
@@ -56,7 +61,7 @@ export default function HourCalendar({
                 size="tiny"
                 tone="muted"
                 maxFontSizeMultiplier={1}
-                style={{ width: GUTTER }}
+                style={{ width: HOUR_GUTTER }}
               >
                 {formatClock(
                   `${String(hour % 24).padStart(2, "0")}:00`,
@@ -86,7 +91,8 @@ export default function HourCalendar({
                     <SessionTile
                       tall
                       narrow={
-                        (width - GUTTER) / days.length / lanes < NARROW_TILE
+                        (width - HOUR_GUTTER) / days.length / lanes <
+                        NARROW_TILE
                       }
                       session={item}
                     />

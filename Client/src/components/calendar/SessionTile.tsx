@@ -9,7 +9,7 @@ import { dots, shortHoursOf, whenOf } from "../../services/wording";
 import Words from "../text/Words";
 import { lookOf } from "./sessionLook";
 
-/** `tall` is for the hour calendar, where the tile fills its time and names its clinic. `narrow` is that on a phone. */
+/** `tall` is for the hour calendar, where the tile fills its time and names its clinic. `narrow` is that on a phone, where its place alone gives its time. */
 export default function SessionTile({
   session,
   tall,
@@ -55,20 +55,17 @@ export default function SessionTile({
                 {line}
               </Words>
             ))}
-          <Words
-            size={narrow ? "micro" : tall ? "tiny" : "tinyStrong"}
-            tone="white"
-            className={session.status === "cancelled" ? "line-through" : ""}
-          >
-            {shortHoursOf(session, zone)}
-          </Words>
-          {(narrow ? label.split(" · ") : [label]).map((line) => (
+          {!narrow && (
             <Words
-              key={line}
-              size={narrow ? "micro" : "tiny"}
+              size={tall ? "tiny" : "tinyStrong"}
               tone="white"
-              numberOfLines={narrow ? 1 : undefined}
+              className={session.status === "cancelled" ? "line-through" : ""}
             >
+              {shortHoursOf(session, zone)}
+            </Words>
+          )}
+          {(narrow ? label.split(" · ") : [label]).map((line) => (
+            <Words key={line} size={narrow ? "micro" : "tiny"} tone="white">
               {line}
             </Words>
           ))}

@@ -5,7 +5,13 @@ import {
   type Session,
 } from "@chairtime/contract";
 import * as fc from "fast-check";
-import { assignLanes, type DayNote, hoursOfSpan, weekDays } from "./week";
+import {
+  assignLanes,
+  type DayNote,
+  hoursOfSpan,
+  weekDays,
+  weekLayout,
+} from "./week";
 
 fc.configureGlobal({ seed: 20270308, numRuns: 500 });
 
@@ -110,3 +116,21 @@ test("a session past midnight is drawn to the foot of its first day", () => {
     ),
   ).toEqual({ from: 22.5, until: 24 });
 });
+
+test.each([
+  { width: 358, atOnce: 1, filtered: true, layout: "hours" },
+  { width: 288, atOnce: 1, filtered: true, layout: "week list" },
+  { width: 358, atOnce: 2, filtered: true, layout: "week list" },
+  { width: 1248, atOnce: 4, filtered: true, layout: "hours" },
+  { width: 1248, atOnce: 5, filtered: true, layout: "clinics" },
+  { width: 1248, atOnce: 1, filtered: false, layout: "clinics" },
+  { width: 358, atOnce: 1, filtered: false, layout: "day list" },
+])(
+  "$atOnce at once in $width points is drawn as $layout (filtered: $filtered)",
+  ({ width, atOnce, filtered, layout }) => {
+    const busy = { sessions: Array(atOnce).fill(hours(9, 12)) };
+    expect(
+      weekLayout([busy, ...Array(4).fill({ sessions: [] })], width, filtered),
+    ).toBe(layout);
+  },
+);

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { wrapWell } from "../../services/wording";
 import Icon, { type IconName } from "../icons/Icon";
 import Words from "../text/Words";
 
@@ -39,18 +40,21 @@ export default function Row({
   const content = (
     <>
       {mark && <Icon name={mark} />}
-      <View className="flex-1">
-        <Words size="strong">{title}</Words>
-        {subtitle ? (
-          <Words size="small" tone="mutedOnCard">
-            {subtitle}
-          </Words>
-        ) : null}
+      {/* With little room, what trails goes under the text rather than squeezing it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="shrink grow basis-[140px]">
+          <Words size="strong">{wrapWell(title)}</Words>
+          {subtitle ? (
+            <Words size="small" tone="mutedOnCard">
+              {wrapWell(subtitle)}
+            </Words>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing ||
-        (onPress && !choice && !accessory && !disabled && (
-          <Icon name="chevronRight" />
-        ))}
+      {!trailing && onPress && !choice && !accessory && !disabled && (
+        <Icon name="chevronRight" />
+      )}
     </>
   );
   return (
@@ -61,6 +65,7 @@ export default function Row({
         <Pressable
           role={choice?.role ?? "button"}
           aria-checked={choice?.checked}
+          aria-current={current || undefined}
           disabled={disabled}
           onPress={onPress}
           className={`${LAYOUT} active:opacity-60 ${disabled ? "opacity-70" : ""}`}

@@ -39,7 +39,7 @@ export default function StatusChip({
   label?: string;
 }): ReactElement {
   return (
-    <View className={`rounded-full px-2.5 py-0.5 ${LOOKS[status]}`}>
+    <View className={`max-w-full rounded-full px-2.5 py-0.5 ${LOOKS[status]}`}>
       <Words size="tinyStrong" tone="onChip">
         {label ?? t(`status.${status}`)}
       </Words>

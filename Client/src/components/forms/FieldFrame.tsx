@@ -8,6 +8,7 @@ import {
 import type { Control, FieldPathByValue, FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { useColors } from "../../provider/theme";
+import { useSpoken } from "../../services/useSpoken";
 import Icon from "../icons/Icon";
 import Words from "../text/Words";
 import { RevealContext } from "../layout/FormScroll";
@@ -33,6 +34,7 @@ export default function FieldFrame({
 }): ReactElement {
   const { accent } = useColors();
   const reveal = useContext(RevealContext);
+  useSpoken(error && `${label}: ${error}`);
   const frame = useRef<View>(null);
   useEffect(() => {
     if (error && frame.current) reveal(frame.current);

@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 /** Side by side while each gets `least` points, else one under the other. */
 export default function Columns({
@@ -9,13 +9,14 @@ export default function Columns({
   least?: number;
   children: ReactNode;
 }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-4">
       {Children.toArray(children).map((child, index) => (
         <View
           key={(child as ReactElement).key ?? index}
           className="shrink grow gap-4"
-          style={{ flexBasis: least }}
+          style={{ flexBasis: least * fontScale }}
         >
           {child}
         </View>

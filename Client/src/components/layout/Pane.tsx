@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { usePanes } from "../../routes/panes";
+import { wrapWell } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import IconAction from "../buttons/IconAction";
 import Words from "../text/Words";
@@ -29,31 +30,30 @@ export default function Pane({
 }: Props): ReactElement {
   const { split, depth, back } = usePanes();
   const goesBack = !split || depth > 1;
+  // The subtitle scrolls away, since long names or large text would leave no room below it.
+  const lead = subtitle ? (
+    <Words size="small" tone="muted" className="-mb-1 -mt-1">
+      {wrapWell(subtitle)}
+    </Words>
+  ) : null;
   return (
     <View className={`flex-1 ${split ? "bg-pane" : "bg-page"}`}>
       <View
-        className={`min-h-16 flex-row items-start py-2 pr-1 ${goesBack ? "pl-1" : "pl-4"}`}
+        className={`flex-row items-start pr-1 pt-2 ${goesBack ? "pl-1" : "pl-4"}`}
       >
         {goesBack && (
           <IconAction icon="arrowLeft" label={t("Back")} onPress={back} />
         )}
-        <View className="flex-1 pr-2 pt-2.5">
-          <View className="flex-row flex-wrap items-center gap-x-2.5">
-            <Words
-              size="title"
-              role="heading"
-              aria-level={split ? 2 : 1}
-              className="max-w-full shrink"
-            >
-              {title}
-            </Words>
-            {chip}
-          </View>
-          {subtitle ? (
-            <Words size="small" tone="muted">
-              {subtitle}
-            </Words>
-          ) : null}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-2.5 pr-2">
+          <Words
+            size="title"
+            role="heading"
+            aria-level={split ? 2 : 1}
+            className="max-w-full shrink"
+          >
+            {wrapWell(title)}
+          </Words>
+          {chip}
         </View>
         {actions}
         {!goesBack && (
@@ -61,9 +61,13 @@ export default function Pane({
         )}
       </View>
       {fixed ? (
-        <View className="flex-1 gap-3 px-4 pb-4">{children}</View>
+        <View className="flex-1 gap-3 px-4 pb-4 pt-1">
+          {lead}
+          {children}
+        </View>
       ) : (
-        <FormScroll contentContainerClassName="grow gap-4 px-4 pb-4">
+        <FormScroll contentContainerClassName="grow gap-4 px-4 pb-4 pt-1">
+          {lead}
           {children}
         </FormScroll>
       )}

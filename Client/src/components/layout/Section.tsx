@@ -14,12 +14,12 @@ export default function Section({
   return (
     <View className="gap-2">
       {title ? (
-        <View className="flex-row items-baseline justify-between gap-3">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Words
             size="heading"
             role="heading"
             aria-level={2}
-            className="shrink"
+            className="max-w-full shrink"
           >
             {title}
           </Words>

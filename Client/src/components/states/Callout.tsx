@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useColors } from "../../provider/theme";
+import { useSpoken } from "../../services/useSpoken";
 import Icon from "../icons/Icon";
 import Words from "../text/Words";
 
@@ -20,6 +21,7 @@ export default function Callout({
   children?: ReactNode;
 }): ReactElement {
   const color = useColors()[KINDS[kind].color];
+  useSpoken(kind === "error" && text);
   return (
     <View
       role={kind === "error" ? "alert" : undefined}

@@ -1,7 +1,7 @@
 import type { SessionDetail } from "@chairtime/contract";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import LinkRow from "../../components/cards/LinkRow";
 import RowGroup from "../../components/cards/RowGroup";
 import EntryRow from "../../components/entries/EntryRow";
@@ -20,6 +20,9 @@ import OwnChairsFilter from "./OwnChairsFilter";
 const CALLS_WIDTH = 360;
 const FREE_CHAIRS_SHOWN_UP_TO = 30;
 const TILE_WIDTH = 165;
+// A small clinic has room for larger tiles.
+const ROOMY_TILE_WIDTH = 205;
+const ROOMY_UP_TO = 16;
 
 /** Who is waiting, longest first, beside every chair of the session. */
 export default function BoardView({
@@ -31,6 +34,7 @@ export default function BoardView({
 }): ReactElement {
   const { user, role } = useViewer();
   const [width, setWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
   const [opened, setOpened] = useState<number>();
   const key = `${user.id} ${session.id}`;
   const own = usePreferences(
@@ -61,9 +65,14 @@ export default function BoardView({
   const elsewhere =
     all.filter(({ waiting }) => waiting).length - calling.length;
   const beside = width >= CALLS_WIDTH + 3 * TILE_WIDTH;
+  const roomy = beside && chairs.length <= ROOMY_UP_TO;
   const columns = Math.max(
-    2,
-    Math.floor((beside ? width - CALLS_WIDTH : width) / TILE_WIDTH),
+    fontScale > 1.3 ? 1 : 2,
+    Math.floor(
+      (beside ? width - CALLS_WIDTH : width) /
+        fontScale /
+        (roomy ? ROOMY_TILE_WIDTH : TILE_WIDTH),
+    ),
   );
   const openChair = all.find(({ number }) => number === opened);
 
@@ -135,7 +144,7 @@ export default function BoardView({
               {calls}
             </ScrollView>
           )}
-          <View className="-mx-1 flex-1">
+          <View className={`-mx-1 flex-1 ${beside ? "-mt-1" : ""}`}>
             <FlashList
               key={columns}
               data={chairs}
@@ -146,7 +155,7 @@ export default function BoardView({
                 beside ? null : <View className="px-1">{calls}</View>
               }
               renderItem={({ item }) => (
-                <View className="grow p-1">
+                <View className={`grow p-1 ${roomy ? "min-h-[164px]" : ""}`}>
                   <ChairTile
                     chair={item}
                     onPress={() => setOpened(item.number)}

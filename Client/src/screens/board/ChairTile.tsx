@@ -5,7 +5,8 @@ import Icon, { type IconName } from "../../components/icons/Icon";
 import Words from "../../components/text/Words";
 import { type ColorName, useColors } from "../../provider/theme";
 import { usePanes } from "../../routes/panes";
-import { dots } from "../../services/wording";
+import { useNow } from "../../services/clock";
+import { dots, unbroken, waitedFor } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import type { Chair } from "./chairStates";
 
@@ -82,7 +83,7 @@ export default function ChairTile({
   chair: Chair;
   onPress(): void;
 }): ReactElement {
-  const [colors, { split, side }] = [useColors(), usePanes()];
+  const [colors, { split, side }, now] = [useColors(), usePanes(), useNow()];
   const { number, booking, waiting } = chair;
   if (!booking) {
     return (
@@ -121,7 +122,13 @@ export default function ChairTile({
         {booking.caseCode ?? t("on duty")}
       </Words>
       <View className="mt-auto flex-row pt-2">
-        <StatusChip status={chip} label={label} />
+        <StatusChip
+          status={chip}
+          label={dots(
+            label,
+            waiting && unbroken(waitedFor(waiting.createdAt, now)),
+          )}
+        />
       </View>
     </Pressable>
   );

@@ -16,7 +16,7 @@ import Words from "../../components/text/Words";
 import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import type { Destination } from "../../routes/screenMap";
-import { stepName, workName } from "../../services/wording";
+import { stepName, workName, wrapWell } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import StepSheet from "./StepSheet";
 
@@ -73,16 +73,20 @@ export default function PlanRow({
         <Words size="strong" className="min-w-[50px]">
           {step.procedureCode}
         </Words>
-        <View className="flex-1">
-          <Words className={state === "withdrawn" ? "line-through" : ""}>
-            {workName(step)}
-          </Words>
-          <Words size="tiny" tone="muted">
-            {step.reason ? `“${step.reason}”` : step.category}
-          </Words>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <View className="shrink grow basis-[110px]">
+            <Words className={state === "withdrawn" ? "line-through" : ""}>
+              {wrapWell(workName(step))}
+            </Words>
+            <Words size="tiny" tone="muted">
+              {step.reason ? `“${step.reason}”` : step.category}
+            </Words>
+          </View>
+          {standing()}
         </View>
-        {standing()}
       </Pressable>
+      {/* Staff have a menu on most rows, so the others keep its place. */}
+      {!hasMenu && active && role !== "student" && <View className="w-12" />}
       {hasMenu && (
         <ActionMenu
           title={stepName(step)}

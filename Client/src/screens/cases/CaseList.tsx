@@ -30,7 +30,7 @@ const STATES = [
   })),
 ];
 const NEEDS = [
-  { value: "" as const, label: t("Any need") },
+  { value: "" as const, label: t("All cases") },
   ...ATTENTIONS.map((value) => ({ value, label: t(`attention.${value}`) })),
 ];
 
@@ -119,11 +119,21 @@ export default function CaseList(): ReactElement {
 
   return (
     <Page fixed title={t("Cases")} actions={actions}>
-      <SearchBox
-        label={t("Search by case code")}
-        value={typed}
-        onChange={setTyped}
-      />
+      <View className="flex-row gap-2">
+        <View className="flex-1">
+          <SearchBox
+            label={t("Search by case code")}
+            value={typed}
+            onChange={setTyped}
+          />
+        </View>
+        <FilterButton
+          name={t("More filters")}
+          icon="filterVariant"
+          value={moreCount > 0 ? String(moreCount) : ""}
+          onPress={() => setChoosing(true)}
+        />
+      </View>
       <View className="flex-row flex-wrap gap-2">
         <OptionFilter
           name={t("State")}
@@ -136,12 +146,6 @@ export default function CaseList(): ReactElement {
           options={NEEDS}
           value={attention}
           onChoose={(value) => setAttention(value)}
-        />
-        <FilterButton
-          name={t("More filters")}
-          icon="filterVariant"
-          value={moreCount > 0 ? String(moreCount) : ""}
-          onPress={() => setChoosing(true)}
         />
       </View>
       <PagedRows

@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import LinkRow from "../../components/cards/LinkRow";
 import StatusChip, { type Status } from "../../components/cards/StatusChip";
 import { useViewer } from "../../provider/viewer";
-import { dayOf, dots, unbroken } from "../../services/wording";
+import { dayOf, dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
 /** What the case waits for matters more in a list than its state. */
@@ -31,12 +31,15 @@ export default function CaseRow({
   return (
     <LinkRow
       title={summary.caseCode}
-      subtitle={dots(
-        role === "student" ? summary.discipline : summary.studentName,
-        t("{{doneCount}} of {{stepCount}} done", { doneCount, stepCount }),
-        nextVisit &&
-          unbroken(t("next {{day}}", { day: dayOf(nextVisit, zone) })),
-      )}
+      subtitle={[
+        dots(
+          role === "student" ? summary.discipline : summary.studentName,
+          t("{{doneCount}} of {{stepCount}} done", { doneCount, stepCount }),
+        ),
+        nextVisit && t("Next visit {{day}}", { day: dayOf(nextVisit, zone) }),
+      ]
+        .filter(Boolean)
+        .join("\n")}
       trailing={<StatusChip status={headlineOf(summary)} />}
       to={{ name: "Case", params: { id } }}
     />

@@ -1,6 +1,6 @@
 import { mondayOf, shiftDay } from "@chairtime/contract";
 import { type ReactElement, useEffect, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import ActionButton from "../../components/buttons/ActionButton";
 import ActionMenu from "../../components/buttons/ActionMenu";
@@ -8,7 +8,8 @@ import ClinicGrid from "../../components/calendar/ClinicGrid";
 import DateStepper from "../../components/calendar/DateStepper";
 import DayList from "../../components/calendar/DayList";
 import HourCalendar from "../../components/calendar/HourCalendar";
-import { weekDays } from "../../components/calendar/week";
+import { weekDays, weekLayout } from "../../components/calendar/week";
+import WeekList from "../../components/calendar/WeekList";
 import Page from "../../components/layout/Page";
 import ClinicFilter from "../../components/planning/ClinicFilter";
 import Callout from "../../components/states/Callout";
@@ -22,7 +23,6 @@ import EmptyWeek from "./EmptyWeek";
 import PersonFilter from "./PersonFilter";
 import { ALL, useScheduleFilters } from "./useScheduleFilters";
 
-const GRID_WIDTH = 600;
 const SWIPE_DISTANCE = 60;
 
 function weekQuery(
@@ -37,6 +37,8 @@ export default function Schedule(): ReactElement {
   const [{ role, zone }, { open }] = [useViewer(), usePanes()];
   const { today, date, clinicId, personId, change } = useScheduleFilters();
   const [width, setWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
+  const filtered = Boolean(clinicId ?? personId);
   const monday = mondayOf(date);
   const sessions = useWholeList(
     "listSessions",
@@ -86,20 +88,26 @@ export default function Schedule(): ReactElement {
     if (days.every((day) => day.sessions.length + day.notes.length === 0))
       return (
         <EmptyWeek
-          filtered={Boolean(clinicId ?? personId)}
+          filtered={filtered}
           onShowAll={() => change({ clinic: ALL, person: ALL })}
         />
       );
-    if (personId || clinicId) return <HourCalendar days={days} />;
-    return width >= GRID_WIDTH ? (
-      <ClinicGrid days={days} clinics={clinics} />
-    ) : (
-      <DayList
-        days={days}
-        date={date}
-        onPickDay={(day) => change({ date: day })}
-      />
-    );
+    switch (weekLayout(days, width / fontScale, filtered)) {
+      case "hours":
+        return <HourCalendar days={days} />;
+      case "clinics":
+        return <ClinicGrid days={days} clinics={clinics} filtered={filtered} />;
+      case "week list":
+        return <WeekList days={days} />;
+      case "day list":
+        return (
+          <DayList
+            days={days}
+            date={date}
+            onPickDay={(day) => change({ date: day })}
+          />
+        );
+    }
   }
 
   const actions = (
@@ -166,7 +174,10 @@ export default function Schedule(): ReactElement {
         </View>
         <DateStepper
           step="week"
-          label={daysOf(monday, days.at(-1)?.day ?? monday)}
+          label={daysOf(monday, days.at(-1)?.day ?? monday).replace(
+            `, ${today.slice(0, 4)}`,
+            "",
+          )}
           date={date}
           today={today}
           onChange={(next) => change({ date: next })}

@@ -2,7 +2,6 @@ import type { SessionDetail } from "@chairtime/contract";
 import type { ReactElement, ReactNode } from "react";
 import StatusChip from "../../components/cards/StatusChip";
 import Pane from "../../components/layout/Pane";
-import Words from "../../components/text/Words";
 import { useViewer } from "../../provider/viewer";
 import { dots, namesOf, whenOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
@@ -24,13 +23,10 @@ export default function SessionPane({
   return (
     <Pane
       title={session.clinicName}
-      subtitle={whenOf(session, zone)}
+      subtitle={`${whenOf(session, zone)}\n${dots(session.location, namesOf(session.preceptors), classes)}`}
       chip={session.status === "cancelled" && <StatusChip status="cancelled" />}
       {...pane}
     >
-      <Words size="small" tone="muted">
-        {dots(session.location, namesOf(session.preceptors), classes)}
-      </Words>
       {children}
     </Pane>
   );
