@@ -10,8 +10,7 @@ import { Dimensions, Linking } from "react-native";
 import App from "../src/App";
 import { queryClient } from "../src/services/api/queryClient";
 import { request } from "../src/services/api/request";
-import { endSignIn, useSignIn } from "../src/services/signIn";
-import { keepToken } from "../src/services/storage/tokenVault";
+import { beginSignIn, endSignIn, useSignIn } from "../src/services/signIn";
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1280, height: 800 };
@@ -50,9 +49,9 @@ export function credentialsOf(role: Role): { email: string; password: string } {
 
 /** Leaves a sign-in in the keychain, as an earlier run of the app would. `request` then acts as that user. */
 export async function rememberSignIn(role: Role): Promise<void> {
-  const { token } = await request("login", { body: credentialsOf(role) });
-  await keepToken(token, true);
-  useSignIn.setState({ token });
+  await beginSignIn(await request("login", { body: credentialsOf(role) }), {
+    ownDevice: true,
+  });
 }
 
 /** Starts the app cold, with nothing but what the device has stored. */

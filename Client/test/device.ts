@@ -19,7 +19,19 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key: string) => void keychain.delete(key),
   };
 });
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+// The library's own web implementation does real AES-GCM on Node.
+jest.mock("expo-crypto/build/aes/ExpoCryptoAES", () =>
+  jest.requireActual("expo-crypto/build/aes/ExpoCryptoAES.web"),
+);
+jest.mock("expo-crypto", () => {
+  const { createHash, randomUUID } = jest.requireActual("node:crypto");
+  return {
+    ...jest.requireActual("expo-crypto"),
+    randomUUID,
+    digestStringAsync: async (_: string, text: string) =>
+      createHash("sha256").update(text).digest("hex"),
+  };
+});
 jest.mock("expo-network", () => ({
   addNetworkStateListener: () => ({ remove: jest.fn() }),
 }));

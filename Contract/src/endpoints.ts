@@ -14,6 +14,7 @@ import { checkEndpoints } from "./api/checks";
 import { importEndpoints } from "./api/imports";
 import { planEndpoints } from "./api/plans";
 import { progressEndpoints } from "./api/progress";
+import { draftEndpoints } from "./api/drafts";
 import { evaluationEndpoints } from "./api/evaluations";
 import { portfolioEndpoints } from "./api/portfolio";
 import { privacyEndpoints } from "./api/privacy";
@@ -33,6 +34,7 @@ export const endpointGroups = {
   Progress: progressEndpoints,
   Evaluations: evaluationEndpoints,
   Portfolio: portfolioEndpoints,
+  Drafts: draftEndpoints,
   Privacy: privacyEndpoints,
   Imports: importEndpoints,
   Home: homeEndpoints,

@@ -32,3 +32,5 @@ export * from "./api/evaluations";
 export * from "./api/portfolio";
 export * from "./api/privacy";
 export * from "./rules/evaluation";
+export * from "./api/drafts";
+export * from "./rules/portfolio";

@@ -14,4 +14,6 @@ export interface LiveMessage {
   cases?: string[];
   /** The user's own notices, or what waits for them. */
   mine?: true;
+  /** The user's own procedure drafts. */
+  drafts?: true;
 }

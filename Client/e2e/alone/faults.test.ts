@@ -33,10 +33,9 @@ test("a server that is down at the start signs nobody out", async ({
 }) => {
   await switchFault({ mode: "fail" });
   const app = await open(admin);
-  await expect(app.text("This could not be loaded")).toBeVisible();
+  await expect(app.text("Not on this device yet")).toBeVisible();
 
   await switchFault({ mode: "none" });
-  await app.tap("Try again");
   await expect(app.heading("Home")).toBeVisible();
 });
 

@@ -27,7 +27,7 @@ test("an entry is submitted, reviewed from the queue, and its feedback read", as
   const { id, title } = await addDraft(student);
   const app = await open(student, `portfolio/${id}`, { viewport: PHONE });
   await app.tap("Submit for review");
-  await app.dialog.tap("Submit");
+  await app.dialog.tap("Submit now");
   await expect(app.announcement("Sent for review")).toBeVisible();
   await expect(app.button("Add photo")).not.toBeVisible();
 

@@ -156,7 +156,8 @@ test("12. Photo permission denied", async ({
   await app.tap("Log a procedure");
   await app.fill({ "What you did": "Bonded and cured." });
   await app.tap("Add photo");
-  await expect(app.text("open the site settings")).toBeVisible();
+  await expect(app.dialog.text("open the site settings")).toBeVisible();
+  await app.dialog.tap("Close");
   await app.tap("Submit for review");
 
   await expect(app.announcement("Sent for review")).toBeVisible();

@@ -69,7 +69,7 @@ test("7. Required criteria on submit", async ({
   await expect(app.group("Asepsis").alert(UNSCORED)).toBeVisible();
   await expect(app.group("Pace").alert(UNSCORED)).not.toBeVisible();
   await expect(app.field("Comment (optional)")).toHaveValue("Steady hands.");
-  expect((await preceptor.api("listEvaluations", {})).items).toEqual([]);
+  expect((await student.api("listEvaluations", {})).items).toEqual([]);
 
   await score(app, "Asepsis", "Fail");
   await app.tap("Submit");
@@ -147,7 +147,7 @@ test("a submission that fails leaves one draft, which can be submitted again", a
   await app.page.route("**/submit", (route) => route.abort());
   await app.tap("Submit");
   await app.dialog.tap("Submit now");
-  await expect(app.text("Your draft is saved")).toBeVisible();
+  await expect(app.alert("The server cannot be reached.")).toBeVisible();
   await expect(app.button("Delete draft")).toBeVisible();
 
   await app.page.unroute("**/submit");

@@ -101,11 +101,14 @@ export const test = base.extend<Fixtures>({
         });
         // Once only, so that a sign-out outlasts a reload.
         if (member)
-          await page.addInitScript((token) => {
-            if (!sessionStorage.getItem("seeded"))
-              sessionStorage.setItem("chairtime.token", token);
-            sessionStorage.setItem("seeded", "yes");
-          }, member.token);
+          await page.addInitScript(
+            (kept) => {
+              if (!sessionStorage.getItem("seeded"))
+                sessionStorage.setItem("chairtime.signIn", kept);
+              sessionStorage.setItem("seeded", "yes");
+            },
+            JSON.stringify({ ...member.kept, ownDevice: true }),
+          );
         const app = new App(page, serverUrl);
         await app.visit(path);
         return app;

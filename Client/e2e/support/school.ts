@@ -13,6 +13,7 @@ import {
 } from "@chairtime/contract";
 import { randomBytes } from "node:crypto";
 import type { Server } from "../../test/server";
+import type { KeptSignIn } from "../../src/services/signIn";
 import { type Api, apiAt } from "./api";
 import { MONDAY, weeksAfter, ZONE } from "./calendar";
 import { type Letter, letterIn } from "./mail";
@@ -30,6 +31,8 @@ export interface Member {
   fullName: string;
   email: string;
   token: string;
+  /** The sign-in as the app keeps it. */
+  kept: Omit<KeptSignIn, "ownDevice">;
   api: Api;
 }
 
@@ -37,13 +40,17 @@ export function unique(name: string): string {
   return `${name}-${randomBytes(3).toString("hex").toUpperCase()}`;
 }
 
-function memberOf(url: string, { token, user }: SignIn): Member {
+function memberOf(
+  url: string,
+  { token, expiresAt, deviceKey, user }: SignIn,
+): Member {
   if (!user?.email) throw new Error("This account has no school.");
   return {
     id: user.id,
     fullName: user.fullName,
     email: user.email,
     token,
+    kept: { token, expiresAt, deviceKey, userId: user.id },
     api: apiAt(url, token),
   };
 }

@@ -1,11 +1,15 @@
 import { NOT_LINKED } from "@chairtime/contract";
 import { type ReactElement, useEffect, useMemo } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import ActionButton from "../components/buttons/ActionButton";
 import Doorway from "../components/layout/Doorway";
 import Loaded from "../components/states/Loaded";
+import OfflineBanner from "../components/states/OfflineBanner";
 import { ViewerContext } from "../provider/viewer";
 import OfferPassword from "../screens/signIn/OfferPassword";
 import { bothOf, useRead } from "../services/api/reads";
+import { useDraftsReady, useDraftSync } from "../services/drafts/useDrafts";
+import { useOfflineSupport } from "../services/offline/useOfflineSupport";
 import { useSignIn } from "../services/signIn";
 import { signOut } from "../services/signOut";
 import { t } from "../translations/i18n";
@@ -31,6 +35,9 @@ export default function SignedIn({ token }: { token: string }): ReactElement {
     () => (isMember ? followLiveUpdates(token) : undefined),
     [isMember, token],
   );
+  useOfflineSupport(viewer);
+  useDraftSync();
+  const draftsReady = useDraftsReady();
   const offerPassword = useSignIn((state) => state.offerPassword);
 
   if (me.error?.code === "no_membership") {
@@ -48,12 +55,16 @@ export default function SignedIn({ token }: { token: string }): ReactElement {
           { ...ownSchool, data: school },
           () => null,
         ),
-        data: viewer,
+        data: draftsReady ? viewer : undefined,
       }}
     >
       {(loaded) => (
         <ViewerContext value={loaded}>
-          {offerPassword ? <OfferPassword /> : <RoleTabs key={loaded.role} />}
+          <OfflineBanner />
+          {/* Measures the safe area anew, since the banner may have taken the status bar's room. */}
+          <SafeAreaProvider>
+            {offerPassword ? <OfferPassword /> : <RoleTabs key={loaded.role} />}
+          </SafeAreaProvider>
         </ViewerContext>
       )}
     </Loaded>

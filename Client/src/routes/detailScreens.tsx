@@ -49,8 +49,8 @@ import FormBuilder from "../screens/evaluationForms/FormBuilder";
 import EditEvaluationForm from "../screens/evaluationForms/EditEvaluationForm";
 import StudentPortfolio from "../screens/portfolio/StudentPortfolio";
 import PortfolioEntry from "../screens/portfolio/PortfolioEntry";
-import PortfolioForm from "../screens/portfolio/PortfolioForm";
-import EditPortfolioEntry from "../screens/portfolio/EditPortfolioEntry";
+import NewPortfolioEntry from "../screens/portfolio/NewPortfolioEntry";
+import Drafts from "../screens/drafts/Drafts";
 import Clinics from "../screens/clinics/Clinics";
 import ClinicForm from "../screens/clinics/ClinicForm";
 import EditClinic from "../screens/clinics/EditClinic";
@@ -117,8 +117,8 @@ export const DETAIL_SCREENS: {
   EditEvaluationForm,
   StudentPortfolio,
   PortfolioEntry,
-  NewPortfolioEntry: () => <PortfolioForm />,
-  EditPortfolioEntry,
+  NewPortfolioEntry,
+  Drafts,
   Clinics,
   NewClinic: () => <ClinicForm />,
   EditClinic,

@@ -33,6 +33,10 @@ interface ById {
   id: string;
 }
 
+interface Resuming {
+  draft?: string;
+}
+
 /** Every detail screen can open in every tab's stack, so going back always returns to where the user was. */
 export type StackParams = {
   List: ScheduleFilters | undefined;
@@ -54,8 +58,9 @@ export type StackParams = {
   NewCase: undefined;
   EditCase: ById;
   Entry: ById;
-  NewEntry: { caseId: string; stepId?: string; sessionId?: string };
-  EditEntry: ById;
+  NewEntry: { caseId: string; stepId?: string; sessionId?: string } & Resuming;
+  EditEntry: ById & Resuming;
+  Drafts: undefined;
   ClassProgress: undefined;
   CategoryEntries: ById & { category: string };
   StudentProgress: ById;
@@ -79,15 +84,15 @@ export type StackParams = {
   DaySheet: undefined;
   SchoolSettings: undefined;
   Evaluations: undefined;
-  NewEvaluation: { studentId?: string; sessionId?: string } | undefined;
+  NewEvaluation:
+    ({ studentId?: string; sessionId?: string } & Resuming) | undefined;
   Evaluation: ById;
   EvaluationForms: undefined;
   NewEvaluationForm: undefined;
   EditEvaluationForm: ById;
   StudentPortfolio: ById;
   PortfolioEntry: ById;
-  NewPortfolioEntry: undefined;
-  EditPortfolioEntry: ById;
+  NewPortfolioEntry: Resuming | undefined;
   Clinics: undefined;
   NewClinic: undefined;
   EditClinic: ById;
@@ -199,11 +204,7 @@ export const DETAILS: Record<
   },
   PortfolioEntry: { path: "portfolio/:id", tab: "More", roles: ROLES },
   NewPortfolioEntry: { path: "portfolio/new", tab: "More", roles: STUDENT },
-  EditPortfolioEntry: {
-    path: "portfolio/:id/edit",
-    tab: "More",
-    roles: STUDENT,
-  },
+  Drafts: { path: "drafts", tab: "More", roles: ["student", "preceptor"] },
   Clinics: { path: "clinics", tab: "Planning", roles: ADMIN },
   NewClinic: { path: "clinics/new", tab: "Planning", roles: ADMIN },
   EditClinic: { path: "clinics/:id", tab: "Planning", roles: ADMIN },

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineEndpoints } from "../endpoint";
-import { email, id } from "../fields";
+import { email, id, instant } from "../fields";
 import { role, user } from "./people";
 import { school } from "./school";
 
@@ -21,8 +21,18 @@ const typedCode = z
   .overwrite((code) => code.replace(/[\s-]/g, ""))
   .regex(/^\d{6}$/, "Enter the six digits from the e-mail.");
 
+const ownDevice = z
+  .boolean()
+  .default(true)
+  .describe("False on a shared device, whose sign-in ends after 12 hours");
+
 export const signIn = z.object({
   token: z.string(),
+  expiresAt: instant,
+  deviceKey: z
+    .string()
+    .nullable()
+    .describe("The user's AES-256 key, in hex, for what a device stores"),
   user: user.nullable(),
   membership: z.object({ schoolId: id, role }).nullable(),
   school: school.nullable(),
@@ -34,7 +44,7 @@ export const authEndpoints = defineEndpoints({
     route: "POST /auth/login",
     summary: "Sign in with a password",
     access: "public",
-    body: z.object({ email, password: typedPassword }),
+    body: z.object({ email, password: typedPassword, ownDevice }),
     reply: signIn,
   },
   sendMagicLink: {
@@ -54,6 +64,7 @@ export const authEndpoints = defineEndpoints({
         token: linkToken.optional(),
         email: email.optional(),
         code: typedCode.optional(),
+        ownDevice,
       })
       .refine((body) => body.token ?? (body.email && body.code), {
         path: ["code"],
@@ -65,7 +76,7 @@ export const authEndpoints = defineEndpoints({
     route: "POST /auth/invitation/accept",
     summary: "Join a school; an account that has a password keeps it",
     access: "public",
-    body: z.object({ token: linkToken, password: newPassword }),
+    body: z.object({ token: linkToken, password: newPassword, ownDevice }),
     reply: signIn.extend({ keptPassword: z.boolean() }),
   },
   setPassword: {

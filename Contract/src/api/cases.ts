@@ -18,6 +18,7 @@ import {
   singleLine,
   version,
 } from "../fields";
+import { spentDraftId } from "./drafts";
 import { attachment } from "./attachments";
 import { booking } from "./bookings";
 import { procedureEntry } from "./entries";
@@ -297,6 +298,7 @@ export const caseEndpoints = defineEndpoints({
       sessionId: id.nullish(),
       performedAt: instant,
       notes: requiredText(10_000, "Describe what you did."),
+      draftId: spentDraftId,
     }),
     reply: caseDetail,
     status: 201,

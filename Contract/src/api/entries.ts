@@ -15,6 +15,7 @@ import {
   requiredText,
   version,
 } from "../fields";
+import { spentDraftId } from "./drafts";
 import { attachment } from "./attachments";
 import { stepFields, stepLabel } from "./steps";
 
@@ -102,6 +103,7 @@ const work = z.object({
   sessionId: id.nullish(),
   performedAt: instant,
   notes: requiredText(10_000, "Describe what you did."),
+  draftId: spentDraftId,
 });
 
 export const entryEndpoints = defineEndpoints({

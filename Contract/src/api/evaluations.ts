@@ -158,7 +158,11 @@ export const evaluationEndpoints = defineEndpoints({
     route: "PATCH /evaluations/:id",
     summary: "Change a draft",
     access: PRECEPTOR,
-    body: marks.extend({ version }),
+    body: marks.extend({
+      version,
+      formId: idOf("Choose a form.").optional(),
+      studentId: idOf("Choose a student.").optional(),
+    }),
     reply: evaluation,
   },
   deleteEvaluation: {

@@ -171,6 +171,11 @@ CREATE TABLE "calendar_feeds" (
 	CONSTRAINT "calendar_feeds_token" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "device_keys" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"key" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"token_hash" text NOT NULL,
@@ -347,6 +352,7 @@ CREATE TABLE "attachments" (
 	"school_id" uuid NOT NULL,
 	"case_id" uuid,
 	"portfolio_entry_id" uuid,
+	"procedure_draft_id" uuid,
 	"entry_id" uuid,
 	"uploader_id" uuid NOT NULL,
 	"mime" text NOT NULL,
@@ -355,7 +361,7 @@ CREATE TABLE "attachments" (
 	"height" integer NOT NULL,
 	"caption" text,
 	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL,
-	CONSTRAINT "attachments_one_owner" CHECK (("attachments"."case_id" is null) <> ("attachments"."portfolio_entry_id" is null))
+	CONSTRAINT "attachments_one_owner" CHECK (num_nonnulls("attachments"."case_id", "attachments"."portfolio_entry_id", "attachments"."procedure_draft_id") = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "earned_credits" (
@@ -497,6 +503,18 @@ CREATE TABLE "email_changes" (
 	CONSTRAINT "email_changes_token" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "procedure_drafts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"school_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"case_id" uuid NOT NULL,
+	"entry_id" uuid,
+	"form" jsonb NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT write_time() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "procedure_drafts_in_school" UNIQUE("id","school_id")
+);
+--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session_fk" FOREIGN KEY ("session_id","school_id","clinic_id","starts_at","ends_at") REFERENCES "public"."sessions"("id","school_id","clinic_id","starts_at","ends_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -529,6 +547,7 @@ ALTER TABLE "plan_steps" ADD CONSTRAINT "plan_steps_category_fk" FOREIGN KEY ("c
 ALTER TABLE "procedures" ADD CONSTRAINT "procedures_category_fk" FOREIGN KEY ("category_id","school_id") REFERENCES "public"."categories"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_fk" FOREIGN KEY ("user_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_keys" ADD CONSTRAINT "device_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "magic_links" ADD CONSTRAINT "magic_links_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -554,6 +573,7 @@ ALTER TABLE "attachments" ADD CONSTRAINT "attachments_case_fk" FOREIGN KEY ("cas
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_uploader_fk" FOREIGN KEY ("uploader_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_portfolio_fk" FOREIGN KEY ("portfolio_entry_id","school_id") REFERENCES "public"."portfolio_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_draft_fk" FOREIGN KEY ("procedure_draft_id","school_id") REFERENCES "public"."procedure_drafts"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earned_credits" ADD CONSTRAINT "earned_credits_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earned_credits" ADD CONSTRAINT "earned_credits_category_fk" FOREIGN KEY ("category_id","school_id") REFERENCES "public"."categories"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -580,6 +600,9 @@ ALTER TABLE "portfolio_entries" ADD CONSTRAINT "portfolio_evaluation_fk" FOREIGN
 ALTER TABLE "portfolio_entries" ADD CONSTRAINT "portfolio_reviewer_fk" FOREIGN KEY ("reviewer_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_fk" FOREIGN KEY ("user_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_changes" ADD CONSTRAINT "email_changes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_drafts" ADD CONSTRAINT "procedure_drafts_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_drafts" ADD CONSTRAINT "procedure_drafts_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_drafts" ADD CONSTRAINT "procedure_drafts_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id","status","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_student" ON "bookings" USING btree ("student_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_case" ON "bookings" USING btree ("case_id","starts_at");--> statement-breakpoint
@@ -617,6 +640,7 @@ CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","created_at",
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","created_at") WHERE not "notices"."read";--> statement-breakpoint
 CREATE INDEX "notices_unread_by_subject" ON "notices" USING btree ("subject_id") WHERE not "notices"."read";--> statement-breakpoint
 CREATE INDEX "attachments_by_portfolio_entry" ON "attachments" USING btree ("portfolio_entry_id");--> statement-breakpoint
+CREATE INDEX "attachments_by_draft" ON "attachments" USING btree ("procedure_draft_id");--> statement-breakpoint
 CREATE INDEX "attachments_by_case" ON "attachments" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "entry_events_by_entry" ON "entry_events" USING btree ("entry_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "entries_one_per_step" ON "procedure_entries" USING btree ("plan_step_id") WHERE "procedure_entries"."status" <> 'returned';--> statement-breakpoint
@@ -633,4 +657,5 @@ CREATE INDEX "evaluations_by_evaluator" ON "evaluations" USING btree ("evaluator
 CREATE INDEX "evaluations_by_time" ON "evaluations" USING btree ("school_id","created_at");--> statement-breakpoint
 CREATE INDEX "portfolio_by_student" ON "portfolio_entries" USING btree ("student_id","updated_at");--> statement-breakpoint
 CREATE INDEX "portfolio_by_status" ON "portfolio_entries" USING btree ("school_id","status");--> statement-breakpoint
-CREATE UNIQUE INDEX "deletion_requests_one_pending" ON "deletion_requests" USING btree ("user_id") WHERE "deletion_requests"."status" = 'pending';
+CREATE UNIQUE INDEX "deletion_requests_one_pending" ON "deletion_requests" USING btree ("user_id") WHERE "deletion_requests"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "procedure_drafts_by_student" ON "procedure_drafts" USING btree ("student_id","updated_at");

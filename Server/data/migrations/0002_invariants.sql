@@ -134,6 +134,7 @@ BEGIN
   CALL track_table('check_calls', '{board:session_id, case:case_id}');
   CALL track_table('evaluations', '{user:evaluator_id}');
   CALL track_table('portfolio_entries', '{user:student_id}');
+  CALL track_table('procedure_drafts', '{drafts:student_id}');
   CALL track_table('deletion_requests', '{user:user_id}');
   CALL track_table('time_away', '{user:student_id}');
   CALL track_table('imported_credits', '{user:student_id}');

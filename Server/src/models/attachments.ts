@@ -8,6 +8,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { cases } from "./cases";
 import { createdAt, primaryId, sameSchool } from "./columns";
+import { procedureDrafts } from "./drafts";
 import { procedureEntries } from "./entries";
 import { users } from "./people";
 import { sql } from "drizzle-orm";
@@ -21,6 +22,7 @@ export const attachments = pgTable(
     schoolId: uuid().notNull(),
     caseId: uuid(),
     portfolioEntryId: uuid(),
+    procedureDraftId: uuid(),
     entryId: uuid(),
     uploaderId: uuid().notNull(),
     mime: text().notNull(),
@@ -40,11 +42,13 @@ export const attachments = pgTable(
       t.portfolioEntryId,
       portfolioEntries,
     ),
+    sameSchool("attachments_draft_fk", t, t.procedureDraftId, procedureDrafts),
     check(
       "attachments_one_owner",
-      sql`(${t.caseId} is null) <> (${t.portfolioEntryId} is null)`,
+      sql`num_nonnulls(${t.caseId}, ${t.portfolioEntryId}, ${t.procedureDraftId}) = 1`,
     ),
     index("attachments_by_portfolio_entry").on(t.portfolioEntryId),
+    index("attachments_by_draft").on(t.procedureDraftId),
     index("attachments_by_case").on(t.caseId),
   ],
 );

@@ -8,3 +8,4 @@ export * from "./attachments";
 export * from "./entries";
 export * from "./assessment";
 export * from "./privacy";
+export * from "./drafts";

@@ -69,6 +69,14 @@ export const signIns = pgTable(
   (t) => [index("sign_ins_by_account").on(t.accountId)],
 );
 
+/** Encrypts what the user's devices store. Once it is deleted, nothing left on a device can be read. */
+export const deviceKeys = pgTable("device_keys", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  key: text().notNull(),
+});
+
 export const magicLinks = pgTable("magic_links", {
   accountId: uuid()
     .primaryKey()

@@ -91,10 +91,14 @@ export const portfolioPolicy = policy("portfolio_entries", {
   preceptor: () => sql`portfolio_entries.status <> 'draft'`,
 });
 
+export const procedureDraftPolicy = policy("procedure_drafts", {
+  student: isViewer("procedure_drafts.student_id"),
+});
+
 /** An entry's photos go with the entry, which its author and its signer keep sight of. */
 export const attachmentPolicy = everyRole(
   "attachments",
   (viewer) =>
     sql`${through(casePolicy, "attachments.case_id")(viewer)} or ${through(entryPolicy, "attachments.entry_id")(viewer)}
-      or ${through(portfolioPolicy, "attachments.portfolio_entry_id")(viewer)}`,
+      or ${through(portfolioPolicy, "attachments.portfolio_entry_id")(viewer)} or ${through(procedureDraftPolicy, "attachments.procedure_draft_id")(viewer)}`,
 );

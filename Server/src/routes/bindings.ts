@@ -176,6 +176,11 @@ import { callView } from "../views/checks";
 import { planStepView } from "../views/steps";
 import { timelineView } from "../views/timeline";
 import { importHandlers } from "./imports";
+import {
+  createProcedureDraft,
+  editProcedureDraft,
+} from "../controllers/entries/procedureDrafts";
+import { procedureDraftView, readDrafts } from "../views/drafts";
 import { fileHandlers } from "./files";
 import { changeEmail, confirmEmail } from "../controllers/auth/changeEmail";
 import {
@@ -368,6 +373,11 @@ export const handlers: Handlers = {
   editPortfolioEntry: write(editPortfolioEntry, portfolioView),
   submitPortfolioEntry: write(submitPortfolioEntry, portfolioView),
   reviewPortfolioEntry: write(reviewPortfolioEntry, portfolioView),
+
+  getDrafts: read(readDrafts),
+  getProcedureDraft: readById(procedureDraftView),
+  createProcedureDraft: write(createProcedureDraft, procedureDraftView),
+  editProcedureDraft: write(editProcedureDraft, procedureDraftView),
 
   listDeletionRequests: read(listDeletionRequests),
   requestDeletion: write(requestDeletion, deletionView),

@@ -5,12 +5,29 @@ import {
   stagePhoto,
   sweepPhoto,
 } from "../controllers/attachments/attachments";
+import type { Write } from "../context";
+import { deleteProcedureDraft } from "../controllers/entries/procedureDrafts";
 import { attachmentView } from "../views/attachments";
-import { type Handlers, viewerOf, write, writePlain } from "./handlers";
+import {
+  type Handler,
+  type Handlers,
+  viewerOf,
+  write,
+  writePlain,
+} from "./handlers";
 import { deletePortfolioEntry } from "../controllers/portfolio/portfolio";
 import { completeDeletion } from "../controllers/privacy/deletionRequests";
 import { purgeDeleted } from "../controllers/privacy/purgeDeleted";
 import { deletionView } from "../views/privacy";
+
+function withItsPhotos<In>(
+  deleteRecord: (write: Write, input: In) => Promise<string[]>,
+): Handler<In, void> {
+  return async (exchange) => {
+    for (const id of await writePlain(deleteRecord)(exchange))
+      await sweepPhoto(exchange.services, id);
+  };
+}
 
 /** Files cannot join a transaction, so they are written before it and swept after it. */
 export const fileHandlers: Pick<
@@ -20,6 +37,7 @@ export const fileHandlers: Pick<
   | "getPicture"
   | "getThumbnail"
   | "deletePortfolioEntry"
+  | "deleteProcedureDraft"
   | "completeDeletion"
 > = {
   async addAttachment(exchange) {
@@ -34,10 +52,8 @@ export const fileHandlers: Pick<
     await writePlain(removeAttachment)(exchange);
     await sweepPhoto(exchange.services, exchange.input.id);
   },
-  async deletePortfolioEntry(exchange) {
-    for (const id of await writePlain(deletePortfolioEntry)(exchange))
-      await sweepPhoto(exchange.services, id);
-  },
+  deletePortfolioEntry: withItsPhotos(deletePortfolioEntry),
+  deleteProcedureDraft: withItsPhotos(deleteProcedureDraft),
   async completeDeletion(exchange) {
     const reply = await write(completeDeletion, deletionView)(exchange);
     await purgeDeleted(exchange.services);

@@ -12,8 +12,9 @@ export const attachmentView: View<Attachment> = {
     jsonObject<Attachment>({
       id: "attachments.id",
       ownerType:
-        "case when attachments.case_id is null then 'portfolio' else 'case' end",
-      ownerId: "coalesce(attachments.case_id, attachments.portfolio_entry_id)",
+        "case when attachments.case_id is not null then 'case' when attachments.portfolio_entry_id is not null then 'portfolio' else 'procedure_draft' end",
+      ownerId:
+        "coalesce(attachments.case_id, attachments.portfolio_entry_id, attachments.procedure_draft_id)",
       entryId: "attachments.entry_id",
       uri: "'/attachments/' || attachments.id || '/picture'",
       thumbnailUri: "'/attachments/' || attachments.id || '/thumbnail'",

@@ -164,6 +164,11 @@ const EXPECTED = `
   deletePortfolioEntry ok  404 403 403 403 404 403 403 401
   submitPortfolioEntry ok  404 403 403 403 404 403 403 401
   reviewPortfolioEntry 403 403 ok  ok  403 403 404 403 401
+  getDrafts            ok  ok  ok  ok  ok  ok  ok  ok  401
+  getProcedureDraft    ok  404 403 403 403 404 403 403 401
+  createProcedureDraft ok  404 403 403 403 404 403 403 401
+  editProcedureDraft   ok  404 403 403 403 404 403 403 401
+  deleteProcedureDraft ok  404 403 403 403 404 403 403 401
   listDeletionRequests ok  ok  ok  ok  ok  ok  ok  ok  401
   requestDeletion      ok  ok  ok  ok  ok  ok  ok  ok  401
   completeDeletion     403 403 403 403 ok  403 403 404 401
@@ -269,6 +274,7 @@ test.for(Object.keys(endpoints))(
           "getEvaluation",
           "editEvaluation",
           "editPortfolioEntry",
+          "getProcedureDraft",
           "rejectDeletion",
         ].map((read) => home.inputs[read].id),
       ].join("|"),

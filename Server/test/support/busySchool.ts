@@ -1,6 +1,14 @@
 import { dbOn } from "../../src/config/database";
 import { csv, plainPicture } from "./files";
-import { addSchool, FORM, newAddress, PLAN, ref, REFLECTION } from "./school";
+import {
+  addSchool,
+  FORM,
+  newAddress,
+  PLAN,
+  ref,
+  REFLECTION,
+  TYPED_NOTE,
+} from "./school";
 import { at } from "./server";
 
 /**
@@ -114,6 +122,8 @@ export async function addBusySchool(server) {
   const portfolioEntry = await owner.submitPortfolioEntry(
     await owner.createPortfolioEntry(REFLECTION),
   );
+  const noteFields = { caseId: of.id, form: TYPED_NOTE };
+  const noteDraft = await owner.createProcedureDraft(noteFields);
   const deletion = await third.requestDeletion();
   const departed = await admin.deactivateUser({
     id: (await school.addPerson("student")).id,
@@ -381,6 +391,10 @@ export async function addBusySchool(server) {
     deletePortfolioEntry: id(portfolioDraft),
     submitPortfolioEntry: id(portfolioDraft),
     reviewPortfolioEntry: { ...id(portfolioEntry), feedback: "Honest" },
+    getProcedureDraft: id(noteDraft),
+    createProcedureDraft: noteFields,
+    editProcedureDraft: { ...ref(noteDraft), form: TYPED_NOTE },
+    deleteProcedureDraft: id(noteDraft),
     listDeletionRequests: { userId: third.id },
     completeDeletion: id(deletion),
     rejectDeletion: { ...id(deletion), reason: "Still enrolled" },

@@ -46,12 +46,10 @@ async function signedIn(server, id, fullName, email) {
     "update users set joined_at = now() where id = $1 returning account_id",
     id,
   );
-  const { token } = await startSignIn(
-    services,
-    services.db,
-    account_id,
-    "mailbox",
-  );
+  const { token } = await startSignIn(services, services.db, account_id, {
+    proof: "mailbox",
+    ownDevice: true,
+  });
   const client = server.clientWith(token);
   return {
     ...client,
@@ -236,3 +234,21 @@ export function ref({ id, version }) {
 export function idsOf(list) {
   return (list.items ?? list).map(({ id }) => id);
 }
+
+export const TYPED_NOTE = {
+  planStepId: "",
+  unfinished: false,
+  differed: false,
+  actualStep: {
+    procedureCode: "D2",
+    description: "",
+    category: "",
+    phase: "",
+    site: "",
+  },
+  competencyAttempt: false,
+  sessionId: "",
+  date: "3/1",
+  time: "",
+  notes: "Half written",
+};

@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { Button } from "react-native-paper";
 import { FONTS, useColors } from "../../provider/theme";
+import { useOffline } from "../../services/offline/connection";
+import { t } from "../../translations/i18n";
 import Icon, { type IconName } from "../icons/Icon";
 import Words from "../text/Words";
 
@@ -14,10 +16,14 @@ export interface ActionButtonProps {
   disabled?: boolean;
   /** Why it cannot be pressed. It disables the button, and shows beside it. */
   reason?: string;
+  /** Offline, that is its reason. */
+  needsServer?: boolean;
   /** Shares a row equally with its neighbours. */
   grow?: boolean;
   spokenLabel?: string;
 }
+
+export const NEEDS_SERVER = t("You are offline. This needs a connection.");
 
 const MODES = {
   main: "contained",
@@ -35,11 +41,14 @@ export default function ActionButton({
   icon,
   busy,
   disabled,
-  reason,
+  reason: ownReason,
+  needsServer,
   grow,
   spokenLabel,
 }: ActionButtonProps): ReactElement {
   const colors = useColors();
+  const offline = useOffline((state) => state && needsServer);
+  const reason = ownReason ?? (offline ? NEEDS_SERVER : undefined);
   return (
     <View className={grow ? "min-w-[128px] flex-1 gap-2" : "gap-2"}>
       {reason ? (

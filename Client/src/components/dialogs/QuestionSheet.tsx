@@ -9,6 +9,7 @@ interface Props {
   title: string;
   text: string;
   confirm: string;
+  decline?: string;
   onConfirm(): void;
   onClose(): void;
 }
@@ -18,6 +19,7 @@ export default function QuestionSheet({
   title,
   text,
   confirm,
+  decline = t("Keep editing"),
   onConfirm,
   onClose,
 }: Props): ReactElement {
@@ -27,12 +29,7 @@ export default function QuestionSheet({
       onClose={onClose}
       footer={
         <ButtonRow>
-          <ActionButton
-            grow
-            kind="outline"
-            label={t("Keep editing")}
-            onPress={onClose}
-          />
+          <ActionButton grow kind="outline" label={decline} onPress={onClose} />
           <ActionButton grow label={confirm} onPress={onConfirm} />
         </ButtonRow>
       }

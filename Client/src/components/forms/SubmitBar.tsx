@@ -19,6 +19,7 @@ export default function SubmitBar({
         {beside}
         <ActionButton
           grow
+          needsServer
           busy={form.pending}
           onPress={form.submit}
           {...button}

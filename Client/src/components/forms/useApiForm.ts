@@ -38,6 +38,8 @@ export interface ApiFormOptions<
   fieldFor?(requestField: string): string | undefined;
   /** False for a request that changes nothing on screen. */
   refreshes?: boolean;
+  /** Runs once the form is valid, before its request. What it throws shows as the failure. */
+  prepare?(): Promise<void>;
   onSaved(reply: ReplyOf<Name>, call: Call<Name>): void | Promise<void>;
 }
 
@@ -64,6 +66,9 @@ export function useApiForm<
   const writer = useWrite(options.endpoint, { refreshes: options.refreshes });
   const [failure, setFailure] = useState<string>();
   const [startedFrom, setStartedFrom] = useState(options.version);
+
+  const pending =
+    writer.pending || (Boolean(options.prepare) && form.formState.isSubmitting);
 
   const onScreen = useRef(true);
   useEffect(() => {
@@ -102,6 +107,7 @@ export function useApiForm<
     if (Object.keys(errors).length > 0) return show(errors);
 
     try {
+      await options.prepare?.();
       await options.onSaved(await writer.send(call, name), call);
     } catch (error) {
       // The reread after a refusal can take the form away, as when a colleague decided first.
@@ -127,7 +133,7 @@ export function useApiForm<
 
   /** For a form with two buttons, such as Approve and Return. */
   function submitTo(name: Name): void {
-    if (writer.pending) return;
+    if (pending) return;
     clearFailures();
     void form.handleSubmit((values) => send(name, values))();
   }
@@ -137,7 +143,7 @@ export function useApiForm<
     submitTo,
     submit: () => submitTo(options.endpoint),
     clearFailures,
-    pending: writer.pending,
+    pending,
     failure:
       failure ??
       (Object.keys(form.formState.errors).length > 0

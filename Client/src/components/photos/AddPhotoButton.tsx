@@ -1,17 +1,19 @@
 import { type ReactElement, useState } from "react";
-import type { PhotoTarget } from "../../services/photos/photoOwner";
 import type { PickedPhoto } from "../../services/photos/pickPhotos";
-import { startUploads } from "../../services/photos/uploads";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
 import Sheet from "../dialogs/Sheet";
 import PhotoPicker from "./PhotoPicker";
 
-export default function AddPhotoButton(target: PhotoTarget): ReactElement {
+export default function AddPhotoButton({
+  onAdd,
+}: {
+  onAdd(photos: PickedPhoto[]): void;
+}): ReactElement {
   const [open, setOpen] = useState(false);
   const [photos, setPhotos] = useState<PickedPhoto[]>([]);
-  const upload = (): void => {
-    startUploads(photos, target);
+  const add = (): void => {
+    onAdd(photos);
     setPhotos([]);
     setOpen(false);
   };
@@ -31,7 +33,7 @@ export default function AddPhotoButton(target: PhotoTarget): ReactElement {
             photos.length > 0 && (
               <ActionButton
                 label={t("uploadPhotos", { count: photos.length })}
-                onPress={upload}
+                onPress={add}
               />
             )
           }

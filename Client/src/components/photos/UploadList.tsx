@@ -18,7 +18,7 @@ export default function UploadList({
   ownerId?: string;
 }): ReactElement {
   const uploads = useUploads((state) => state.uploads).filter(
-    (upload) => !ownerId || upload.owner.id === ownerId,
+    (upload) => !ownerId || upload.caseId === ownerId,
   );
   return (
     <>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useColors } from "../../provider/theme";
 import type { Reading } from "../../services/api/reads";
+import { useOffline } from "../../services/offline/connection";
 import { t } from "../../translations/i18n";
 import NotAvailable from "./NotAvailable";
 import Placeholder from "./Placeholder";
@@ -20,14 +21,23 @@ export default function Loaded<Data>({
   frame = (state) => state,
 }: Props<Data>): ReactElement {
   const { accent } = useColors();
+  const offline = useOffline();
   if (error?.notAvailable) return frame(<NotAvailable />);
   if (data !== undefined) return <>{children(data)}</>;
   if (error && !isFetching)
     return frame(
       <Placeholder
         icon="wifiOff"
-        title={t("This could not be loaded")}
-        text={error.message}
+        title={
+          offline ? t("Not on this device yet") : t("This could not be loaded")
+        }
+        text={
+          offline
+            ? t(
+                "This was never loaded here. It opens once you are back online.",
+              )
+            : error.message
+        }
         action={{ label: t("Try again"), onPress: () => void refetch() }}
       />,
     );

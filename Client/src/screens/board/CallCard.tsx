@@ -122,6 +122,7 @@ export default function CallCard({
               kind="approve"
               icon="check"
               label={entry ? t("Review") : t("Pass check")}
+              needsServer={!entry}
               busy={pass.pending}
               disabled={justMoved}
               onPress={() =>

@@ -11,6 +11,7 @@ import ActionButton from "../../components/buttons/ActionButton";
 import RowGroup from "../../components/cards/RowGroup";
 import StatusChip from "../../components/cards/StatusChip";
 import EntryCard from "../../components/entries/EntryCard";
+import DraftGroup from "../../components/drafts/DraftGroup";
 import ButtonRow from "../../components/layout/ButtonRow";
 import Columns from "../../components/layout/Columns";
 import LoadedPane from "../../components/layout/LoadedPane";
@@ -29,6 +30,8 @@ import { useRead } from "../../services/api/reads";
 import { useAction } from "../../services/api/useAction";
 import { useNow } from "../../services/clock";
 import { dayOf, dots } from "../../services/wording";
+import { useDraftsOf } from "../../services/drafts/useDrafts";
+import { startUploads } from "../../services/photos/uploads";
 import { t } from "../../translations/i18n";
 import CaseMenu from "./CaseMenu";
 import ProcedureLog from "./ProcedureLog";
@@ -46,6 +49,7 @@ function Footer({ detail }: { detail: Detail }): ReactElement {
         icon="check"
         label={t("Confirm as completed")}
         busy={complete.pending}
+        needsServer
         onPress={() => complete.run({ id })}
       />
     );
@@ -108,6 +112,7 @@ function StatusNote({
         <ActionButton
           label={t("Confirm the handover")}
           busy={accept.pending}
+          needsServer
           onPress={() => accept.run({ id })}
         />
       )}
@@ -141,6 +146,7 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
         (entry) => entry.planStepId === step.id && !entry.withdrawn,
       ),
   );
+  const drafts = useDraftsOf("procedure");
   const visitRows = (coming: boolean): ReactElement[] =>
     visits
       .filter(
@@ -181,6 +187,10 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
       </Words>
       <StatusNote detail={detail} />
       <UploadList ownerId={id} />
+      <DraftGroup
+        title={t("Not submitted yet")}
+        drafts={drafts.filter(({ values }) => values.caseId === id)}
+      />
       <ToothChart steps={detail.planSteps} />
       <Columns least={340}>
         {toSign.length + proposals.length > 0 && (
@@ -200,7 +210,11 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
           {(active || detail.attachments.length > 0) && (
             <Section title={t("Photos")}>
               <PhotoStrip photos={detail.attachments} />
-              {active && <AddPhotoButton owner={{ type: "case", id }} />}
+              {active && (
+                <AddPhotoButton
+                  onAdd={(photos) => startUploads(photos, { caseId: id })}
+                />
+              )}
             </Section>
           )}
           <RowGroup title={t("Past visits")}>

@@ -43,6 +43,7 @@ export default function ProposalCard({
           icon="check"
           label={t("Accept step")}
           busy={accept.pending}
+          needsServer
           onPress={() => accept.run({ id, body: { version } })}
         />
       </ButtonRow>

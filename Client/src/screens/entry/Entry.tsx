@@ -20,6 +20,7 @@ import { usePanes } from "../../routes/panes";
 import type { ScreenProps } from "../../routes/screenMap";
 import { useRead } from "../../services/api/reads";
 import { dots, workName } from "../../services/wording";
+import { startUploads } from "../../services/photos/uploads";
 import { t } from "../../translations/i18n";
 import EntryMenu from "./EntryMenu";
 
@@ -72,7 +73,9 @@ function Shown({
         <EntryWork entry={entry} />
         <UploadList ownerId={caseId} />
         {own && status !== "approved" && entry.caseAvailable && (
-          <AddPhotoButton owner={{ type: "case", id: caseId }} entryId={id} />
+          <AddPhotoButton
+            onAdd={(photos) => startUploads(photos, { caseId, entryId: id })}
+          />
         )}
       </Panel>
       {review}

@@ -1,13 +1,15 @@
 import { entryStateRefusal, type ProcedureEntry } from "@chairtime/contract";
-import type { ReactElement } from "react";
-import EditorPane from "../../components/forms/EditorPane";
-import { useApiForm } from "../../components/forms/useApiForm";
+import { type ReactElement, useState } from "react";
+import DraftPane from "../../components/drafts/DraftPane";
+import { useDraftForm, useDraftId } from "../../components/drafts/useDraftForm";
 import LoadedPane from "../../components/layout/LoadedPane";
 import Callout from "../../components/states/Callout";
+import { showStep } from "../../components/steps/stepValues";
 import { useViewer } from "../../provider/viewer";
 import { useFinish } from "../../routes/panes";
 import type { ScreenProps } from "../../routes/screenMap";
-import { useRead } from "../../services/api/reads";
+import { orElse, useRead } from "../../services/api/reads";
+import { useDraftsOf } from "../../services/drafts/useDrafts";
 import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import EntryFields from "./EntryFields";
@@ -18,53 +20,62 @@ import {
   PLAIN_ENTRY,
   shownTime,
 } from "./entryValues";
-import { showStep } from "../../components/steps/stepValues";
-import { startUploads } from "../../services/photos/uploads";
 import { useRecentDuties, visitsOf } from "./useVisits";
 
-function Form({ entry }: { entry: ProcedureEntry }): ReactElement {
+function valuesOf(entry: ProcedureEntry, zone: string): EntryValues {
+  return {
+    ...PLAIN_ENTRY,
+    caseId: entry.caseId,
+    caseCode: entry.caseCode,
+    entryId: entry.id,
+    differed: entry.changedStep !== null,
+    actualStep: showStep(entry.changedStep ?? entry),
+    competencyAttempt: entry.competencyAttempt,
+    planStepId: entry.planStepId,
+    sessionId: entry.sessionId ?? "",
+    notes: entry.notes,
+    ...shownTime(entry.performedAt, zone),
+  };
+}
+
+interface Props {
+  draftId: string;
+  defaults: EntryValues;
+  entry?: ProcedureEntry;
+}
+
+function Form({ draftId, defaults, entry }: Props): ReactElement {
   const [{ zone }, finish] = [useViewer(), useFinish(t("Sent for review"))];
   const detail = useRead(
     "getCase",
-    { id: entry.caseId },
-    { enabled: entry.caseAvailable },
+    { id: defaults.caseId },
+    { enabled: entry?.caseAvailable ?? false },
   ).data;
   const duties = useRecentDuties().data;
-  const form = useApiForm<"resubmitEntry", EntryValues>({
+  const form = useDraftForm("procedure", draftId, {
     ...ENTRY_MAPPING,
     endpoint: "resubmitEntry",
-    defaults: {
-      ...PLAIN_ENTRY,
-      differed: entry.changedStep !== null,
-      actualStep: showStep(entry.changedStep ?? entry),
-      competencyAttempt: entry.competencyAttempt,
-      planStepId: entry.planStepId,
-      sessionId: entry.sessionId ?? "",
-      notes: entry.notes,
-      ...shownTime(entry.performedAt, zone),
-    },
-    version: entry.version,
+    defaults,
+    version: entry?.version,
     toCall: (values, version) => ({
-      id: entry.id,
-      body: { ...entryBody(values, zone), version },
+      id: entry?.id ?? "",
+      body: { ...entryBody(values, zone), version, draftId },
     }),
-    onSaved(): void {
-      startUploads(form.getValues("photos"), {
-        owner: { type: "case", id: entry.caseId },
-        entryId: entry.id,
-      });
-      finish();
-    },
+    onSaved: () => finish(),
   });
   return (
-    <EditorPane
+    <DraftPane
       title={t("Edit and resubmit")}
-      subtitle={dots(entry.caseCode, entry.description)}
+      subtitle={dots(defaults.caseCode, entry?.description)}
       form={form}
       submitLabel={t("Resubmit")}
-      reason={entryStateRefusal(entry, "returned")?.detail}
+      reason={
+        entry
+          ? entryStateRefusal(entry, "returned")?.detail
+          : t("This entry is not available.")
+      }
     >
-      {entry.reviewComment ? (
+      {entry?.reviewComment ? (
         <Callout
           kind="warning"
           text={`${entry.reviewerName}: “${entry.reviewComment}”`}
@@ -75,19 +86,34 @@ function Form({ entry }: { entry: ProcedureEntry }): ReactElement {
         detail={detail}
         visits={detail ? visitsOf(detail, duties) : []}
       />
-    </EditorPane>
+    </DraftPane>
   );
 }
 
 export default function EditEntry({
-  params: { id },
+  params,
 }: ScreenProps<"EditEntry">): ReactElement {
+  const [{ zone }, drafts] = [useViewer(), useDraftsOf("procedure")];
+  const [begun] = useState(() =>
+    drafts.find(({ values }) => values.entryId === params.id),
+  );
+  const draftId = useDraftId(params.draft ?? begun?.id);
+  const draft = drafts.find(({ id }) => id === draftId);
+  const { data: entry, ...read } = useRead("getEntry", { id: params.id });
+  const reading = {
+    ...read,
+    data: entry && { entry, defaults: valuesOf(entry, zone) },
+  };
   return (
-    <LoadedPane
+    <LoadedPane<Omit<Props, "draftId">>
       title={t("Edit and resubmit")}
-      reading={useRead("getEntry", { id })}
+      reading={
+        draft
+          ? orElse<Omit<Props, "draftId">>(reading, { defaults: draft.values })
+          : reading
+      }
     >
-      {(entry) => <Form entry={entry} />}
+      {(loaded) => <Form key={draftId} draftId={draftId} {...loaded} />}
     </LoadedPane>
   );
 }

@@ -1,8 +1,9 @@
 import type { Booking, CaseDetail } from "@chairtime/contract";
-import { type ReactElement, useState } from "react";
-import { useController, useWatch } from "react-hook-form";
-import ActionButton from "../../components/buttons/ActionButton";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import Panel from "../../components/cards/Panel";
+import DraftPhotos from "../../components/drafts/DraftPhotos";
+import type { DraftEditing } from "../../components/drafts/useDraftForm";
 import CheckField from "../../components/forms/CheckField";
 import DateField from "../../components/forms/DateField";
 import RadioField from "../../components/forms/RadioField";
@@ -11,7 +12,6 @@ import TextField from "../../components/forms/TextField";
 import TimeField from "../../components/forms/TimeField";
 import type { ApiForm } from "../../components/forms/useApiForm";
 import Columns from "../../components/layout/Columns";
-import PhotoPicker from "../../components/photos/PhotoPicker";
 import StepInputs from "../../components/steps/StepInputs";
 import { BLANK_STEP, showStep } from "../../components/steps/stepValues";
 import { useViewer } from "../../provider/viewer";
@@ -26,7 +26,7 @@ import {
 } from "./entryValues";
 
 interface Props {
-  form: ApiForm<EntryValues>;
+  form: ApiForm<EntryValues> & DraftEditing<"procedure">;
   /** Without it, as after a transfer, the step and the visit stay as they are. */
   detail?: CaseDetail;
   visits: Booking[];
@@ -46,8 +46,6 @@ export default function EntryFields({
     control,
     name: ["planStepId", "unfinished", "differed"],
   });
-  const photos = useController({ control, name: "photos" }).field;
-  const [addingPhotos, setAddingPhotos] = useState(false);
   const steps = detail ? loggableSteps(detail) : [];
   const unplanned = planStepId === UNPLANNED;
 
@@ -136,17 +134,7 @@ export default function EntryFields({
           />
         </>
       )}
-      {detail &&
-        (addingPhotos ? (
-          <PhotoPicker photos={photos.value} onChange={photos.onChange} />
-        ) : (
-          <ActionButton
-            kind="outline"
-            icon="cameraOutline"
-            label={t("Add photo")}
-            onPress={() => setAddingPhotos(true)}
-          />
-        ))}
+      <DraftPhotos form={form} />
       {detail && (
         <SelectField
           control={control}

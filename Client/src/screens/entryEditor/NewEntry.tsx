@@ -5,19 +5,19 @@ import {
   isChairTime,
   schoolDay,
 } from "@chairtime/contract";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
-import EditorPane from "../../components/forms/EditorPane";
-import { useApiForm } from "../../components/forms/useApiForm";
+import DraftPane from "../../components/drafts/DraftPane";
+import { useDraftForm, useDraftId } from "../../components/drafts/useDraftForm";
 import LoadedPane from "../../components/layout/LoadedPane";
 import { BLANK_STEP, showStep } from "../../components/steps/stepValues";
 import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
-import type { ScreenProps } from "../../routes/screenMap";
+import type { ScreenProps, StackParams } from "../../routes/screenMap";
 import { announce } from "../../services/announcements";
-import { bothOf, useRead } from "../../services/api/reads";
-import { useNow } from "../../services/clock";
-import { startUploads } from "../../services/photos/uploads";
+import { bothOf, orElse, useRead } from "../../services/api/reads";
+import { serverNow } from "../../services/clock";
+import { useDraftsOf } from "../../services/drafts/useDrafts";
 import { t } from "../../translations/i18n";
 import EntryFields from "./EntryFields";
 import {
@@ -30,15 +30,14 @@ import {
 } from "./entryValues";
 import { useRecentDuties, visitsOf } from "./useVisits";
 
-function Form({
-  detail,
-  visits,
-  params: { stepId, sessionId },
-}: ScreenProps<"NewEntry"> & {
-  detail: CaseDetail;
-  visits: Booking[];
-}): ReactElement {
-  const [{ zone }, now, { finish }] = [useViewer(), useNow(), usePanes()];
+/** The visit that is under way, and the step that was planned for it. */
+function likelyValues(
+  detail: CaseDetail,
+  visits: Booking[],
+  { stepId, sessionId }: StackParams["NewEntry"],
+  zone: string,
+): EntryValues {
+  const now = serverNow();
   const steps = loggableSteps(detail);
   const todays = visits.filter(
     (each) => schoolDay(each.start, zone) === schoolDay(now, zone),
@@ -51,37 +50,54 @@ function Form({
   const step =
     wanted.flatMap((id) => steps.filter((each) => each.id === id))[0] ??
     (sessionId || steps.length === 1 ? steps[0] : undefined);
+  return {
+    ...PLAIN_ENTRY,
+    caseId: detail.id,
+    caseCode: detail.caseCode,
+    entryId: null,
+    planStepId: step?.id ?? "",
+    actualStep: step ? showStep(step) : BLANK_STEP,
+    sessionId: visit?.sessionId ?? "",
+    ...timeOfVisit(visit, now, zone),
+  };
+}
 
-  const form = useApiForm<"logEntry" | "addProgressNote", EntryValues>({
-    ...ENTRY_MAPPING,
-    endpoint: "logEntry",
-    defaults: {
-      ...PLAIN_ENTRY,
-      planStepId: step?.id ?? "",
-      actualStep: step ? showStep(step) : BLANK_STEP,
-      sessionId: visit?.sessionId ?? "",
-      ...timeOfVisit(visit, now, zone),
+interface Props {
+  draftId: string;
+  defaults: EntryValues;
+  detail?: CaseDetail;
+  visits: Booking[];
+}
+
+function Form({ draftId, defaults, detail, visits }: Props): ReactElement {
+  const [{ zone }, { finish }] = [useViewer(), usePanes()];
+  const form = useDraftForm<"logEntry" | "addProgressNote", "procedure">(
+    "procedure",
+    draftId,
+    {
+      ...ENTRY_MAPPING,
+      endpoint: "logEntry",
+      defaults,
+      toCall(values) {
+        const body = { ...entryBody(values, zone), draftId };
+        return values.unfinished
+          ? { id: values.caseId, body }
+          : { body: { ...body, caseId: values.caseId } };
+      },
+      onSaved(saved): void {
+        announce(
+          "history" in saved ? t("Sent for review") : t("Progress note saved"),
+        );
+        finish();
+      },
     },
-    toCall: (values) =>
-      values.unfinished
-        ? { id: detail.id, body: entryBody(values, zone) }
-        : { body: { ...entryBody(values, zone), caseId: detail.id } },
-    onSaved(saved): void {
-      const entryId = "history" in saved ? saved.id : undefined;
-      startUploads(form.getValues("photos"), {
-        owner: { type: "case", id: detail.id },
-        entryId,
-      });
-      announce(entryId ? t("Sent for review") : t("Progress note saved"));
-      finish();
-    },
-  });
+  );
   const unfinished = useWatch({ control: form.control, name: "unfinished" });
 
   return (
-    <EditorPane
+    <DraftPane
       title={t("Log a procedure")}
-      subtitle={detail.caseCode}
+      subtitle={defaults.caseCode}
       form={{
         ...form,
         submit: () =>
@@ -90,24 +106,57 @@ function Form({
       submitLabel={
         unfinished ? t("Save progress note") : t("Submit for review")
       }
-      reason={endedCaseRefusal(detail)?.detail}
+      reason={
+        detail
+          ? endedCaseRefusal(detail)?.detail
+          : t("This case is not available.")
+      }
     >
       <EntryFields isNew form={form} detail={detail} visits={visits} />
-    </EditorPane>
+    </DraftPane>
   );
 }
 
 export default function NewEntry({
   params,
 }: ScreenProps<"NewEntry">): ReactElement {
+  const [{ zone }, drafts] = [useViewer(), useDraftsOf("procedure")];
+  // A note that was begun for this case and step carries on.
+  const [begun] = useState(() =>
+    drafts
+      .filter(
+        ({ values }) =>
+          values.caseId === params.caseId &&
+          !values.entryId &&
+          values.planStepId === (params.stepId ?? values.planStepId),
+      )
+      .at(-1),
+  );
+  const draftId = useDraftId(params.draft ?? begun?.id);
+  const draft = drafts.find(({ id }) => id === draftId);
   const reading = bothOf(
     useRead("getCase", { id: params.caseId }),
-    useRecentDuties(),
-    (detail, duties) => ({ detail, visits: visitsOf(detail, duties) }),
+    orElse(useRecentDuties(), []),
+    (detail, duties): Omit<Props, "draftId"> => {
+      const visits = visitsOf(detail, duties);
+      return {
+        detail,
+        visits,
+        defaults: likelyValues(detail, visits, params, zone),
+      };
+    },
   );
   return (
-    <LoadedPane title={t("Log a procedure")} reading={reading}>
-      {(loaded) => <Form {...loaded} params={params} />}
+    <LoadedPane
+      title={t("Log a procedure")}
+      // What was typed stays in reach after its case has gone.
+      reading={
+        draft
+          ? orElse(reading, { defaults: draft.values, visits: [] })
+          : reading
+      }
+    >
+      {(loaded) => <Form key={draftId} draftId={draftId} {...loaded} />}
     </LoadedPane>
   );
 }

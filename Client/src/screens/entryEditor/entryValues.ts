@@ -14,12 +14,8 @@ import {
   schoolInstant,
 } from "@chairtime/contract";
 import { currentEntryOf } from "../../components/entries/currentEntryOf";
-import {
-  BLANK_STEP,
-  readStep,
-  type StepValues,
-} from "../../components/steps/stepValues";
-import type { PickedPhoto } from "../../services/photos/pickPhotos";
+import { BLANK_STEP, readStep } from "../../components/steps/stepValues";
+import type { DraftValues } from "../../services/drafts/draft";
 import {
   readTypedClock,
   readTypedDay,
@@ -30,19 +26,7 @@ import { t } from "../../translations/i18n";
 /** In place of a step's id, for work that the plan did not have. */
 export const UNPLANNED = "unplanned";
 
-export interface EntryValues {
-  planStepId: string;
-  /** Makes it a progress note. */
-  unfinished: boolean;
-  differed: boolean;
-  actualStep: StepValues;
-  competencyAttempt: boolean;
-  sessionId: string;
-  date: string;
-  time: string;
-  notes: string;
-  photos: PickedPhoto[];
-}
+export type EntryValues = DraftValues["procedure"];
 
 export const PLAIN_ENTRY = {
   unfinished: false,
@@ -50,7 +34,6 @@ export const PLAIN_ENTRY = {
   actualStep: BLANK_STEP,
   competencyAttempt: false,
   notes: "",
-  photos: [],
 };
 
 export function loggableSteps(detail: CaseDetail): PlanStep[] {

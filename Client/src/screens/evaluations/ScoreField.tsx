@@ -4,14 +4,14 @@ import { type Control, useFormState } from "react-hook-form";
 import { View } from "react-native";
 import ChoiceChips from "../../components/forms/ChoiceChips";
 import { t } from "../../translations/i18n";
-import type { EvaluationValues } from "./evaluationValues";
+import type { DraftValues } from "../../services/drafts/draft";
 import { scoreName } from "./scoreName";
 
 export default function ScoreField({
   control,
   criterion: { key, label, scale, required },
 }: {
-  control: Control<EvaluationValues>;
+  control: Control<DraftValues["evaluation"]>;
   criterion: Criterion;
 }): ReactElement {
   const { errors } = useFormState({ control });

@@ -53,6 +53,7 @@ export default function SubmittedEvaluation({
             </Words>
             <ActionButton
               label={t("Acknowledge")}
+              needsServer
               busy={acknowledge.pending}
               onPress={() => acknowledge.run({ id })}
             />

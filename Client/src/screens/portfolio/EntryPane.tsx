@@ -7,15 +7,12 @@ import StatusChip from "../../components/cards/StatusChip";
 import Pane from "../../components/layout/Pane";
 import Section from "../../components/layout/Section";
 import PhotoStrip from "../../components/photos/PhotoStrip";
-import UploadList from "../../components/photos/UploadList";
 import Words from "../../components/text/Words";
 import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
 interface Props {
   entry: PortfolioEntry;
-  actions?: ReactNode;
-  belowPhotos?: ReactNode;
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -23,8 +20,6 @@ interface Props {
 /** What every reader sees of a portfolio entry. */
 export default function EntryPane({
   entry,
-  actions,
-  belowPhotos,
   footer,
   children,
 }: Props): ReactElement {
@@ -39,7 +34,6 @@ export default function EntryPane({
       title={entry.title}
       chip={<StatusChip status={entry.status} />}
       subtitle={dots(entry.studentName, entry.competency)}
-      actions={actions}
       footer={footer}
     >
       {entry.feedback ? (
@@ -55,14 +49,8 @@ export default function EntryPane({
       ) : null}
       <Section title={t("Reflection")}>
         <Panel>
-          {entry.body ? (
-            <Words>{entry.body}</Words>
-          ) : (
-            <Words tone="mutedOnCard">{t("Nothing written yet.")}</Words>
-          )}
+          <Words>{entry.body}</Words>
           <PhotoStrip photos={entry.attachments} />
-          <UploadList ownerId={entry.id} />
-          {belowPhotos}
         </Panel>
       </Section>
       {/* A link grants no access, so it has a name only for those who may open it. */}

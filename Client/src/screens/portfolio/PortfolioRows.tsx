@@ -1,5 +1,5 @@
 import { formatMoment } from "@chairtime/contract";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import LinkRow from "../../components/cards/LinkRow";
 import RowGroup from "../../components/cards/RowGroup";
 import StatusChip from "../../components/cards/StatusChip";
@@ -13,13 +13,14 @@ export default function PortfolioRows({
   empty,
 }: {
   studentId: string;
-  empty: ReactElement;
+  empty: ReactNode;
 }): ReactElement {
   const { zone } = useViewer();
   return (
     <Loaded reading={useWholeList("listPortfolio", { studentId })}>
-      {(entries) =>
-        entries.length === 0 ? (
+      {(all) => {
+        const entries = all.filter(({ status }) => status !== "draft");
+        return entries.length === 0 ? (
           empty
         ) : (
           <RowGroup>
@@ -33,8 +34,8 @@ export default function PortfolioRows({
               />
             ))}
           </RowGroup>
-        )
-      }
+        );
+      }}
     </Loaded>
   );
 }

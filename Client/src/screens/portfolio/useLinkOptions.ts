@@ -1,4 +1,4 @@
-import { formatMoment, type PortfolioEntry } from "@chairtime/contract";
+import { formatMoment } from "@chairtime/contract";
 import type { Option } from "../../components/dialogs/OptionSheet";
 import { useViewer } from "../../provider/viewer";
 import { useWholeList } from "../../services/api/reads";
@@ -9,7 +9,7 @@ const NONE: Option = { value: "", label: t("None") };
 
 /** What a student's entry can link to. */
 export function useLinkOptions(
-  draft?: PortfolioEntry,
+  linkedCaseId?: string,
 ): Record<"cases" | "evaluations", Option[]> {
   const { zone } = useViewer();
   const cases = (useWholeList("listCases").data ?? []).map(
@@ -27,13 +27,10 @@ export function useLinkOptions(
     }),
   );
   // A case stays linked after it has gone to another student.
-  if (
-    draft?.linkedCaseId &&
-    !cases.some(({ value }) => value === draft.linkedCaseId)
-  )
+  if (linkedCaseId && !cases.some(({ value }) => value === linkedCaseId))
     cases.push({
-      value: draft.linkedCaseId,
-      label: draft.linkedCaseCode ?? t("A case that was handed over"),
+      value: linkedCaseId,
+      label: t("The case linked earlier"),
     });
   return { cases: [NONE, ...cases], evaluations: [NONE, ...evaluations] };
 }

@@ -97,6 +97,7 @@ export default function Queue(): ReactElement {
             kind="approve"
             icon="check"
             label={t("Approve {{number}}", { number: chosen.length })}
+            needsServer
             disabled={chosen.length === 0}
             onPress={approveChosen}
           />

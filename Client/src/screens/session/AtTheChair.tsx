@@ -21,6 +21,7 @@ import { useViewer } from "../../provider/viewer";
 import { useAction } from "../../services/api/useAction";
 import { useNow } from "../../services/clock";
 import { dots, waitedFor } from "../../services/wording";
+import { useOffline } from "../../services/offline/connection";
 import { t } from "../../translations/i18n";
 
 /** The student's side of a visit: calling for checks, logging the work, and saying how it ended. */
@@ -32,6 +33,7 @@ export default function AtTheChair({
   booking: Booking;
 }): ReactElement {
   const [{ zone }, now] = [useViewer(), useNow()];
+  const offline = useOffline();
   const [call, withdraw] = [
     useAction("callForCheck"),
     useAction("withdrawCall"),
@@ -62,12 +64,16 @@ export default function AtTheChair({
             kind="outline"
             label={t("Take the call back")}
             busy={withdraw.pending}
+            needsServer
             onPress={() => withdraw.run({ id: waiting.id })}
           />
         </Callout>
       )}
       {!waiting && !callRefusal(booking, now) && (
-        <Section title={t("Call a preceptor")}>
+        <Section
+          title={t("Call a preceptor")}
+          aside={offline ? t("Needs a connection") : undefined}
+        >
           <ButtonRow>
             {CHECK_KINDS.map((kind) => (
               <ActionButton
@@ -80,7 +86,7 @@ export default function AtTheChair({
                     : "outline"
                 }
                 label={t(`check.${kind}`)}
-                disabled={call.pending}
+                disabled={call.pending || offline}
                 onPress={() => call.run({ id, body: { kind } })}
               />
             ))}

@@ -4,6 +4,7 @@ import ActionButton from "../../components/buttons/ActionButton";
 import ConfirmSheet from "../../components/dialogs/ConfirmSheet";
 import ButtonRow from "../../components/layout/ButtonRow";
 import { useAction } from "../../services/api/useAction";
+import { useOffline } from "../../services/offline/connection";
 import { t } from "../../translations/i18n";
 
 export default function RequestButtons({
@@ -16,6 +17,7 @@ export default function RequestButtons({
     t("Approved for {{studentName}}", { studentName }),
   );
   const [declining, setDeclining] = useState(false);
+  const offline = useOffline();
   return (
     <ButtonRow>
       <ActionButton
@@ -23,10 +25,12 @@ export default function RequestButtons({
         kind="outline"
         label={t("Decline")}
         spokenLabel={t("Decline {{studentName}}", { studentName })}
+        disabled={offline}
         onPress={() => setDeclining(true)}
       />
       <ActionButton
         grow
+        needsServer
         kind="approve"
         icon="check"
         label={t("Approve")}

@@ -131,6 +131,7 @@ export default function StaffSession({
               label={t("Approve all {{number}} in this session", {
                 number: requests.length,
               })}
+              needsServer
               busy={many.pending}
               onPress={() => many.approve(requests)}
             />

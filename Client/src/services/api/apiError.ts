@@ -23,20 +23,26 @@ export class ApiError extends Error {
   }
 }
 
+export function unreachable(): ApiError {
+  return new ApiError(
+    0,
+    "unreachable",
+    t("The server cannot be reached. Check your connection and try again."),
+  );
+}
+
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) throw error;
   const { response } = error;
   if (!response) {
     const slow = error.code === "ECONNABORTED" || error.code === "ETIMEDOUT";
-    return new ApiError(
-      0,
-      slow ? "timeout" : "unreachable",
-      slow
-        ? t("The server took too long to answer. Try again.")
-        : t(
-            "The server cannot be reached. Check your connection and try again.",
-          ),
-    );
+    return slow
+      ? new ApiError(
+          0,
+          "timeout",
+          t("The server took too long to answer. Try again."),
+        )
+      : unreachable();
   }
   const { data } = problem.safeParse(response.data);
   return new ApiError(

@@ -8,6 +8,7 @@ import {
 } from "@chairtime/contract";
 import type { Query } from "@tanstack/react-query";
 import { create } from "zustand";
+import { doubtConnection } from "../offline/connection";
 import { queryClient } from "./queryClient";
 import { serverAddress } from "./serverAddress";
 
@@ -32,7 +33,8 @@ const PERSONAL = [
   "listDeletionRequests",
 ];
 
-export const useLive = create(() => ({ connected: false }));
+/** `draftNews` goes up whenever the user's drafts may have changed on the server. */
+export const useLive = create(() => ({ connected: false, draftNews: 0 }));
 
 export function isAffected(
   { everything, sessions = [], cases = [], mine }: LiveMessage,
@@ -80,6 +82,12 @@ function readAgain(messages: LiveMessage[]): void {
         () => undefined,
       );
   void queryClient.invalidateQueries({ predicate: affected });
+  if (
+    messages.some(
+      ({ everything, mine, drafts }) => everything ?? mine ?? drafts,
+    )
+  )
+    useLive.setState(({ draftNews }) => ({ draftNews: draftNews + 1 }));
 }
 
 /** Keeps a socket open until the returned function is called. Without it, screens still poll. */
@@ -109,6 +117,7 @@ export function followLiveUpdates(token: string): () => void {
 
   function retry(): void {
     hangUp();
+    doubtConnection();
     // Spread out, so that a restarted server is not met by every tablet at once.
     timers.retry = setTimeout(
       connect,

@@ -1,10 +1,7 @@
-import {
-  focusManager,
-  onlineManager,
-  QueryClient,
-} from "@tanstack/react-query";
-import { addNetworkStateListener } from "expo-network";
+import { focusManager, QueryClient } from "@tanstack/react-query";
 import { AppState } from "react-native";
+import { useOffline } from "../offline/connection";
+import { readThrough } from "../offline/readThrough";
 import type { ApiError } from "./apiError";
 
 declare module "@tanstack/react-query" {
@@ -13,28 +10,28 @@ declare module "@tanstack/react-query" {
   }
 }
 
-// A device can be wrong about being offline, so requests are always tried.
+// A device can be wrong about being offline, so the library's own idea of it is left out.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: "always",
-      refetchOnReconnect: true,
+      persister: readThrough,
       staleTime: 3000,
       retryDelay: 500,
       retry: (failures, error) =>
-        failures < 1 && error.inconclusive && error.code !== "timeout",
+        failures < 1 &&
+        error.inconclusive &&
+        error.code !== "timeout" &&
+        !useOffline.getState(),
     },
     mutations: { networkMode: "always", gcTime: 0 },
   },
 });
 
-/** Refreshes what is on screen when the connection or the app comes back. */
+/** Refreshes what is on screen when the app comes back. */
 export function watchDevice(): () => void {
-  const network = addNetworkStateListener(({ isConnected }) =>
-    onlineManager.setOnline(isConnected !== false),
-  );
   const app = AppState.addEventListener("change", (state) =>
     focusManager.setFocused(state === "active"),
   );
-  return () => [network, app].forEach((subscription) => subscription.remove());
+  return () => app.remove();
 }

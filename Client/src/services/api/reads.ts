@@ -22,6 +22,8 @@ const PAGE_ROWS = 50;
 export interface Reading<Data> {
   data: Data | undefined;
   error: ApiError | null;
+  /** How often it has failed. */
+  errorUpdateCount?: number;
   isFetching: boolean;
   isPlaceholderData: boolean;
   refetch(): unknown;
@@ -64,14 +66,26 @@ function useSharedOptions({
   };
 }
 
+export function oneRead<Name extends EndpointName>(
+  name: Name,
+  call: Call<Name>,
+): {
+  queryKey: QueryKey;
+  queryFn: (context: { signal: AbortSignal }) => Promise<ReplyOf<Name>>;
+} {
+  return {
+    queryKey: [name, call],
+    queryFn: ({ signal }) => request(name, call, { signal }),
+  };
+}
+
 export function useRead<Name extends EndpointName>(
   name: Name,
   call: Call<Name>,
   options: ReadOptions = {},
 ): Reading<ReplyOf<Name>> {
   return useQuery({
-    queryKey: [name, call],
-    queryFn: ({ signal }) => request(name, call, { signal }),
+    ...oneRead(name, call),
     ...(useSharedOptions(options) as object),
   });
 }
@@ -86,9 +100,9 @@ function readPage<Name extends ListName>(
   >;
 }
 
-function wholeList<Name extends ListName>(
+export function wholeList<Name extends ListName>(
   name: Name,
-  query: Filters<Name>,
+  query?: Filters<Name>,
 ): {
   queryKey: QueryKey;
   queryFn: (context: { signal: AbortSignal }) => Promise<ItemOf<Name>[]>;
@@ -139,6 +153,27 @@ export function prefetchWholeList<Name extends ListName>(
   });
 }
 
+export function pagedList<Name extends ListName>(
+  name: Name,
+  query?: Filters<Name>,
+): {
+  queryKey: QueryKey;
+  queryFn: (context: {
+    pageParam: string | null;
+    signal: AbortSignal;
+  }) => Promise<Page<ItemOf<Name>>>;
+  initialPageParam: string | null;
+  getNextPageParam: (page: Page<ItemOf<Name>>) => string | null;
+} {
+  return {
+    queryKey: [name, "paged", query ?? {}],
+    queryFn: ({ pageParam, signal }) =>
+      readPage(name, { ...query, limit: PAGE_ROWS, cursor: pageParam }, signal),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
 export type PagedReading<Item> = Reading<Item[]> & { loadMore(): void };
 
 /** A long list, a page at a time. */
@@ -147,11 +182,7 @@ export function usePagedList<Name extends ListName>(
   query?: Filters<Name>,
 ): PagedReading<ItemOf<Name>> {
   const pages = useInfiniteQuery({
-    queryKey: [name, "paged", query],
-    queryFn: ({ pageParam, signal }) =>
-      readPage(name, { ...query, limit: PAGE_ROWS, cursor: pageParam }, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...pagedList(name, query),
     select: (data) => data.pages.flatMap((page) => page.items),
     ...useSharedOptions({ keepPrevious: true }),
   });
@@ -186,9 +217,24 @@ export function bothOf<One, Other, Both>(
         ? undefined
         : join(one.data, other.data),
     error: one.error ?? other.error,
+    errorUpdateCount: one.errorUpdateCount || other.errorUpdateCount,
     isFetching: one.isFetching || other.isFetching,
     isPlaceholderData: one.isPlaceholderData || other.isPlaceholderData,
     refetch: () => [one.refetch(), other.refetch()],
+  };
+}
+
+/** For something that a screen can do without. */
+export function orElse<Data>(
+  reading: Reading<Data>,
+  instead: Data,
+): Reading<Data> {
+  // While it is tried again it has no error, and the screen must not be taken away then.
+  const failed = reading.error !== null || reading.errorUpdateCount;
+  return {
+    ...reading,
+    data: reading.data ?? (failed ? instead : undefined),
+    error: null,
   };
 }
 

@@ -2,12 +2,14 @@ import { create } from "zustand";
 import { ApiError } from "../api/apiError";
 import { sendWrite } from "../api/useWrite";
 import { useSignIn } from "../signIn";
-import type { PhotoOwner, PhotoTarget } from "./photoOwner";
 import type { PickedPhoto } from "./pickPhotos";
 
-export interface PhotoUpload extends PickedPhoto {
-  owner: PhotoOwner;
+interface PhotoTarget {
+  caseId: string;
   entryId?: string;
+}
+
+export interface PhotoUpload extends PickedPhoto, PhotoTarget {
   share: number;
   failure?: string;
   /** The file itself was refused, so trying again cannot help. */
@@ -43,12 +45,12 @@ export function discardUpload(key: string): void {
 async function send(key: string): Promise<void> {
   const upload = useUploads.getState().uploads.find((each) => each.key === key);
   if (!upload) return;
-  const { owner, entryId, caption, file } = upload;
+  const { caseId, entryId, caption, file } = upload;
   try {
     await sendWrite(
       "addAttachment",
       {
-        body: { ownerType: owner.type, ownerId: owner.id, entryId, caption },
+        body: { ownerType: "case", ownerId: caseId, entryId, caption },
         file,
         onProgress: (share) => update(key, { share }),
       },
@@ -71,14 +73,11 @@ export function retryUpload(key: string): void {
   inTurn = inTurn.then(() => send(key));
 }
 
-export function startUploads(
-  photos: PickedPhoto[],
-  { owner, entryId }: PhotoTarget,
-): void {
+export function startUploads(photos: PickedPhoto[], target: PhotoTarget): void {
   useUploads.setState(({ uploads }) => ({
     uploads: [
       ...uploads,
-      ...photos.map((photo) => ({ ...photo, owner, entryId, share: 0 })),
+      ...photos.map((photo) => ({ ...photo, ...target, share: 0 })),
     ],
   }));
   for (const { key } of photos) retryUpload(key);

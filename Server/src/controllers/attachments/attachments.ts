@@ -20,12 +20,19 @@ import {
 import type { CleanPicture } from "../../utils/storage/pictures";
 import { attachmentView } from "../../views/attachments";
 import { caseSummaryView } from "../../views/cases";
+import { procedureDraftView } from "../../views/drafts";
 import { entrySummaryView } from "../../views/entries";
-import { load, loadLocked, readOne } from "../../views/view";
+import { load, loadLocked, readOne, type View } from "../../views/view";
 import { recordCaseEvent } from "../cases/caseEvents";
 import { recordRound } from "../entries/entryRounds";
 import { portfolioView } from "../../views/assessment";
 import { portfolioDraft } from "../portfolio/portfolio";
+
+const OWNER_VIEWS: Record<Attachment["ownerType"], View<unknown>> = {
+  case: caseSummaryView,
+  portfolio: portfolioView,
+  procedure_draft: procedureDraftView,
+};
 
 export interface StagedPhoto extends Pick<
   CleanPicture,
@@ -41,9 +48,7 @@ export async function stagePhoto(
   viewer: Viewer,
   { body, file }: Input<"addAttachment">,
 ): Promise<StagedPhoto> {
-  await (body.ownerType === "case"
-    ? load(viewer, caseSummaryView, body.ownerId)
-    : load(viewer, portfolioView, body.ownerId));
+  await load(viewer, OWNER_VIEWS[body.ownerType], body.ownerId);
   // The image library is large, and loaded when first needed.
   const { picture, thumbnail, ...facts } = await (
     await import("../../utils/storage/pictures")
@@ -104,24 +109,36 @@ async function admitToCase(
   await recordCaseEvent(write, caseId, { kind: "photo_added" });
 }
 
+/** Locks an owner that takes photos, and returns the columns that name it. */
+async function admit(
+  write: Write,
+  { ownerType, ownerId, entryId }: BodyOf<"addAttachment">,
+): Promise<Partial<typeof attachments.$inferInsert>> {
+  switch (ownerType) {
+    case "case":
+      await admitToCase(write, ownerId, entryId);
+      return { caseId: ownerId, entryId };
+    case "portfolio":
+      await portfolioDraft(write, ownerId);
+      return { portfolioEntryId: ownerId };
+    case "procedure_draft":
+      await loadLocked(write, procedureDraftView, ownerId);
+      return { procedureDraftId: ownerId };
+  }
+}
+
 export async function addAttachment(
   write: Write,
-  { ownerType, ownerId, entryId, caption }: BodyOf<"addAttachment">,
+  body: BodyOf<"addAttachment">,
   photo: StagedPhoto,
 ): Promise<string> {
-  await (ownerType === "case"
-    ? admitToCase(write, ownerId, entryId)
-    : portfolioDraft(write, ownerId));
-  const owner =
-    ownerType === "case"
-      ? { caseId: ownerId, entryId }
-      : { portfolioEntryId: ownerId };
+  const owner = await admit(write, body);
   await write.db.insert(attachments).values({
     ...photo,
     ...owner,
     schoolId: write.school.id,
     uploaderId: write.actor.id,
-    caption: caption || null,
+    caption: body.caption || null,
   });
   return photo.id;
 }
@@ -139,7 +156,7 @@ export async function removeAttachment(
       "Ask a preceptor or an administrator to remove this photo.",
     );
   await write.db.delete(attachments).where(eq(attachments.id, id));
-  if (photo.ownerType === "portfolio") return;
+  if (photo.ownerType !== "case") return;
   await touchEntry(write, photo.entryId);
   // A signed entry is locked, so a change to it is an addendum.
   const entry =

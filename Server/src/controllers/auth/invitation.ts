@@ -82,7 +82,10 @@ export function acceptInvitation(
       .where(and(eq(accounts.id, accountId), isNull(accounts.passwordHash)))
       .returning({ id: accounts.id });
     return {
-      ...(await startSignIn(services, db, accountId, "password")),
+      ...(await startSignIn(services, db, accountId, {
+        proof: "password",
+        ownDevice: body.ownDevice,
+      })),
       keptPassword: given.length === 0,
     };
   });

@@ -76,7 +76,9 @@ async function linkForCode(
 
 export async function verifyMagicLink(
   services: Services,
-  { body: { token, email = "", code = "" } }: Input<"verifyMagicLink">,
+  {
+    body: { token, email = "", code = "", ownDevice },
+  }: Input<"verifyMagicLink">,
 ): Promise<SignIn> {
   const tokenHash = token
     ? fingerprint(token)
@@ -100,6 +102,9 @@ export async function verifyMagicLink(
           : "This code is not right, or has expired.",
       );
     await joinOnlyInvitation(services, db, spent.accountId);
-    return startSignIn(services, db, spent.accountId, "mailbox");
+    return startSignIn(services, db, spent.accountId, {
+      proof: "mailbox",
+      ownDevice,
+    });
   });
 }

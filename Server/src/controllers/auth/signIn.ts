@@ -22,8 +22,10 @@ import {
 import { userJson } from "../../views/people";
 import { schoolJson } from "../../views/school";
 import { forgetAttempts, requireAttempt } from "./attempts";
+import { deviceKeyOf } from "./deviceKey";
 
-const SIGN_IN_MS = 30 * DAY_MS;
+const OWN_DEVICE_MS = 30 * DAY_MS;
+const SHARED_DEVICE_MS = DAY_MS / 2;
 const RESET_WINDOW_MS = 15 * MINUTE_MS;
 
 function badCredentials(): Problem {
@@ -38,7 +40,7 @@ export async function startSignIn(
   services: Services,
   db: Db,
   accountId: string,
-  proof: "password" | "mailbox",
+  { proof, ownDevice }: { proof: "password" | "mailbox"; ownDevice: boolean },
 ): Promise<SignIn> {
   const now = services.clock().getTime();
   const { email, user, school, isSample } = found(
@@ -56,22 +58,27 @@ export async function startSignIn(
   if (isSample && !services.settings.allowsSample) throw badCredentials();
 
   const token = newToken();
+  const expiresAt = new Date(
+    now + (ownDevice ? OWN_DEVICE_MS : SHARED_DEVICE_MS),
+  );
   await db.insert(signIns).values({
     tokenHash: fingerprint(token),
     accountId,
     userId: user.id,
     mayResetUntil: proof === "mailbox" ? new Date(now + RESET_WINDOW_MS) : null,
-    expiresAt: new Date(now + SIGN_IN_MS),
+    expiresAt,
   });
   await forgetAttempts({ db }, email);
+  const pass = { token, expiresAt: expiresAt.toISOString() };
   return user.id
     ? {
-        token,
+        ...pass,
+        deviceKey: await deviceKeyOf(db, user.id),
         user,
         school,
         membership: { schoolId: user.schoolId, role: user.role },
       }
-    : { token, user: null, school: null, membership: null };
+    : { ...pass, deviceKey: null, user: null, school: null, membership: null };
 }
 
 export async function login(
@@ -88,7 +95,10 @@ export async function login(
     !account
   )
     throw badCredentials();
-  return startSignIn(services, services.db, account.id, "password");
+  return startSignIn(services, services.db, account.id, {
+    proof: "password",
+    ownDevice: body.ownDevice,
+  });
 }
 
 /** Has every process look again at this user's open sockets. */

@@ -26,6 +26,7 @@ import { sameWork } from "../plans/savePlan";
 import { appendStep, touchCase } from "../plans/steps";
 import { requireSoundClaim } from "./claim";
 import { entryToChange, recordRound } from "./entryRounds";
+import { spendDraft } from "./procedureDrafts";
 
 type StepOfEntry = Pick<
   typeof procedureEntries.$inferInsert,
@@ -127,15 +128,14 @@ export async function logEntry(
     body.planStepId,
     body.actualStep,
   );
-  return askForReview(
-    write,
-    found(
-      await write.db
-        .insert(procedureEntries)
-        .values({ ...values, ...step })
-        .returning({ id: procedureEntries.id }),
-    ).id,
+  const { id } = found(
+    await write.db
+      .insert(procedureEntries)
+      .values({ ...values, ...step })
+      .returning({ id: procedureEntries.id }),
   );
+  await spendDraft(write, body.draftId, { caseId: body.caseId, entryId: id });
+  return askForReview(write, id);
 }
 
 export async function addProgressNote(
@@ -143,12 +143,16 @@ export async function addProgressNote(
   { id, body }: Input<"addProgressNote">,
 ): Promise<string> {
   await write.db.insert(progressNotes).values(await recordOf(write, id, body));
+  await spendDraft(write, body.draftId, { caseId: id });
   return id;
 }
 
 export async function resubmitEntry(
   write: Write,
-  { id, body: { planStepId, actualStep, ...body } }: Input<"resubmitEntry">,
+  {
+    id,
+    body: { planStepId, actualStep, draftId, ...body },
+  }: Input<"resubmitEntry">,
 ): Promise<string> {
   const entry = await entryToChange(write, id);
   if (entry.studentId !== write.actor.id) throw forbidden();
@@ -191,6 +195,7 @@ export async function resubmitEntry(
       reviewedAt: null,
     })
     .where(eq(procedureEntries.id, id));
+  await spendDraft(write, draftId, { caseId: entry.caseId, entryId: id });
   return askForReview(write, id);
 }
 

@@ -8,7 +8,7 @@ import {
 import { eq, sql } from "drizzle-orm";
 import type { Viewer, Write } from "../../context";
 import { evaluations } from "../../models";
-import { found, Problem, refused } from "../../utils/problem";
+import { found, Problem, refused, requireVersion } from "../../utils/problem";
 import type { JsonText } from "../../utils/sql/json";
 import { evaluationView, formView } from "../../views/assessment";
 import { sessionView } from "../../views/sessions";
@@ -55,13 +55,22 @@ async function draftToChange(write: Write, id: string): Promise<Evaluation> {
   return draft;
 }
 
+/** What an evaluation copies from its form. */
+async function wordingOf(
+  write: Write,
+  formId: string,
+): Promise<Pick<Evaluation, "title" | "criteria">> {
+  const { title, criteria, active } = await load(write, formView, formId);
+  if (!active)
+    throw refused("form_inactive", "This form is no longer in use.", "formId");
+  return { title, criteria };
+}
+
 export async function createEvaluation(
   write: Write,
   { body }: Input<"createEvaluation">,
 ): Promise<string> {
-  const { title, criteria, active } = await load(write, formView, body.formId);
-  if (!active)
-    throw refused("form_inactive", "This form is no longer in use.", "formId");
+  const { title, criteria } = await wordingOf(write, body.formId);
   await requirePeople(write, [body.studentId], "student", "studentId");
   if (body.sessionId) await load(write, sessionView, body.sessionId);
   requireScores(criteria, body.scores);
@@ -84,9 +93,22 @@ export async function editEvaluation(
   { id, body }: Input<"editEvaluation">,
 ): Promise<string> {
   const draft = await draftToChange(write, id);
+  // Before the scores, which may not fit the form that another device has since chosen.
+  requireVersion(draft, body.version);
+  const { formId = draft.formId, studentId = draft.studentId } = body;
+  const sameForm = formId === draft.formId;
+  const { title, criteria } = sameForm ? draft : await wordingOf(write, formId);
+  if (studentId !== draft.studentId)
+    await requirePeople(write, [studentId], "student", "studentId");
   if (body.sessionId) await load(write, sessionView, body.sessionId);
-  requireScores(draft.criteria, body.scores);
-  return saveEdit(write, evaluations, draft, body);
+  const scores = body.scores ?? (sameForm ? draft.scores : {});
+  requireScores(criteria, scores);
+  return saveEdit(write, evaluations, draft, {
+    ...body,
+    title,
+    criteria,
+    scores,
+  });
 }
 
 export async function deleteEvaluation(

@@ -1,8 +1,14 @@
-import type { BodyOf, Input, Page, PortfolioEntry } from "@chairtime/contract";
+import {
+  type BodyOf,
+  type Input,
+  type Page,
+  type PortfolioEntry,
+  portfolioGap,
+} from "@chairtime/contract";
 import { eq, sql } from "drizzle-orm";
 import type { Viewer, Write } from "../../context";
 import { attachments, portfolioEntries } from "../../models";
-import { found, refused } from "../../utils/problem";
+import { found, refused, refuseIf } from "../../utils/problem";
 import type { JsonText } from "../../utils/sql/json";
 import { evaluationView, portfolioView } from "../../views/assessment";
 import { caseSummaryView } from "../../views/cases";
@@ -95,19 +101,7 @@ export async function submitPortfolioEntry(
   write: Write,
   { id }: Input<"submitPortfolioEntry">,
 ): Promise<string> {
-  const { body, competency } = await portfolioDraft(write, id);
-  if (!body)
-    throw refused(
-      "incomplete",
-      "Write the entry before you submit it.",
-      "body",
-    );
-  if (!competency)
-    throw refused(
-      "incomplete",
-      "Name the competency before you submit.",
-      "competency",
-    );
+  refuseIf(portfolioGap(await portfolioDraft(write, id)));
   await write.db
     .update(portfolioEntries)
     .set({ status: "submitted", updatedAt: write.now })

@@ -6,6 +6,8 @@ import { forgetAttempts } from "../auth/attempts";
 /** Rows that are the person's alone, by table and the column that names them. */
 const OWN_ROWS = {
   portfolio_entries: "student_id",
+  procedure_drafts: "student_id",
+  device_keys: "user_id",
   notices: "user_id",
   calendar_feeds: "user_id",
   saved_comments: "user_id",
@@ -29,7 +31,8 @@ export async function erasePerson(
     ),
   );
   const photos = await db.rows<{ id: string }>(
-    sql`delete from attachments where portfolio_entry_id in (select id from portfolio_entries where student_id = ${userId}) returning id`,
+    sql`delete from attachments where portfolio_entry_id in (select id from portfolio_entries where student_id = ${userId})
+      or procedure_draft_id in (select id from procedure_drafts where student_id = ${userId}) returning id`,
   );
   for (const [table, column] of Object.entries(OWN_ROWS))
     await db.rows(

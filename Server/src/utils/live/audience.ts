@@ -36,6 +36,8 @@ export async function addressees(
   for (const row of rows)
     concerned.set(row.userId, [...(concerned.get(row.userId) ?? []), row]);
 
+  const drafters = idsOf(topics, "drafts");
+
   return ({ id, role }) => {
     const own = concerned.get(id) ?? [];
     const seen = (kind: "cases" | "sessions", all: string[]): string[] =>
@@ -47,14 +49,15 @@ export async function addressees(
       sessions: [...new Set([...sessions, ...seen("sessions", boards)])],
       cases: seen("cases", cases),
     };
+    const drafts = drafters.includes(id) || undefined;
     const mine =
       users.has(id) ||
       message.cases.length > 0 ||
       (role === "preceptor" && own.length > 0);
     return mine
-      ? { ...message, mine }
-      : message.sessions.length > 0
-        ? message
+      ? { ...message, mine, drafts }
+      : message.sessions.length > 0 || drafts
+        ? { ...message, drafts }
         : undefined;
   };
 }

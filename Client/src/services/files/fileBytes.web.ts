@@ -1,0 +1,11 @@
+export async function takeBytes(uri: string): Promise<Uint8Array> {
+  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+}
+
+export async function lendAsFile<Result>(
+  bytes: Uint8Array,
+  borrow: (uri: string) => Promise<Result>,
+): Promise<Result> {
+  const uri = URL.createObjectURL(new Blob([bytes as BlobPart]));
+  return borrow(uri).finally(() => URL.revokeObjectURL(uri));
+}

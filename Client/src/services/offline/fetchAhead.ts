@@ -1,0 +1,89 @@
+import {
+  fields,
+  MINUTE_MS,
+  mondayOf,
+  type Role,
+  schoolDay,
+  shiftDay,
+} from "@chairtime/contract";
+import type { FetchQueryOptions } from "@tanstack/react-query";
+import { queryClient } from "../api/queryClient";
+import { oneRead, pagedList, wholeList } from "../api/reads";
+import { serverNow } from "../clock";
+import { usePreferences } from "../preferences";
+
+export const AHEAD_MS = 15 * MINUTE_MS;
+
+/** Each is a read on the audit trail, and a preceptor may supervise hundreds. */
+const CASES_AHEAD = 40;
+
+export const ACTIVE_STUDENTS = { role: "student", active: "true" } as const;
+
+interface Reader {
+  id: string;
+  role: Role;
+  zone: string;
+}
+
+async function fetchOne<Data>(
+  options: FetchQueryOptions<Data>,
+): Promise<Data | undefined> {
+  // The screen that needs it says so if it is missing.
+  return queryClient
+    .fetchQuery({ ...options, staleTime: AHEAD_MS, retry: false })
+    .catch(() => undefined);
+}
+
+async function fetchWeeks({ id, role, zone }: Reader): Promise<void> {
+  const thisWeek = mondayOf(schoolDay(serverNow(), zone));
+  const { clinic, person = role === "preceptor" ? id : undefined } =
+    usePreferences.getState().schedule[id] ?? {};
+  const [clinicId, personId] = [clinic, person].map(
+    (chosen) => fields.id.safeParse(chosen).data,
+  );
+  await fetchOne(wholeList("listClinics"));
+  for (const from of [thisWeek, shiftDay(thisWeek, 7)]) {
+    await fetchOne(
+      wholeList("listSessions", {
+        from,
+        to: shiftDay(from, 6),
+        clinicId,
+        personId,
+      }),
+    );
+    await fetchOne(wholeList("listClosures", { from }));
+    if (role === "student") await fetchOne(wholeList("listTimeAway", { from }));
+  }
+}
+
+/** One after another, so that a screen's own reads are not kept waiting. `wanted` turns false at sign-out. */
+export async function fetchAhead(
+  reader: Reader,
+  wanted: () => boolean,
+): Promise<void> {
+  const { id, role } = reader;
+  await fetchOne(oneRead("getHome", {}));
+  await fetchWeeks(reader);
+  await queryClient.prefetchInfiniteQuery({
+    ...pagedList("listCases"),
+    staleTime: AHEAD_MS,
+  });
+  if (role === "admin" || !wanted()) return;
+
+  const cases = await fetchOne(wholeList("listCases", { status: "active" }));
+  const reads: FetchQueryOptions[] = [
+    ...(role === "student"
+      ? [
+          wholeList("listCategories"),
+          wholeList("listPortfolio", { studentId: id }),
+          wholeList("listCases"),
+          wholeList("listEvaluations"),
+          oneRead("getProgress", { id }),
+        ]
+      : [wholeList("listForms"), wholeList("listUsers", ACTIVE_STUDENTS)]),
+    ...(cases ?? [])
+      .slice(0, CASES_AHEAD)
+      .map((each) => oneRead("getCase", { id: each.id })),
+  ];
+  for (const read of reads) if (wanted()) await fetchOne(read);
+}
