@@ -1,6 +1,7 @@
 import { type ProcedureEntry, type Rating, RATINGS } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { announce } from "../../services/announcements";
+import { useOffline } from "../../services/offline/connection";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
 import ChoiceChips from "../forms/ChoiceChips";
@@ -83,6 +84,7 @@ export default function ReviewForm({
         status === "approved" ? t("Entry approved") : t("Entry returned"),
       ),
   });
+  const offline = useOffline();
   const decide = (endpoint: "approveEntry" | "returnEntry"): void => {
     setReturning(endpoint === "returnEntry");
     form.submitTo(endpoint);
@@ -116,7 +118,7 @@ export default function ReviewForm({
           kind="outline"
           label={t("Return")}
           busy={form.pending && returning}
-          disabled={form.pending}
+          disabled={form.pending || offline}
           onPress={() => decide("returnEntry")}
         />
       }

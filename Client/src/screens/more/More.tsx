@@ -1,14 +1,13 @@
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import SignOutRow from "../../components/buttons/SignOutRow";
 import LinkRow from "../../components/cards/LinkRow";
-import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import Icon from "../../components/icons/Icon";
 import Page from "../../components/layout/Page";
 import Words from "../../components/text/Words";
 import { useViewer } from "../../provider/viewer";
-import { signOut } from "../../services/signOut";
 import { personDetail } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import { usePanes } from "../../routes/panes";
@@ -97,6 +96,13 @@ export default function More(): ReactElement {
         />
       </RowGroup>
       <RowGroup title={t("App")}>
+        {role !== "admin" && (
+          <LinkRow
+            icon="contentSaveOutline"
+            title={t("Drafts on this device")}
+            to={{ name: "Drafts" }}
+          />
+        )}
         <LinkRow
           icon="themeLightDark"
           title={t("Appearance")}
@@ -112,7 +118,7 @@ export default function More(): ReactElement {
           title={t("Licences")}
           to={{ name: "Licences" }}
         />
-        <Row icon="logout" title={t("Sign out")} onPress={signOut} />
+        <SignOutRow />
       </RowGroup>
       <Words size="small" tone="muted" className="text-center">
         {t("Chairtime {{version}}", {
