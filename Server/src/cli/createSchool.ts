@@ -1,6 +1,5 @@
-import { fields, fullName, schoolSettings } from "@chairtime/contract";
+import { fields, fullName, INVITATION_DAYS, schoolSettings } from "@chairtime/contract";
 import {
-  INVITATION_DAYS,
   issueInvitation,
 } from "../controllers/auth/invitation";
 import { createSchool } from "../controllers/school/createSchool";

@@ -1,10 +1,9 @@
-import { fields } from "@chairtime/contract";
+import { fields, INVITATION_DAYS } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "../config/database";
 import { forgetAttempts } from "../controllers/auth/attempts";
 import {
-  INVITATION_DAYS,
   issueInvitation,
 } from "../controllers/auth/invitation";
 import { issueMagicLink, LINK_MINUTES } from "../controllers/auth/magicLink";

@@ -87,6 +87,7 @@ export function openPostgres(url: string): Driver {
     connectionString: url,
     max: 10,
     pipeline: true,
+    keepAlive: true,
     types,
     connectionTimeoutMillis: 10_000,
     options: SESSION_OPTIONS,
