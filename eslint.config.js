@@ -4,7 +4,7 @@ import typescript from "typescript-eslint";
 
 const TESTS = [
   "**/*.test.{ts,tsx}",
-  "Server/test/**",
+  "Server/{drills,test}/**",
   "Client/{e2e,test}/**",
   "**/*.config.{js,ts}",
 ];

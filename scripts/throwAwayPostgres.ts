@@ -24,7 +24,7 @@ export function findPostgres(): string | undefined {
   return initdb && dirname(realpathSync(initdb));
 }
 
-function freePort(): Promise<number> {
+export function freePort(): Promise<number> {
   return new Promise((resolve) => {
     const probe = createServer().listen(0, "127.0.0.1", () => {
       const { port } = probe.address() as AddressInfo;
@@ -33,12 +33,22 @@ function freePort(): Promise<number> {
   });
 }
 
-/** Starts a server on loopback that goes, with its data, when this process ends. Returns its address. */
-export async function startPostgres(
+export interface ThrowAwayPostgres {
+  url: string;
+  running(): boolean;
+  start(): void;
+  stop(mode: "fast" | "immediate"): void;
+  /** Stops it, and deletes its data. */
+  remove(): void;
+}
+
+/** Starts a server on loopback, with its data in a new folder under `parent`. */
+export async function createPostgres(
   binaries: string,
   settings: string[] = [],
-): Promise<string> {
-  const data = mkdtempSync(join(tmpdir(), "chairtime-postgres-"));
+  parent = tmpdir(),
+): Promise<ThrowAwayPostgres> {
+  const data = mkdtempSync(join(parent, "chairtime-postgres-"));
   // PostgreSQL refuses to run as root.
   const asOwner =
     process.getuid?.() === 0 ? ["runuser", "-u", "postgres", "--"] : [];
@@ -75,20 +85,30 @@ export async function startPostgres(
     "unix_socket_directories=''",
     ...settings,
   ];
-  run(
-    "pg_ctl",
-    "-w",
-    "-l",
-    join(data, "log"),
-    "-o",
-    options.map((option) => `-c ${option}`).join(" "),
-    "start",
-  );
-  process.on("exit", () => {
-    run("pg_ctl", "-m", "immediate", "stop");
-    rmSync(data, { recursive: true, force: true });
-  });
+  const flags = options.map((option) => `-c ${option}`).join(" ");
+  const postgres: ThrowAwayPostgres = {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    running: () => existsSync(join(data, "postmaster.pid")),
+    start: () =>
+      run("pg_ctl", "-w", "-l", join(data, "log"), "-o", flags, "start"),
+    stop: (mode) => run("pg_ctl", "-m", mode, "stop"),
+    remove() {
+      if (postgres.running()) postgres.stop("immediate");
+      rmSync(data, { recursive: true, force: true });
+    },
+  };
+  postgres.start();
+  return postgres;
+}
+
+/** Starts a server that goes, with its data, when this process ends. Returns its address. */
+export async function startPostgres(
+  binaries: string,
+  settings: string[] = [],
+): Promise<string> {
+  const { url, remove } = await createPostgres(binaries, settings);
+  process.on("exit", remove);
   for (const signal of ["SIGINT", "SIGTERM"])
     process.on(signal, () => process.exit(1));
-  return `postgres://postgres@127.0.0.1:${port}/postgres`;
+  return url;
 }

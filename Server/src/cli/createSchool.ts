@@ -1,7 +1,10 @@
-import { fields, fullName, INVITATION_DAYS, schoolSettings } from "@chairtime/contract";
 import {
-  issueInvitation,
-} from "../controllers/auth/invitation";
+  fields,
+  fullName,
+  INVITATION_DAYS,
+  schoolSettings,
+} from "@chairtime/contract";
+import { issueInvitation } from "../controllers/auth/invitation";
 import { createSchool } from "../controllers/school/createSchool";
 import { requireKnownZone } from "../controllers/school/settings";
 import { inTransaction } from "../middleware/transaction";

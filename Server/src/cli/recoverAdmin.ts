@@ -3,9 +3,7 @@ import { sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "../config/database";
 import { forgetAttempts } from "../controllers/auth/attempts";
-import {
-  issueInvitation,
-} from "../controllers/auth/invitation";
+import { issueInvitation } from "../controllers/auth/invitation";
 import { issueMagicLink, LINK_MINUTES } from "../controllers/auth/magicLink";
 import { auditEvents } from "../models";
 import { OperatorError } from "../utils/operatorError";

@@ -5,8 +5,6 @@ import type { Connection, Driver } from "./driver";
 import { type Rendered, renderSql } from "./renderSql";
 import type { Settings } from "./settings";
 
-export { migrateDatabase } from "./migrations";
-
 const dialect = new PgDialect({ casing: "snake_case" });
 
 /** Drizzle's query builder, plus `rows` for statements written in SQL. */

@@ -69,7 +69,10 @@ function stopAtCrash(
   engine: Engine,
   crashed: (thrown: unknown) => Error,
 ): void {
-  for (const entry of ["_PostgresMainLoopOnce", "_PostgresMainLongJmp"] as const) {
+  for (const entry of [
+    "_PostgresMainLoopOnce",
+    "_PostgresMainLongJmp",
+  ] as const) {
     const run = engine[entry];
     engine[entry] = () => {
       try {

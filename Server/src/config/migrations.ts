@@ -22,15 +22,22 @@ export function readMigrations(): Migration[] {
   );
 }
 
+export async function hasTable(
+  connection: Connection,
+  name: string,
+): Promise<boolean> {
+  const found = await connection.query(
+    "select where to_regclass($1) is not null",
+    [name],
+  );
+  return found.length > 0;
+}
+
 /** The last migration that the database has had, if it has had any. */
 export async function lastMigration(
   connection: Connection,
 ): Promise<number | undefined> {
-  const tables = await connection.query(
-    `select where to_regclass('${APPLIED}') is not null`,
-    [],
-  );
-  if (tables.length === 0) return undefined;
+  if (!(await hasTable(connection, APPLIED))) return undefined;
   const [last] = (await connection.query(
     `select created_at::bigint as id from ${APPLIED} order by created_at desc limit 1`,
     [],

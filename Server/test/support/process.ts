@@ -11,6 +11,9 @@ const CLI = fileURLToPath(
   new URL("../../src/cli/chairtime.ts", import.meta.url),
 );
 
+/** The program as a command line: from its source, unless a drill names a built or installed one. */
+const FROM_SOURCE = [process.execPath, "--import", "tsx", CLI];
+
 /** A folder that goes when the test ends. */
 export async function tempFolder() {
   const folder = await mkdtemp(join(tmpdir(), "chairtime-test-"));
@@ -30,8 +33,11 @@ export async function migratedFolder() {
 }
 
 /** No setting is inherited, so a developer's own database and mail server are out of reach. */
-function launch(args, settings) {
-  const child = spawn(process.execPath, ["--import", "tsx", CLI, ...args], {
+function launch(
+  args,
+  { program: [command, ...lead] = FROM_SOURCE, ...settings },
+) {
+  const child = spawn(command, [...lead, ...args], {
     env: { PORT: "0", TMPDIR: tmpdir(), ...settings },
   });
   const run = { child, output: "", closed: once(child, "close") };
@@ -56,9 +62,11 @@ export async function startCommand(args, settings, whenDone = onTestFinished) {
   const run = launch(args, settings);
   whenDone(() => run.stop());
   const origin = await new Promise((resolve, reject) => {
-    run.child.stdout.on("data", () => {
+    run.child.stdout.on("data", function look() {
       const running = run.output.match(/running at (\S+)\/app\//);
-      if (running) resolve(running[1]);
+      if (!running) return;
+      run.child.stdout.off("data", look);
+      resolve(running[1]);
     });
     void run.closed.then(() =>
       reject(new Error(`The server ended:\n${run.output}`)),

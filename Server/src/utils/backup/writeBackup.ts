@@ -2,7 +2,12 @@ import { Readable, type Writable } from "node:stream";
 import { promisify } from "node:util";
 import { constants, gzip } from "node:zlib";
 import type { Connection } from "../../config/driver";
-import { lastMigration, migrationsThrough, readMigrations } from "../../config/migrations";
+import {
+  hasTable,
+  lastMigration,
+  migrationsThrough,
+  readMigrations,
+} from "../../config/migrations";
 import { VERSION } from "../../config/paths";
 import type { Services } from "../../config/services";
 import type { Settings } from "../../config/settings";
@@ -95,6 +100,8 @@ async function* batchesOf(
 }
 
 async function unsentMail(connection: Connection): Promise<MailJob[]> {
+  // The job queue is set up after the migrations, at the first start.
+  if (!(await hasTable(connection, "pgboss.job"))) return [];
   const jobs = await connection.query(
     "select data from pgboss.job where name = $1 and state < 'completed' order by created_on",
     [MAIL_QUEUE],
