@@ -44,6 +44,8 @@ const CONSTRAINT_PROBLEMS: Record<string, () => Problem> = {
   clinics_name: () =>
     refused("duplicate", "Another clinic has this name.", "name"),
   terms_name: () => refused("duplicate", "Another term has this name.", "name"),
+  evaluation_forms_title: () =>
+    refused("duplicate", "Another form has this title.", "title"),
   terms_order: () =>
     refused(
       "ends_before_start",
