@@ -10,6 +10,7 @@ import {
 import { expect } from "vitest";
 import { ZONE } from "../support/calendar";
 import {
+  fetchedAhead,
   goOffline,
   readyForOffline,
   reconnect,
@@ -78,6 +79,7 @@ test("on Wi-Fi with no route, booking is disabled with the reason, and nobody is
   });
   await expect(app.button("Request next free chair")).not.toBeDisabled();
 
+  await fetchedAhead(app);
   await app.page.route("**/*", (route) => route.abort());
   await app.tap("Request next free chair");
   await expect(
@@ -104,6 +106,7 @@ test("a server that never answers counts as offline, and its request can be trie
   });
   await expect(app.button("Request next free chair")).not.toBeDisabled();
 
+  await fetchedAhead(app);
   // The booking reaches the server. No answer to anything comes back.
   await app.page.route(
     "**/*",

@@ -33,9 +33,8 @@ export function storedIn({ page }: App): Promise<Record<string, string>> {
   });
 }
 
-/** Waits until the app is installed and has stopped fetching ahead. */
-export async function readyForOffline(app: App): Promise<void> {
-  await app.installed();
+/** Waits until the app has stopped fetching ahead. */
+export async function fetchedAhead(app: App): Promise<void> {
   let before = "";
   await vi.waitUntil(
     async () => {
@@ -45,6 +44,11 @@ export async function readyForOffline(app: App): Promise<void> {
     },
     { timeout: 3 * PATIENCE_MS, interval: 1500 },
   );
+}
+
+export async function readyForOffline(app: App): Promise<void> {
+  await app.installed();
+  await fetchedAhead(app);
 }
 
 export async function goOffline(app: App): Promise<void> {
