@@ -42,9 +42,10 @@ export function valueAt(input, path) {
 
 export function withValue(input, [key, ...rest], value) {
   if (key === undefined) return value;
-  return Object.assign(key === "0" ? [] : {}, Object(input), {
-    [key]: withValue(input?.[key], rest, value),
-  });
+  const changed = withValue(input?.[key], rest, value);
+  return key === "0"
+    ? [changed, ...(Array.isArray(input) ? input.slice(1) : [])]
+    : { ...input, [key]: changed };
 }
 
 /** JSON that `JSON.stringify` cannot write. It travels as its name until the request is built. */
