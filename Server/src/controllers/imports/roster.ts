@@ -13,6 +13,12 @@ const ROLE_SPELLINGS = new Map<string, Role>([
   ["faculty", "preceptor"],
 ]);
 
+const ROLE_NAMES: Record<Role, string> = {
+  student: "Student",
+  preceptor: "Preceptor",
+  admin: "Administrator",
+};
+
 /** Invites everyone new. Someone whose address the school already has is left as they are. */
 export const rosterImporter: Importer<keyof typeof IMPORT_COLUMNS.people> = {
   columns: IMPORT_COLUMNS.people,
@@ -49,7 +55,7 @@ export const rosterImporter: Importer<keyof typeof IMPORT_COLUMNS.people> = {
       unchanged: people.length - newcomers.length,
       lines: people.map(
         ({ fullName, email, role, cohortYear }) =>
-          `${fullName}\n${[email, role, cohortYear].filter(Boolean).join(" · ")}`,
+          `${fullName}\n${[email, ROLE_NAMES[role], cohortYear && `class of ${cohortYear}`].filter(Boolean).join(" · ")}`,
       ),
       async save({ db, school, mail }) {
         const given = rowsOf(
