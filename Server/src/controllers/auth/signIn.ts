@@ -11,7 +11,7 @@ import type { Db } from "../../config/database";
 import type { Services } from "../../config/services";
 import type { Caller } from "../../middleware/authenticate";
 import { inTransaction, stamp } from "../../middleware/transaction";
-import { accounts, emailChanges, signIns } from "../../models";
+import { accounts, emailChanges, signIns, users } from "../../models";
 import { found, Problem, refused } from "../../utils/problem";
 import {
   fingerprint,
@@ -95,15 +95,29 @@ export async function login(
     !account
   )
     throw badCredentials();
-  return startSignIn(services, services.db, account.id, {
-    proof: "password",
-    ownDevice: body.ownDevice,
+  return inTransaction(services, async (db) => {
+    // The password may have changed during the check. A later change waits for this lock, and then ends this sign-in.
+    const unchanged = await db.rows(
+      sql`select 1 from accounts where id = ${account.id} and password_hash = ${account.passwordHash} for share`,
+    );
+    if (unchanged.length === 0) throw badCredentials();
+    return startSignIn(services, db, account.id, {
+      proof: "password",
+      ownDevice: body.ownDevice,
+    });
   });
 }
 
-/** Has every process look again at this user's open sockets. */
-function announceSignOut({ live }: Services, { school, actor }: Caller): void {
-  if (school && actor) live.publish(school.id, [`access:${actor.id}`]);
+/** Has every process look again at this account's open sockets. */
+async function announceSignOut(
+  { db, live }: Services,
+  { accountId }: Caller,
+): Promise<void> {
+  for (const { id, schoolId } of await db
+    .select({ id: users.id, schoolId: users.schoolId })
+    .from(users)
+    .where(eq(users.accountId, accountId)))
+    live.publish(schoolId, [`access:${id}`]);
 }
 
 export async function logout(
@@ -113,7 +127,7 @@ export async function logout(
   await services.db
     .delete(signIns)
     .where(eq(signIns.tokenHash, caller.tokenHash));
-  announceSignOut(services, caller);
+  await announceSignOut(services, caller);
 }
 
 /** A token alone is not enough to take an account over: it takes the password, or a magic link of the last minutes. */
@@ -163,7 +177,14 @@ export async function setPassword(
       .update(accounts)
       .set({ passwordHash })
       .where(eq(accounts.id, account.id));
-    await db.update(signIns).set({ mayResetUntil: null }).where(thisSignIn);
+    const kept = await db
+      .update(signIns)
+      .set({ mayResetUntil: null })
+      .where(thisSignIn)
+      .returning({ accountId: signIns.accountId });
+    // A rival change came first, and ended this sign-in.
+    if (kept.length === 0)
+      throw new Problem(401, "signed_out", "Please sign in again.");
     await db
       .delete(signIns)
       .where(
@@ -175,5 +196,5 @@ export async function setPassword(
     await db.delete(emailChanges).where(eq(emailChanges.accountId, account.id));
     await forgetAttempts({ db }, account.email);
   });
-  announceSignOut(services, caller);
+  await announceSignOut(services, caller);
 }
