@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { LIVE_SIGNED_OUT } from "@chairtime/contract";
-import { addSchool, expect, ref, test as base } from "../support/harness";
+import {
+  addSchool,
+  expect,
+  ref,
+  REFLECTION,
+  test as base,
+} from "../support/harness";
 import { connect, listenAs } from "../support/live";
 
 const test = base.extend({
@@ -115,6 +121,32 @@ test("an addendum reaches everyone who sees its case", async ({
   expect(
     await heardOf([admin], () => ana.addAddendum({ id, text: "Shade A2" })),
   ).toEqual([aboutCase(ana.case)]);
+});
+
+test("preceptors hear of a portfolio entry once it is submitted, and when a colleague reviews it", async ({
+  admin,
+  preceptor,
+  otherPreceptor,
+  ana,
+  ben,
+  heardOf,
+}) => {
+  const people = [preceptor, admin, ben];
+  const toPreceptor = [[{ sessions: [], cases: [], mine: true }], [], []];
+  let entry;
+  expect(
+    await heardOf(people, async () => {
+      entry = await ana.createPortfolioEntry(REFLECTION);
+    }),
+  ).toEqual([[], [], []]);
+  expect(await heardOf(people, () => ana.submitPortfolioEntry(entry))).toEqual(
+    toPreceptor,
+  );
+  expect(
+    await heardOf(people, () =>
+      otherPreceptor.reviewPortfolioEntry({ id: entry.id, feedback: "Honest" }),
+    ),
+  ).toEqual(toPreceptor);
 });
 
 test("a refused write says nothing", async ({ admin, ana, heardOf }) => {

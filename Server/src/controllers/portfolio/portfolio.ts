@@ -97,6 +97,11 @@ export async function deletePortfolioEntry(
   return draft.attachments.map((photo) => photo.id);
 }
 
+/** Any preceptor may review a submitted entry, so each one's lists change with it. */
+async function tellPreceptors({ db }: Write): Promise<void> {
+  await db.ahead(sql`select note_topic('role:preceptor')`);
+}
+
 export async function submitPortfolioEntry(
   write: Write,
   { id }: Input<"submitPortfolioEntry">,
@@ -106,6 +111,7 @@ export async function submitPortfolioEntry(
     .update(portfolioEntries)
     .set({ status: "submitted", updatedAt: write.now })
     .where(eq(portfolioEntries.id, id));
+  await tellPreceptors(write);
   return id;
 }
 
@@ -134,6 +140,7 @@ export async function reviewPortfolioEntry(
       updatedAt: write.now,
     })
     .where(eq(portfolioEntries.id, id));
+  await tellPreceptors(write);
   notify(write, [studentId], { kind: "portfolio_reviewed", subjectId: id });
   return id;
 }

@@ -52,6 +52,7 @@ export async function addressees(
     const drafts = drafters.includes(id) || undefined;
     const mine =
       users.has(id) ||
+      topics.includes(`role:${role}`) ||
       message.cases.length > 0 ||
       (role === "preceptor" && own.length > 0);
     return mine
