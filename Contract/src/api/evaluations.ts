@@ -44,7 +44,7 @@ const formFields = z.object({
   criteria: z
     .array(criterion.partial({ key: true }))
     .min(1, "Add at least one criterion.")
-    .max(LIMITS.criteria)
+    .max(LIMITS.criteria, { abort: true })
     .refine(
       (criteria) =>
         criteria.every(
@@ -53,7 +53,18 @@ const formFields = z.object({
             criteria.findIndex((other) => other.key === each.key) === index,
         ),
       "Two criteria have the same key.",
-    ),
+    )
+    .superRefine((criteria, context) => {
+      const labels = criteria.map(({ label }) => label.toLowerCase());
+      labels.forEach((label, index) => {
+        if (label && labels.indexOf(label) < index)
+          context.addIssue({
+            code: "custom",
+            path: [index, "label"],
+            message: "Another criterion has this label.",
+          });
+      });
+    }),
   active: z.boolean(),
 });
 export const evaluationForm = z.object({
@@ -68,6 +79,11 @@ export type EvaluationForm = z.infer<typeof evaluationForm>;
 
 const scores = z
   .record(key, z.int("Enter a score."))
+  .refine(
+    (given) => Object.keys(given).length <= LIMITS.criteria,
+    `A form has at most ${LIMITS.criteria} criteria.`,
+  )
+  .meta({ maxProperties: LIMITS.criteria })
   .describe(
     "1 to 5, or 1 for pass and 0 for fail. An unscored criterion is absent.",
   );

@@ -652,6 +652,7 @@ CREATE INDEX "entries_by_time" ON "procedure_entries" USING btree ("school_id","
 CREATE INDEX "entries_to_review" ON "procedure_entries" USING btree ("school_id","performed_at") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "entries_to_review_by_case" ON "procedure_entries" USING btree ("case_id","plan_step_id") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "progress_notes_by_case" ON "progress_notes" USING btree ("case_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "evaluation_forms_title" ON "evaluation_forms" USING btree ("school_id",lower("title"));--> statement-breakpoint
 CREATE INDEX "evaluations_by_student" ON "evaluations" USING btree ("student_id","created_at");--> statement-breakpoint
 CREATE INDEX "evaluations_by_evaluator" ON "evaluations" USING btree ("evaluator_id","created_at");--> statement-breakpoint
 CREATE INDEX "evaluations_by_time" ON "evaluations" USING btree ("school_id","created_at");--> statement-breakpoint

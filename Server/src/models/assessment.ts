@@ -12,6 +12,7 @@ import {
   pgTable,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
 import { cases } from "./cases";
@@ -37,7 +38,13 @@ export const evaluationForms = pgTable(
     active: boolean().notNull().default(true),
     version: version(),
   },
-  (t) => [unique("evaluation_forms_in_school").on(t.id, t.schoolId)],
+  (t) => [
+    unique("evaluation_forms_in_school").on(t.id, t.schoolId),
+    uniqueIndex("evaluation_forms_title").on(
+      t.schoolId,
+      sql`lower(${t.title})`,
+    ),
+  ],
 );
 
 /** It keeps its own copy of the form's title and criteria, which later edits to the form leave alone. */

@@ -202,3 +202,26 @@ test("a preceptor's Home lists drafts, and for 14 days the students not yet eval
   clock.set("2027-03-25 08:00");
   expect(await due()).toEqual([[], []]);
 });
+
+test("two forms cannot share a title, nor two criteria a label", async ({
+  admin,
+  form,
+}) => {
+  const title = form.title.toUpperCase();
+  await expect(admin.createForm({ ...FORM, title })).toBeRefused(
+    "duplicate",
+    "title",
+  );
+  const other = await admin.createForm({ ...FORM, title: "Weekly" });
+  await expect(admin.editForm({ ...ref(other), title })).toBeRefused(
+    "duplicate",
+    "title",
+  );
+  const [first, second] = FORM.criteria;
+  await expect(
+    admin.editForm({
+      ...ref(other),
+      criteria: [first, { ...second, label: " technique " }],
+    }),
+  ).toBeRefused("invalid", "criteria.1.label");
+});

@@ -375,7 +375,7 @@ export async function addBusySchool(server) {
     addAddendum: { ...id(approved), text: "Correction" },
     getProgress: id(owner),
     getForm: id(form),
-    createForm: { ...FORM, active: true },
+    createForm: { ...FORM, title: "Weekly evaluation", active: true },
     editForm: { ...ref(form), ...FORM, active: false },
     listEvaluations: { studentId: owner.id },
     getEvaluation: id(evaluation),
