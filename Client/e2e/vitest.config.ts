@@ -5,7 +5,7 @@ const shared = {
   setupFiles: "support/matchers.ts",
   // A worker keeps its browser from file to file.
   isolate: false,
-  testTimeout: 180_000,
+  testTimeout: process.env.JOURNEY_SERVER ? 420_000 : 180_000,
   hookTimeout: 180_000,
   expect: { poll: { timeout: 20_000 } },
 };

@@ -22,6 +22,7 @@ export function apiAt(url: string, token?: string): Api {
         method,
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
+          ...(method !== "GET" && { "Idempotency-Key": crypto.randomUUID() }),
           ...(sends && { "Content-Type": "application/json" }),
         },
         body: sends ? JSON.stringify(body) : undefined,

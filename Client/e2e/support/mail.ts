@@ -7,6 +7,9 @@ export interface Letter {
   code: string;
 }
 
+/** In the cluster drill, a mail that a killed process was holding comes minutes late. */
+const PATIENCE_MS = process.env.JOURNEY_SERVER ? 240_000 : 30_000;
+
 const messages = new Map<string, string>();
 
 /** The headers and the plain part. That is quoted-printable only at times, and a token may itself start with "3D". */
@@ -45,6 +48,6 @@ export function letterIn(
         code: /in the app: (\d+)/.exec(text)?.[1] ?? "",
       };
     },
-    { timeout: 30_000, interval: 50 },
+    { timeout: PATIENCE_MS, interval: 50 },
   );
 }
