@@ -364,6 +364,11 @@ CREATE TABLE "attachments" (
 	CONSTRAINT "attachments_one_owner" CHECK (num_nonnulls("attachments"."case_id", "attachments"."portfolio_entry_id", "attachments"."procedure_draft_id") = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "loose_photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT write_time() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "earned_credits" (
 	"school_id" uuid NOT NULL,
 	"student_id" uuid NOT NULL,

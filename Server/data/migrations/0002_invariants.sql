@@ -146,3 +146,12 @@ BEGIN
 END $$;
 --> statement-breakpoint
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_events FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+-- However a photo's record goes, its files are then swept.
+CREATE FUNCTION loosen_photo() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO loose_photos (id) VALUES (OLD.id) ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER loosen_photo AFTER DELETE ON attachments FOR EACH ROW EXECUTE FUNCTION loosen_photo();

@@ -52,3 +52,9 @@ export const attachments = pgTable(
     index("attachments_by_case").on(t.caseId),
   ],
 );
+
+/** Photos whose files may exist without a record: uploads that have not committed, and, by a trigger, deleted ones. */
+export const loosePhotos = pgTable("loose_photos", {
+  id: uuid().primaryKey(),
+  createdAt: createdAt(),
+});

@@ -3,8 +3,8 @@ import {
   readPhoto,
   removeAttachment,
   stagePhoto,
-  sweepPhoto,
 } from "../controllers/attachments/attachments";
+import { sweepPhoto } from "../controllers/attachments/loosePhotos";
 import type { Write } from "../context";
 import { deleteProcedureDraft } from "../controllers/entries/procedureDrafts";
 import { attachmentView } from "../views/attachments";

@@ -12,7 +12,6 @@ import type { Viewer, Write } from "../../context";
 import { attachments } from "../../models";
 import { refused, refuseIf } from "../../utils/problem";
 import {
-  deletePhoto,
   getPhoto,
   type PhotoSize,
   putPhoto,
@@ -27,6 +26,7 @@ import { recordCaseEvent } from "../cases/caseEvents";
 import { recordRound } from "../entries/entryRounds";
 import { portfolioView } from "../../views/assessment";
 import { portfolioDraft } from "../portfolio/portfolio";
+import { announcePhoto, keepPhoto, sweepPhoto } from "./loosePhotos";
 
 const OWNER_VIEWS: Record<Attachment["ownerType"], View<unknown>> = {
   case: caseSummaryView,
@@ -54,25 +54,14 @@ export async function stagePhoto(
     await import("../../utils/storage/pictures")
   ).cleanPicture(file);
   const id = randomUUID();
+  await announcePhoto(services, id);
   await putPhoto(services.settings, id, { picture, thumbnail }).catch(
     async (error: unknown) => {
-      await deletePhoto(services.settings, id);
+      await sweepPhoto(services, id);
       throw error;
     },
   );
   return { ...facts, id, sizeBytes: picture.length };
-}
-
-/** Files go only once the database says that no record has them. */
-export async function sweepPhoto(
-  { db, settings }: Services,
-  id: string,
-): Promise<void> {
-  const records = await db
-    .select({ id: attachments.id })
-    .from(attachments)
-    .where(eq(attachments.id, id));
-  if (records.length === 0) await deletePhoto(settings, id);
 }
 
 /** A signature names a version, so it must not cover a photo that came or went after the preceptor looked. */
@@ -133,6 +122,7 @@ export async function addAttachment(
   photo: StagedPhoto,
 ): Promise<string> {
   const owner = await admit(write, body);
+  await keepPhoto(write, photo.id);
   await write.db.insert(attachments).values({
     ...photo,
     ...owner,

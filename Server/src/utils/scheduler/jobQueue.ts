@@ -9,6 +9,7 @@ export const SCHEDULED_QUEUES = [
   "tend-bookings",
   "forget-expired",
   "purge-deleted",
+  "sweep-photos",
   "tidy-embedded",
 ] as const;
 

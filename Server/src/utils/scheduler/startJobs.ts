@@ -1,6 +1,7 @@
 import { DAY_MS } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Services } from "../../config/services";
+import { sweepLoosePhotos } from "../../controllers/attachments/loosePhotos";
 import { tendAllBookings } from "../../controllers/bookings/tendBookings";
 import { loggable } from "../loggable";
 import { at } from "../sql/fragments";
@@ -35,6 +36,7 @@ export const SCHEDULED_JOBS = {
   "tend-bookings": { cron: "* * * * *", run: tendAllBookings },
   "forget-expired": { cron: "10 * * * *", run: forgetExpired },
   "purge-deleted": { cron: "15 * * * *", run: purgeDeleted },
+  "sweep-photos": { cron: "25 * * * *", run: sweepLoosePhotos },
   "tidy-embedded": { cron: "20 * * * *", run: tidyEmbedded },
 } satisfies Record<(typeof SCHEDULED_QUEUES)[number], unknown>;
 
