@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { request } from "node:http";
 import { LIMITS } from "@chairtime/contract";
 import { vi } from "vitest";
 import { readSettings } from "../../src/config/settings";
@@ -27,10 +29,7 @@ const test = base.extend({
 });
 
 function from(server, remoteAddress, token) {
-  return clientOn(
-    (request) => server.send({ ...request, remoteAddress }),
-    token,
-  );
+  return clientOn((built) => server.send({ ...built, remoteAddress }), token);
 }
 
 async function countOf(code, times, call) {
@@ -116,4 +115,30 @@ test("an address opens a limited number of sockets a minute", async ({
   for (let count = 0; count < PER_ADDRESS; count++)
     expect(await (await connect(origin, "unknown")).closed).toBe(4401);
   await expect(connect(origin, "unknown")).rejects.toThrow("429");
+});
+
+test("uploads that stall hold up their own account alone, and give their turns back when their senders leave", async ({
+  server,
+  ana,
+  ben,
+}) => {
+  const origin = await server.listen();
+  const { url, method, headers, body } = requestFor(
+    "addAttachment",
+    { ownerType: "case", ownerId: ana.case.id, file: Buffer.alloc(100_000) },
+    { authorization: `Bearer ${ana.token}`, expect: "100-continue" },
+  );
+  const stalled = [];
+  // More than the process reads at once, cut off at every kind of place.
+  for (let count = 0; count < 40; count++) {
+    const upload = request(origin + url, { method, headers });
+    upload.on("error", () => undefined);
+    await once(upload, "continue");
+    upload.write(body.subarray(0, [0, 30, 50_000, -40][count % 4]));
+    stalled.push(upload);
+  }
+  expect(await ben.addPhoto()).toMatchObject({ mime: "image/jpeg" });
+  for (const upload of stalled) upload.destroy();
+  const photos = await Promise.all([1, 2, 3, 4, 5].map(() => ana.addPhoto()));
+  expect(photos).toHaveLength(5);
 });
