@@ -136,7 +136,7 @@ CREATE TABLE "plan_steps" (
 	"reason" text,
 	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "plan_steps_in_case" UNIQUE("case_id","id"),
-	CONSTRAINT "plan_steps_with_category" UNIQUE("id","category_id"),
+	CONSTRAINT "plan_steps_with_category" UNIQUE("case_id","id","category_id"),
 	CONSTRAINT "plan_steps_state" CHECK ("plan_steps"."state" in ('planned', 'proposed', 'returned', 'withdrawn')),
 	CONSTRAINT "plan_steps_code" CHECK ("plan_steps"."procedure_code" ~ '^D[0-9]{4}$')
 );
@@ -286,6 +286,7 @@ CREATE TABLE "session_preceptors" (
 	"session_id" uuid NOT NULL,
 	"preceptor_id" uuid NOT NULL,
 	"school_id" uuid NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "session_preceptors_session_id_preceptor_id_pk" PRIMARY KEY("session_id","preceptor_id")
 );
 --> statement-breakpoint
@@ -308,6 +309,7 @@ CREATE TABLE "sessions" (
 	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "sessions_in_school" UNIQUE("id","school_id"),
 	CONSTRAINT "sessions_place_and_time" UNIQUE("id","school_id","clinic_id","starts_at","ends_at"),
+	CONSTRAINT "sessions_by_start" UNIQUE("school_id","starts_at","id"),
 	CONSTRAINT "sessions_status" CHECK ("sessions"."status" in ('scheduled', 'cancelled')),
 	CONSTRAINT "sessions_length" CHECK ("sessions"."ends_at" > "sessions"."starts_at" and "sessions"."ends_at" - "sessions"."starts_at" <= interval '16 hours'),
 	CONSTRAINT "sessions_capacity" CHECK ("sessions"."capacity" >= 1)
@@ -566,7 +568,7 @@ ALTER TABLE "requirements" ADD CONSTRAINT "requirements_category_fk" FOREIGN KEY
 ALTER TABLE "terms" ADD CONSTRAINT "terms_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_clinic_fk" FOREIGN KEY ("clinic_id","school_id") REFERENCES "public"."clinics"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "session_preceptors" ADD CONSTRAINT "session_preceptors_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_preceptors" ADD CONSTRAINT "session_preceptors_session_fk" FOREIGN KEY ("school_id","starts_at","session_id") REFERENCES "public"."sessions"("school_id","starts_at","id") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "session_preceptors" ADD CONSTRAINT "session_preceptors_user_fk" FOREIGN KEY ("preceptor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_reminders" ADD CONSTRAINT "session_reminders_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -584,11 +586,10 @@ ALTER TABLE "earned_credits" ADD CONSTRAINT "earned_credits_category_fk" FOREIGN
 ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_events" ADD CONSTRAINT "entry_events_actor_fk" FOREIGN KEY ("actor_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_step_fk" FOREIGN KEY ("case_id","plan_step_id") REFERENCES "public"."plan_steps"("case_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_step_fk" FOREIGN KEY ("case_id","plan_step_id","category_id") REFERENCES "public"."plan_steps"("case_id","id","category_id") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_reviewer_fk" FOREIGN KEY ("reviewer_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "procedure_entries" ADD CONSTRAINT "entries_category_fk" FOREIGN KEY ("plan_step_id","category_id") REFERENCES "public"."plan_steps"("id","category_id") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_step_fk" FOREIGN KEY ("case_id","plan_step_id") REFERENCES "public"."plan_steps"("case_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_session_fk" FOREIGN KEY ("session_id","school_id") REFERENCES "public"."sessions"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -622,7 +623,9 @@ CREATE INDEX "waitlist_waiting" ON "waitlist_places" USING btree ("school_id","s
 CREATE INDEX "case_events_by_case" ON "case_events" USING btree ("case_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cases_code" ON "cases" USING btree ("school_id",lower("case_code"));--> statement-breakpoint
 CREATE INDEX "cases_by_student" ON "cases" USING btree ("student_id","status","id");--> statement-breakpoint
-CREATE INDEX "cases_by_preceptor" ON "cases" USING btree ("preceptor_id");--> statement-breakpoint
+CREATE INDEX "cases_by_preceptor" ON "cases" USING btree ("preceptor_id","id");--> statement-breakpoint
+CREATE INDEX "cases_search" ON "cases" USING btree ("school_id",lower("case_code"),"id","case_code");--> statement-breakpoint
+CREATE INDEX "cases_by_discipline" ON "cases" USING btree ("school_id","discipline");--> statement-breakpoint
 CREATE INDEX "cases_by_status" ON "cases" USING btree ("school_id","status");--> statement-breakpoint
 CREATE INDEX "cases_active" ON "cases" USING btree ("school_id",lower("case_code")) WHERE "cases"."status" in ('open', 'in_treatment', 'transferred');--> statement-breakpoint
 CREATE UNIQUE INDEX "imported_credits_once" ON "imported_credits" USING btree ("student_id","category_id",lower("source"));--> statement-breakpoint
@@ -634,11 +637,12 @@ CREATE INDEX "users_by_name" ON "users" USING btree ("school_id",lower("full_nam
 CREATE UNIQUE INDEX "categories_name" ON "categories" USING btree ("school_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "clinics_name" ON "clinics" USING btree ("school_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "requirements_category" ON "requirements" USING btree ("category_id",coalesce("cohort_year", 0));--> statement-breakpoint
+CREATE INDEX "requirements_by_school" ON "requirements" USING btree ("school_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "terms_name" ON "terms" USING btree ("school_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "closures_by_date" ON "closures" USING btree ("school_id","last_date");--> statement-breakpoint
-CREATE INDEX "session_preceptors_by_user" ON "session_preceptors" USING btree ("preceptor_id","session_id");--> statement-breakpoint
-CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("school_id","starts_at","id");--> statement-breakpoint
-CREATE INDEX "sessions_by_term" ON "sessions" USING btree ("term_id");--> statement-breakpoint
+CREATE INDEX "session_preceptors_by_user" ON "session_preceptors" USING btree ("preceptor_id","starts_at","session_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_term" ON "sessions" USING btree ("term_id","status");--> statement-breakpoint
+CREATE INDEX "sessions_by_closure" ON "sessions" USING btree ("closure_id") WHERE "sessions"."closure_id" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_by_series" ON "sessions" USING btree ("series_id");--> statement-breakpoint
 CREATE INDEX "audit_by_record" ON "audit_events" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "notices_by_user" ON "notices" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -656,12 +660,16 @@ CREATE INDEX "entries_by_student" ON "procedure_entries" USING btree ("student_i
 CREATE INDEX "entries_by_time" ON "procedure_entries" USING btree ("school_id","performed_at","id");--> statement-breakpoint
 CREATE INDEX "entries_to_review" ON "procedure_entries" USING btree ("school_id","performed_at") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "entries_to_review_by_case" ON "procedure_entries" USING btree ("case_id","plan_step_id") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
+CREATE INDEX "entries_to_review_by_session" ON "procedure_entries" USING btree ("session_id","case_id") WHERE "procedure_entries"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "progress_notes_by_case" ON "progress_notes" USING btree ("case_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "evaluation_forms_title" ON "evaluation_forms" USING btree ("school_id",lower("title"));--> statement-breakpoint
 CREATE INDEX "evaluations_by_student" ON "evaluations" USING btree ("student_id","created_at");--> statement-breakpoint
 CREATE INDEX "evaluations_by_evaluator" ON "evaluations" USING btree ("evaluator_id","created_at");--> statement-breakpoint
+CREATE INDEX "evaluations_drafts" ON "evaluations" USING btree ("evaluator_id") WHERE "evaluations"."status" = 'draft';--> statement-breakpoint
 CREATE INDEX "evaluations_by_time" ON "evaluations" USING btree ("school_id","created_at");--> statement-breakpoint
 CREATE INDEX "portfolio_by_student" ON "portfolio_entries" USING btree ("student_id","updated_at");--> statement-breakpoint
+CREATE INDEX "portfolio_by_time" ON "portfolio_entries" USING btree ("school_id","updated_at");--> statement-breakpoint
+CREATE INDEX "portfolio_by_evaluation" ON "portfolio_entries" USING btree ("linked_evaluation_id") WHERE "portfolio_entries"."linked_evaluation_id" is not null;--> statement-breakpoint
 CREATE INDEX "portfolio_by_status" ON "portfolio_entries" USING btree ("school_id","status");--> statement-breakpoint
 CREATE UNIQUE INDEX "deletion_requests_one_pending" ON "deletion_requests" USING btree ("user_id") WHERE "deletion_requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "procedure_drafts_by_student" ON "procedure_drafts" USING btree ("student_id","updated_at");

@@ -75,6 +75,9 @@ export const evaluations = pgTable(
     sameSchool("evaluations_session_fk", t, t.sessionId, sessions),
     index("evaluations_by_student").on(t.studentId, t.createdAt),
     index("evaluations_by_evaluator").on(t.evaluatorId, t.createdAt),
+    index("evaluations_drafts")
+      .on(t.evaluatorId)
+      .where(sql`${t.status} = 'draft'`),
     index("evaluations_by_time").on(t.schoolId, t.createdAt),
     oneOf("evaluations_status", t.status, EVALUATION_STATUSES),
     check("evaluations_not_own", sql`${t.evaluatorId} <> ${t.studentId}`),
@@ -105,6 +108,10 @@ export const portfolioEntries = pgTable(
     sameSchool("portfolio_evaluation_fk", t, t.linkedEvaluationId, evaluations),
     sameSchool("portfolio_reviewer_fk", t, t.reviewerId, users),
     index("portfolio_by_student").on(t.studentId, t.updatedAt),
+    index("portfolio_by_time").on(t.schoolId, t.updatedAt),
+    index("portfolio_by_evaluation")
+      .on(t.linkedEvaluationId)
+      .where(sql`${t.linkedEvaluationId} is not null`),
     index("portfolio_by_status").on(t.schoolId, t.status),
     oneOf("portfolio_status", t.status, PORTFOLIO_STATUSES),
   ],

@@ -43,7 +43,15 @@ export const cases = pgTable(
     sameSchool("cases_student_fk", t, t.studentId, users),
     sameSchool("cases_preceptor_fk", t, t.preceptorId, users),
     index("cases_by_student").on(t.studentId, t.status, t.id),
-    index("cases_by_preceptor").on(t.preceptorId),
+    index("cases_by_preceptor").on(t.preceptorId, t.id),
+    // A search reads this index alone.
+    index("cases_search").on(
+      t.schoolId,
+      sql`lower(${t.caseCode})`,
+      t.id,
+      t.caseCode,
+    ),
+    index("cases_by_discipline").on(t.schoolId, t.discipline),
     index("cases_by_status").on(t.schoolId, t.status),
     index("cases_active")
       .on(t.schoolId, sql`lower(${t.caseCode})`)
@@ -71,7 +79,7 @@ export const planSteps = pgTable(
   },
   (t) => [
     unique("plan_steps_in_case").on(t.caseId, t.id),
-    unique("plan_steps_with_category").on(t.id, t.categoryId),
+    unique("plan_steps_with_category").on(t.caseId, t.id, t.categoryId),
     index("plan_steps_under_discussion")
       .on(t.schoolId, t.state, t.caseId)
       .where(sql`${t.state} in ('proposed', 'returned')`),

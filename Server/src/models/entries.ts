@@ -67,20 +67,15 @@ export const procedureEntries = pgTable(
     sameSchool("entries_case_fk", t, t.caseId, cases),
     foreignKey({
       name: "entries_step_fk",
-      columns: [t.caseId, t.planStepId],
-      foreignColumns: [planSteps.caseId, planSteps.id],
-    }),
+      columns: [t.caseId, t.planStepId, t.categoryId],
+      foreignColumns: [planSteps.caseId, planSteps.id, planSteps.categoryId],
+    }).onUpdate("cascade"),
     sameSchool("entries_student_fk", t, t.studentId, users),
     sameSchool("entries_reviewer_fk", t, t.reviewerId, users),
     sameSchool("entries_session_fk", t, t.sessionId, sessions),
     uniqueIndex("entries_one_per_step")
       .on(t.planStepId)
       .where(sql`${t.status} <> 'returned'`),
-    foreignKey({
-      name: "entries_category_fk",
-      columns: [t.planStepId, t.categoryId],
-      foreignColumns: [planSteps.id, planSteps.categoryId],
-    }).onUpdate("cascade"),
     index("entries_by_case").on(t.caseId),
     index("entries_by_session").on(t.sessionId),
     index("entries_competencies")
@@ -93,6 +88,9 @@ export const procedureEntries = pgTable(
       .where(sql`${t.status} = 'submitted'`),
     index("entries_to_review_by_case")
       .on(t.caseId, t.planStepId)
+      .where(sql`${t.status} = 'submitted'`),
+    index("entries_to_review_by_session")
+      .on(t.sessionId, t.caseId)
       .where(sql`${t.status} = 'submitted'`),
     oneOf("entries_status", t.status, ENTRY_STATUSES),
     check("entries_not_own_reviewer", sql`${t.reviewerId} <> ${t.studentId}`),

@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 import {
   check,
   date,
+  foreignKey,
   index,
   integer,
   pgTable,
@@ -63,8 +64,11 @@ export const sessions = pgTable(
     sameSchool("sessions_clinic_fk", t, t.clinicId, clinics),
     sameSchool("sessions_term_fk", t, t.termId, terms),
     sameSchool("sessions_closure_fk", t, t.closureId, closures),
-    index("sessions_by_start").on(t.schoolId, t.startsAt, t.id),
-    index("sessions_by_term").on(t.termId),
+    unique("sessions_by_start").on(t.schoolId, t.startsAt, t.id),
+    index("sessions_by_term").on(t.termId, t.status),
+    index("sessions_by_closure")
+      .on(t.closureId)
+      .where(sql`${t.closureId} is not null`),
     index("sessions_by_series").on(t.seriesId),
     oneOf("sessions_status", t.status, SESSION_STATUSES),
     check(
@@ -81,12 +85,22 @@ export const sessionPreceptors = pgTable(
     sessionId: uuid().notNull(),
     preceptorId: uuid().notNull(),
     schoolId: uuid().notNull(),
+    /** Its session's, kept so by a cascading key, so that a preceptor's present cover is found without their past. */
+    startsAt: instant().notNull(),
   },
   (t) => [
     primaryKey({ columns: [t.sessionId, t.preceptorId] }),
-    sameSchool("session_preceptors_session_fk", t, t.sessionId, sessions),
+    foreignKey({
+      name: "session_preceptors_session_fk",
+      columns: [t.schoolId, t.startsAt, t.sessionId],
+      foreignColumns: [sessions.schoolId, sessions.startsAt, sessions.id],
+    }).onUpdate("cascade"),
     sameSchool("session_preceptors_user_fk", t, t.preceptorId, users),
-    index("session_preceptors_by_user").on(t.preceptorId, t.sessionId),
+    index("session_preceptors_by_user").on(
+      t.preceptorId,
+      t.startsAt,
+      t.sessionId,
+    ),
   ],
 );
 

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 import { everyRole, isViewer, policy, through, wholeSchool } from "./policy";
-import { covers, supervises } from "./supervision";
+import { amongSupervised, covers, supervises } from "./supervision";
 
 export const termPolicy = everyRole("terms");
 export const clinicPolicy = everyRole("clinics");
@@ -19,7 +19,7 @@ export const userPolicy = policy("users", {
 
 export const casePolicy = policy("cases", {
   student: isViewer("cases.student_id"),
-  preceptor: (viewer) => supervises(viewer, "cases.id"),
+  preceptor: (viewer) => amongSupervised(viewer, "cases.id"),
   admin: wholeSchool,
 });
 

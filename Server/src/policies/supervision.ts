@@ -1,18 +1,19 @@
 import { COVER_DAYS, DAY_MS } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../context";
-import { endsAfter, live } from "../utils/sql/fragments";
+import { amongFew, endsAfter, live, mayEndAfter } from "../utils/sql/fragments";
 
 /**
  * Pairs of a case and a preceptor who supervises it: its own preceptor, those who cover
  * a recent or coming visit, and those who covered a visit whose entry awaits review.
  */
 export function supervision(now: Date): SQL {
+  const since = new Date(now.getTime() - COVER_DAYS * DAY_MS);
   return sql`(
     select own.id as case_id, own.preceptor_id from cases own
     union all
     select visit.case_id, cover.preceptor_id from bookings visit join session_preceptors cover using (session_id)
-    where ${live("visit")} and ${endsAfter("visit", new Date(now.getTime() - COVER_DAYS * DAY_MS))}
+    where ${live("visit")} and ${endsAfter("visit", since)} and ${mayEndAfter("cover", since)}
     union all
     select waiting.case_id, cover.preceptor_id from procedure_entries waiting join session_preceptors cover using (session_id)
     where waiting.status = 'submitted'
@@ -21,6 +22,14 @@ export function supervision(now: Date): SQL {
 
 export function supervises({ actor, now }: Viewer, caseId: string): SQL {
   return sql`exists (select from ${supervision(now)} where supervision.case_id = ${sql.raw(caseId)} and supervision.preceptor_id = ${actor.id})`;
+}
+
+/** The same, to pick a list's rows by. It lists the preceptor's cases once, which as a join the planner may do again for each row. */
+export function amongSupervised({ actor, now }: Viewer, caseId: string): SQL {
+  return amongFew(
+    caseId,
+    sql`select case_id from ${supervision(now)} where preceptor_id = ${actor.id}`,
+  );
 }
 
 /** `offset 0` makes the planner ask case by case, and not list every supervised case in the database. */

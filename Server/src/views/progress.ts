@@ -9,15 +9,17 @@ export type ProgressCounts = Omit<ProgressItem, "percent">;
 export const ACTIVE_CASE =
   "cases.status in ('open', 'in_treatment', 'transferred')";
 
+/** The steps of active cases that nobody has done or logged. Further conditions may follow. */
+export const PLANNED_STEPS =
+  sql.raw(`from cases join plan_steps on plan_steps.case_id = cases.id
+  where ${ACTIVE_CASE} and ${OPEN_STEP}
+    and not exists (select from procedure_entries logged where logged.case_id = cases.id and logged.plan_step_id = plan_steps.id and logged.status = 'submitted')`);
+
 // Each of these gives counts by category for the row named `users`.
 export const APPROVED_BY_CATEGORY = sql`select category_id, count from earned_credits where school_id = users.school_id and student_id = users.id and count > 0`;
 export const IMPORTED_BY_CATEGORY = sql`select category_id, sum(count)::int as count from imported_credits where student_id = users.id group by 1`;
 export const TO_REVIEW_BY_CATEGORY = sql`select category_id, count(*)::int from procedure_entries where student_id = users.id and status = 'submitted' group by 1`;
-export const PLANNED_BY_CATEGORY = sql.raw(`
-  select plan_steps.category_id, count(*)::int from cases join plan_steps on plan_steps.case_id = cases.id
-  where cases.student_id = users.id and ${ACTIVE_CASE} and ${OPEN_STEP}
-    and not exists (select from procedure_entries logged where logged.case_id = cases.id and logged.plan_step_id = plan_steps.id and logged.status = 'submitted')
-  group by 1`);
+const PLANNED_BY_CATEGORY = sql`select plan_steps.category_id, count(*)::int ${PLANNED_STEPS} and cases.student_id = users.id group by 1`;
 /** A class's override wins over the school's general requirement. */
 export const REQUIRED_BY_CATEGORY = sql`
   select distinct on (category_id) category_id, required_count as count from requirements

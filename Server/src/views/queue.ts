@@ -10,9 +10,9 @@ import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../context";
 import { casePolicy } from "../policies/records";
 import {
+  amongSupervised,
   covers,
   hasActiveSupervisor,
-  supervises,
 } from "../policies/supervision";
 import {
   allOf,
@@ -113,7 +113,7 @@ function entriesWaiting(viewer: Viewer): SQL {
     case "preceptor":
       return allOf(
         submitted,
-        supervises(viewer, "procedure_entries.case_id"),
+        amongSupervised(viewer, "procedure_entries.case_id"),
         sql`procedure_entries.student_id <> ${viewer.actor.id}`,
       );
     case "admin":

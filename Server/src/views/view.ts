@@ -4,7 +4,7 @@ import { z } from "zod";
 import type { Viewer } from "../context";
 import { inSchool, type Policy } from "../policies/policy";
 import { found, refused } from "../utils/problem";
-import { allOf, at, type Fragment } from "../utils/sql/fragments";
+import { allOf, amongFew, at, type Fragment } from "../utils/sql/fragments";
 import { jsonArray, JsonText } from "../utils/sql/json";
 
 /** How a table's row looks to a viewer, and who may see it. */
@@ -162,11 +162,11 @@ export async function readPage<Value>(
     position &&
     sql`(${keys}) ${sql.raw(order.descending ? "<" : ">")} (${position[0]}::text::${sql.raw(order.type)}, ${position[1]}::uuid)`;
 
-  // The inner query picks the page, so that JSON is built for those rows alone.
+  // Picking by id alone often needs only an index, and JSON is then built for just those rows.
+  const page = sql`select ${sql.raw(table)}.id ${visibleRows(viewer, view, allOf(where, after))} order by ${sorting} limit ${limit + 1}`;
   const rows = await viewer.db.rows<{ json: string; position: string }>(sql`
     select ${view.json(viewer)}::text as json, json_build_array(${keys})::text as position
-    from (select ${sql.raw(table)}.* ${visibleRows(viewer, view, allOf(where, after))} order by ${sorting} limit ${limit + 1}) ${sql.raw(table)}
-    order by ${sorting}`);
+    from ${sql.raw(table)} where ${amongFew(`${table}.id`, page)} order by ${sorting}`);
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
   const nextCursor = last

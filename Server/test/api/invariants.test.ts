@@ -115,7 +115,6 @@ test("no reference crosses schools", async ({ server, ana, session }) => {
     where contype = 'f' and here.attnum <> all(conkey) order by 1`);
   // A step is tied to its case, which is tied to the school.
   expect(loose).toEqual([
-    { conname: "entries_category_fk" },
     { conname: "entries_step_fk" },
     { conname: "progress_notes_step_fk" },
   ]);

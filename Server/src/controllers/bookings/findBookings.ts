@@ -28,7 +28,10 @@ export function listBookings(
   const filters = allOf(
     query.sessionId && sql`bookings.session_id = ${query.sessionId}`,
     query.caseId && sql`bookings.case_id = ${query.caseId}`,
-    query.status && sql`bookings.status = ${query.status}`,
+    // Spelled out, since one plan for every status could not use the index of undecided requests.
+    query.status === "requested"
+      ? "bookings.status = 'requested'"
+      : query.status && sql`bookings.status = ${query.status}`,
     query.duty && "bookings.case_id is null",
     startsOnDays("bookings", query, viewer.school.timezone),
   );

@@ -6,8 +6,6 @@ import {
   IDLE_DAYS,
   type Input,
   type Page,
-  schoolClock,
-  schoolDay,
 } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
@@ -18,13 +16,17 @@ import {
   at,
   contains,
   endsAfter,
+  type Fragment,
+  fragment,
   live,
 } from "../../utils/sql/fragments";
-import type { JsonText } from "../../utils/sql/json";
+import { jsonObject, type JsonText } from "../../utils/sql/json";
 import {
   caseSummaryView,
   READY_TO_CONFIRM,
+  STEP_COUNTS,
   STILL_TO_COME,
+  summaryShape,
 } from "../../views/cases";
 import { ACTIVE_CASE } from "../../views/progress";
 import { PROPOSED_STEP } from "../../views/steps";
@@ -96,8 +98,16 @@ export function listCases(
 export async function listDisciplines(
   viewer: Viewer,
 ): Promise<{ items: string[] }> {
+  const firstWhere = (condition?: string): SQL =>
+    sql`(select min(discipline) ${visibleRows(viewer, caseSummaryView, condition)})`;
+  // An administrator sees every case, so it pays to hop through the index from one spelling to the next.
+  const spellings =
+    viewer.actor.role === "admin"
+      ? sql`select ${firstWhere()} union all select ${firstWhere("discipline > name")} from spelled where name is not null`
+      : sql`select distinct discipline ${visibleRows(viewer, caseSummaryView)}`;
   const rows = await viewer.db.rows<{ name: string }>(sql`
-    select min(discipline) as name from (select distinct discipline ${visibleRows(viewer, caseSummaryView)}) spelled group by lower(discipline) order by lower(discipline)`);
+    with recursive spelled (name) as (${spellings})
+    select min(name) as name from spelled where name is not null group by lower(name) order by lower(name)`);
   return { items: rows.map(({ name }) => name) };
 }
 
@@ -106,17 +116,38 @@ export async function exportCases(
   { query }: Input<"exportCases">,
 ): Promise<string> {
   const zone = viewer.school.timezone;
-  const rows = await viewer.db.rows<{ summary: CaseSummary }>(sql`
-    select ${caseSummaryView.json(viewer)} as summary ${visibleRows(viewer, caseSummaryView, matching(viewer, query))} order by lower(cases.case_code)`);
+  const {
+    caseCode,
+    discipline,
+    studentName,
+    preceptorName,
+    doneCount,
+    stepCount,
+    toReviewCount,
+    nextVisit,
+    createdAt,
+  } = summaryShape(viewer);
+  const local = (moment: Fragment, pattern: string): SQL =>
+    sql`to_char(${fragment(moment)} at time zone ${zone}, ${pattern})`;
+  const line = jsonObject(
+    {
+      caseCode,
+      discipline,
+      studentName,
+      preceptorName,
+      doneCount,
+      stepCount,
+      toReviewCount,
+      status: "replace(cases.status, '_', ' ')",
+      nextVisit: local(nextVisit, "YYYY-MM-DD HH24:MI"),
+      createdAt: local(createdAt, "YYYY-MM-DD"),
+    },
+    STEP_COUNTS,
+  );
+  const rows = await viewer.db.rows<{ line: Record<string, unknown> }>(sql`
+    select ${line} as line ${visibleRows(viewer, caseSummaryView, matching(viewer, query))} order by lower(cases.case_code)`);
   return toCsv(
-    rows.map(({ summary: { nextVisit, createdAt, status, ...summary } }) => ({
-      ...summary,
-      status: status.replace("_", " "),
-      nextVisit:
-        nextVisit &&
-        `${schoolDay(nextVisit, zone)} ${schoolClock(nextVisit, zone)}`,
-      createdAt: schoolDay(createdAt, zone),
-    })),
+    rows.map((row) => row.line),
     {
       caseCode: "Case code",
       status: "State",

@@ -6,7 +6,7 @@ import {
   ACTIVE_CASE,
   APPROVED_BY_CATEGORY,
   IMPORTED_BY_CATEGORY,
-  PLANNED_BY_CATEGORY,
+  PLANNED_STEPS,
   REQUIRED_BY_CATEGORY,
   TO_REVIEW_BY_CATEGORY,
 } from "../../views/progress";
@@ -25,6 +25,40 @@ type Candidate = Omit<Suggestion, "needs"> & {
   covered: Counts;
 };
 
+/** Every active student, with what they have done or have in hand in these categories. */
+async function candidatesFor(
+  viewer: Viewer,
+  categoryIds: string[],
+): Promise<Candidate[]> {
+  const wanted = uuids(categoryIds);
+  const logged = sumOf(
+    APPROVED_BY_CATEGORY,
+    IMPORTED_BY_CATEGORY,
+    TO_REVIEW_BY_CATEGORY,
+  );
+  const students = await viewer.db.rows<Candidate>(sql`
+    select id, full_name as "fullName", cohort_year as "cohortYear",
+      (select count(*) from cases where student_id = users.id and ${sql.raw(ACTIVE_CASE)}) as "caseLoad",
+      ${byCategory(sql`select * from (${REQUIRED_BY_CATEGORY}) every where category_id = any(${wanted})`)} as required,
+      ${byCategory(sql`select * from (${logged}) every where category_id = any(${wanted})`)} as covered
+    ${activeStudents(viewer)} order by full_name`);
+
+  // One pass over the school's plans is several times less work than a pass for each student.
+  const planned = await viewer.db.rows<{
+    studentId: string;
+    categoryId: string;
+    count: number;
+  }>(sql`
+    select cases.student_id as "studentId", plan_steps.category_id as "categoryId", count(*)
+    ${PLANNED_STEPS} and cases.school_id = ${viewer.school.id} and plan_steps.category_id = any(${wanted}) group by 1, 2`);
+  const coveredBy = new Map(students.map(({ id, covered }) => [id, covered]));
+  for (const { studentId, categoryId, count } of planned) {
+    const covered = coveredBy.get(studentId);
+    if (covered) covered[categoryId] = (covered[categoryId] ?? 0) + count;
+  }
+  return students;
+}
+
 export async function suggestStudents(
   viewer: Viewer,
   { body: { plans, exceptId } }: Input<"suggestStudents">,
@@ -37,19 +71,12 @@ export async function suggestStudents(
       ),
     ),
   );
-  const planned = uuids([...new Set(stepsOfPlans.flat())].map(({ id }) => id));
-  const covered = sumOf(
-    APPROVED_BY_CATEGORY,
-    IMPORTED_BY_CATEGORY,
-    TO_REVIEW_BY_CATEGORY,
-    PLANNED_BY_CATEGORY,
-  );
-  const students = await viewer.db.rows<Candidate>(sql`
-    select id, full_name as "fullName", cohort_year as "cohortYear", (select count(*) from cases where student_id = users.id and ${sql.raw(ACTIVE_CASE)}) as "caseLoad",
-      ${byCategory(REQUIRED_BY_CATEGORY)} as required,
-      ${byCategory(sql`select * from (${covered}) every where category_id = any(${planned})`)} as covered
-    ${activeStudents(viewer)} order by full_name`);
-  const candidates = students.filter(({ id }) => id !== exceptId);
+  const candidates = (
+    await candidatesFor(
+      viewer,
+      [...new Set(stepsOfPlans.flat())].map(({ id }) => id),
+    )
+  ).filter(({ id }) => id !== exceptId);
 
   const items = stepsOfPlans.map((steps) => {
     const ranked = candidates

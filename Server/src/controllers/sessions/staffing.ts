@@ -33,7 +33,8 @@ export async function staffSessions(
         and not exists (select from wanted where wanted.id = session_id and wanted."preceptorId" = preceptor_id)
       returning session_id, preceptor_id, false as gained),
     gained as (
-      insert into session_preceptors (session_id, preceptor_id, school_id) select wanted.*, ${work.school.id} from wanted
+      insert into session_preceptors (session_id, preceptor_id, school_id, starts_at)
+      select wanted.*, school_id, starts_at from wanted join sessions using (id)
       on conflict do nothing returning session_id, preceptor_id, true as gained)
     select session_id as "sessionId", preceptor_id as "preceptorId", gained
     from (table lost union all table gained) change join sessions on sessions.id = session_id order by sessions.starts_at`);

@@ -75,9 +75,13 @@ export function startsOnDays(
   );
 }
 
+/** Follows from the longest session, and lets an index on the start do the work. */
+export function mayEndAfter(table: string, moment: Date): SQL {
+  return sql`${sql.raw(table)}.starts_at > ${at(moment)} - interval '${sql.raw(String(LIMITS.sessionHours))} hours'`;
+}
+
 export function endsAfter(table: string, moment: Date): SQL {
-  const row = sql.raw(table);
-  return sql`${row}.ends_at > ${at(moment)} and ${row}.starts_at > ${at(moment)} - interval '${sql.raw(String(LIMITS.sessionHours))} hours'`;
+  return sql`${sql.raw(table)}.ends_at > ${at(moment)} and ${mayEndAfter(table, moment)}`;
 }
 
 export function nameOf(userId: string): string {
