@@ -1,5 +1,10 @@
+import { createHash } from "node:crypto";
 import { readdir, readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
 import { Writable } from "node:stream";
+import { buffer } from "node:stream/consumers";
+import { gzipSync } from "node:zlib";
+import tar from "tar-stream";
 import { onTestFinished } from "vitest";
 import {
   applyMigrations,
@@ -257,6 +262,54 @@ test("a damaged file, a failure midway and a target in use each change nothing",
   );
   expect(await contentsOf(target.driver)).toEqual(restored);
   expect(await photoFilesIn(target)).toEqual(files);
+});
+
+test("a restore beside the source's own photos, as in a move, never takes one away", async ({
+  server,
+  ana,
+}) => {
+  const { id } = await ana.addPhoto();
+  const picture = await ana.getPicture({ id });
+  const { file } = await backUp(server.services);
+  const target = await emptyTarget();
+  target.settings.dataDir = server.services.settings.dataDir;
+  await expect(target.restore(file, withLater("select 1 / 0"))).rejects.toThrow(
+    "division by zero",
+  );
+  expect(await ana.getPicture({ id })).toEqual(picture);
+});
+
+test("format 1 stays readable, and a later format is refused", async () => {
+  const target = await emptyTarget();
+  const migration = readMigrations()[2].id;
+  async function archiveIn(format) {
+    const pack = tar.pack();
+    pack.entry(
+      { name: "backup.json" },
+      JSON.stringify({ format, release: "9.0.0", migration }),
+    );
+    pack.entry(
+      { name: "snapshot.json" },
+      '{"takenAt":"2027-01-06T12:00:00.000Z","tables":{"schools":["name","state","timezone"]},"sequences":{},"unsentMail":[]}',
+    );
+    pack.entry(
+      { name: "records/schools/1.json.gz" },
+      gzipSync('[["Old School","NY","America/New_York"]]'),
+    );
+    pack.finalize();
+    const bytes = await buffer(pack);
+    const seal = `\nchairtime sha256 ${createHash("sha256").update(bytes).digest("hex")}\n`;
+    const file = join(target.settings.dataDir, `${format}.tar`);
+    await writeFile(file, [bytes, seal.padStart(512)]);
+    return file;
+  }
+  await expect(target.restore(await archiveIn(99))).rejects.toThrow(
+    "a newer Chairtime (9.0.0)",
+  );
+  await target.restore(await archiveIn(1));
+  expect(await target.driver.query("select name from schools", [])).toEqual([
+    { name: "Old School" },
+  ]);
 });
 
 test("a table or column added by hand is named, and does not stop a restore", async ({

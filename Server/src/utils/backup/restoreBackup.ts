@@ -1,7 +1,7 @@
 import { basename, extname } from "node:path";
 import { pino } from "pino";
 import { dbOn, oneAtATime } from "../../config/database";
-import type { Connection, Driver } from "../../config/driver";
+import type { Driver } from "../../config/driver";
 import {
   applyMigrations,
   lockSchema,
@@ -10,7 +10,6 @@ import {
   readMigrations,
 } from "../../config/migrations";
 import { VERSION } from "../../config/paths";
-import type { Services } from "../../config/services";
 import type { Settings } from "../../config/settings";
 import { queueMail } from "../email/mailJob";
 import { OperatorError } from "../operatorError";
@@ -21,6 +20,7 @@ import { allowLongWork, listPhotoIds } from "./catalog";
 import { clearTarget, requireEmpty } from "./emptyTarget";
 import { FORMAT, type Header, parseEntry, type Snapshot } from "./format";
 import { loadRecords } from "./loadRecords";
+import { readPhotoFiles } from "./photoFiles";
 import type { Counts } from "./writeBackup";
 
 export interface Backup {
@@ -57,33 +57,40 @@ export async function openBackup(
   return { migrations: { own, all }, entries };
 }
 
-/** Stores the photos, adding each id to `stored` first, and returns the snapshot that follows them. */
+/** By id, whether this restore brought the photo. One that was in the store already may be another database's. */
+type Brought = Map<string, boolean>;
+
+/** Stores the photos, noting each first, and returns the snapshot that follows them. */
 async function storePhotos(
   settings: Settings,
   entries: Backup["entries"],
-  stored: Set<string>,
+  brought: Brought,
 ): Promise<Snapshot> {
   for (;;) {
     const entry = await nextOf(entries);
     if (!entry.name.startsWith("photos/")) return parseEntry(entry);
     const id = basename(entry.name, extname(entry.name));
-    stored.add(id);
-    await putPhoto(settings, id, {
+    const files = {
       picture: entry.bytes,
       thumbnail: (await nextOf(entries)).bytes,
-    });
+    };
+    const there = await readPhotoFiles(settings, id);
+    brought.set(id, !there);
+    const same =
+      there &&
+      Buffer.compare(there.picture, files.picture) === 0 &&
+      Buffer.compare(there.thumbnail, files.thumbnail) === 0;
+    if (!same) await putPhoto(settings, id, files);
   }
 }
 
-/** Removes those that were deleted while the backup ran. */
-async function dropPhotosWithoutRecord(
+async function takeBackPhotos(
   settings: Settings,
-  connection: Connection,
-  stored: Set<string>,
+  brought: Brought,
+  keeping = new Set<string>(),
 ): Promise<void> {
-  const recorded = new Set(await listPhotoIds(connection));
-  for (const id of stored)
-    if (!recorded.has(id) && stored.delete(id)) await deletePhoto(settings, id);
+  for (const [id, ours] of brought)
+    if (ours && !keeping.has(id)) await deletePhoto(settings, id);
 }
 
 /** One transaction builds the backup's own schema, fills it, and migrates it to this release's. */
@@ -102,20 +109,19 @@ export async function restoreBackup(
       await lockSchema(connection);
       await clearTarget(connection);
       await applyMigrations(connection, migrations.own);
-      const stored = new Set<string>();
+      const brought: Brought = new Map();
       try {
-        const snapshot = await storePhotos(settings, entries, stored);
+        const snapshot = await storePhotos(settings, entries, brought);
         const loaded = await loadRecords(connection, snapshot, entries);
-        await dropPhotosWithoutRecord(settings, connection, stored);
+        const ids = await listPhotoIds(connection);
+        // The rest were deleted while the backup ran.
+        await takeBackPhotos(settings, brought, new Set(ids));
         await applyMigrations(connection, migrations.all);
-        await queueMail(
-          { jobs } as Services,
-          dbOn(connection),
-          snapshot.unsentMail,
-        );
-        return { ...loaded, photos: stored.size, takenAt: snapshot.takenAt };
+        await queueMail({ jobs }, dbOn(connection), snapshot.unsentMail);
+        const photos = ids.filter((id) => brought.has(id)).length;
+        return { ...loaded, photos, takenAt: snapshot.takenAt };
       } catch (error) {
-        for (const id of stored) await deletePhoto(settings, id);
+        await takeBackPhotos(settings, brought);
         throw error;
       }
     });

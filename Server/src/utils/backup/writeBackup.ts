@@ -14,7 +14,6 @@ import type { Settings } from "../../config/settings";
 import type { MailJob } from "../email/mailJob";
 import { OperatorError } from "../operatorError";
 import { MAIL_QUEUE } from "../scheduler/jobQueue";
-import { getPhoto } from "../storage/photoStore";
 import { type AddEntry, type Entry, writeArchive } from "./archive";
 import {
   allowLongWork,
@@ -24,6 +23,7 @@ import {
   type Table,
 } from "./catalog";
 import { FORMAT, jsonEntry } from "./format";
+import { readPhotoFiles } from "./photoFiles";
 
 const ROWS_PER_ENTRY = 2000;
 /** How many entries are being read or compressed while one is written. */
@@ -32,24 +32,6 @@ const AHEAD = { concurrency: 3 };
 export interface Counts {
   records: number;
   photos: number;
-}
-
-/** Gives nothing if either of its files is gone. */
-async function photoEntries(
-  settings: Settings,
-  id: string,
-): Promise<Entry[] | undefined> {
-  try {
-    return await Promise.all(
-      (["picture", "thumbnail"] as const).map(async (size) => ({
-        name: `photos/${id}.${size}`,
-        bytes: await getPhoto(settings, id, size),
-      })),
-    );
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === "ENOENT") return undefined;
-    throw error;
-  }
 }
 
 /** Returns the ids of those that were gone. */
@@ -61,9 +43,12 @@ async function addPhotos(
   const gone: string[] = [];
   await Readable.from(ids)
     .map(async (id: string) => {
-      const entries = await photoEntries(settings, id);
-      if (!entries) gone.push(id);
-      return entries ?? [];
+      const files = await readPhotoFiles(settings, id);
+      if (!files) gone.push(id);
+      return Object.entries(files ?? {}).map(([size, bytes]) => ({
+        name: `photos/${id}.${size}`,
+        bytes,
+      }));
     }, AHEAD)
     .forEach(async (entries: Entry[]) => {
       for (const entry of entries) await add(entry);
@@ -73,7 +58,7 @@ async function addPhotos(
 
 interface Batch {
   name: string;
-  rows: unknown[];
+  rows: [json: string][];
 }
 
 async function* batchesOf(
@@ -87,11 +72,11 @@ async function* batchesOf(
       [],
     );
     for (let part = 1; ; part++) {
-      const rows = await connection.query(
+      const rows = (await connection.query(
         `fetch ${ROWS_PER_ENTRY} from backup`,
         [],
         "array",
-      );
+      )) as Batch["rows"];
       if (rows.length === 0) break;
       yield { name: `records/${name}/${part}.json.gz`, rows };
     }
@@ -143,10 +128,13 @@ async function addRecords(
   await Readable.from(batchesOf(connection, tables), { highWaterMark: 1 })
     .map(async ({ name, rows }: Batch): Promise<Entry> => {
       count += rows.length;
-      const bytes = await promisify(gzip)(`[${rows.join(",\n")}]`, {
-        level: constants.Z_BEST_SPEED,
-        chunkSize: 256 * 1024,
-      });
+      const bytes = await promisify(gzip)(
+        `[${rows.map(([json]) => json).join(",\n")}]`,
+        {
+          level: constants.Z_BEST_SPEED,
+          chunkSize: 256 * 1024,
+        },
+      );
       return { name, bytes };
     }, AHEAD)
     .forEach(add);
