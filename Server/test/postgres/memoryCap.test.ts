@@ -13,6 +13,7 @@ import {
 } from "../support/harness";
 import {
   cell,
+  deepPngClaiming,
   filledWith,
   jpegClaiming,
   understated,
@@ -136,6 +137,11 @@ base.runIf(process.platform === "linux")(
       ],
       ["upload size", photo(Buffer.alloc(LIMITS.uploadBytes + 1)), "10 MB"],
       ["pixels", photo(await jpegClaiming(60_000, 60_000)), "64 megapixels"],
+      [
+        "16-bit pixels",
+        photo(await deepPngClaiming(8000, 8000)),
+        "32 megapixels",
+      ],
       ["unpacked size", importing(swollen), "50 MB when unpacked"],
       ["an untrue size", importing(understated(swollen)), /workbook|headed/],
       [

@@ -1,3 +1,4 @@
+import { crc32 } from "node:zlib";
 import { LIMITS } from "@chairtime/contract";
 import { strToU8, unzipSync, zipSync } from "fflate";
 import { plainPicture, workbook } from "./files";
@@ -41,5 +42,14 @@ export async function jpegClaiming(width, height) {
   const frame = bytes.indexOf(Buffer.from([0xff, 0xc0]));
   bytes.writeUInt16BE(height, frame + 5);
   bytes.writeUInt16BE(width, frame + 7);
+  return bytes;
+}
+
+/** A small PNG in 16-bit colour whose header claims this size. */
+export async function deepPngClaiming(width, height) {
+  const bytes = await plainPicture().toColourspace("rgb16").png().toBuffer();
+  bytes.writeUInt32BE(width, 16);
+  bytes.writeUInt32BE(height, 20);
+  bytes.writeUInt32BE(crc32(bytes.subarray(12, 29)), 29);
   return bytes;
 }

@@ -40,10 +40,13 @@ async function reencode(bytes: Uint8Array): Promise<CleanPicture> {
   })
     .metadata()
     .catch(damaged);
-  if (width * height > LIMITS.picturePixels)
+  // Colour in 16 bits takes twice the memory.
+  const mostPixels =
+    LIMITS.picturePixels / (depth === "ushort" && channels > 2 ? 2 : 1);
+  if (width * height > mostPixels)
     throw refused(
       "too_many_pixels",
-      `This picture is ${width} × ${height} pixels. The limit is ${LIMITS.picturePixels / 1e6} megapixels.`,
+      `This picture is ${width} × ${height} pixels. The limit is ${mostPixels / 1e6} megapixels.`,
       "file",
     );
 
