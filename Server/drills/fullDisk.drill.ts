@@ -9,7 +9,6 @@ import {
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { openEmbedded } from "../src/config/embeddedDriver";
-import { migrateDatabase } from "../src/config/migrations";
 import { openPostgres } from "../src/config/postgresDriver";
 import { runCommand, tempFolder } from "../test/support/process";
 import {
@@ -71,32 +70,38 @@ test("the photos' disk fills: uploads are refused, and booking goes on", async (
   );
 });
 
-test("the embedded database's disk fills, until it cannot write its log", async () => {
-  const disk = await smallDisk();
-  const settings = { program, DATA_DIR: disk.path };
-  // The log is brought near the end of its file, with no spare one, so that the load soon needs another.
-  const driver = await openEmbedded(disk.path);
-  await migrateDatabase(driver);
-  const [{ file_offset }] = await driver.script(
-    "select * from pg_walfile_name_offset(pg_current_wal_insert_lsn())",
+/** Brings the embedded database's log near the end of its file, with no spare one, so that a load soon needs another. */
+async function nearlyFillLogFile(dataDir) {
+  const driver = await openEmbedded(dataDir);
+  await driver.script("select pg_switch_wal()");
+  await writeToLog(driver, LOG_FILE_BYTES - 1_000_000);
+  const [{ last }] = await driver.script(
+    "select pg_walfile_name(pg_current_wal_insert_lsn()) as last",
   );
-  await writeToLog(driver, LOG_FILE_BYTES - file_offset - 2_000_000);
   await driver.close();
+  const log = join(dataDir, "database", "pg_wal");
+  for (const name of readdirSync(log))
+    if (name.length === last.length && name > last) rmSync(join(log, name));
+}
 
-  const { server, startLoad, expectRecovered } =
-    await serveThroughOutage(settings);
-  const load = startLoad();
-  await load.advance(50);
-  disk.fill();
-  await untilFailing(load, FULL);
-  // Room for tables to grow, but not for a new log file.
-  disk.free();
+test("the embedded database's disk fills: no room for its log, then none for its tables", async () => {
+  const disk = await smallDisk();
+  const { server, startLoad, expectRecovered } = await serveThroughOutage(
+    { program, DATA_DIR: disk.path },
+    () => nearlyFillLogFile(disk.path),
+  );
   disk.fill(LOG_FILE_BYTES / 2);
-  await expect
-    .poll(() => server.output, { timeout: 300_000, interval: 500 })
-    .toContain("The embedded database stopped");
+  const load = startLoad();
+  await untilFailing(load, FULL);
+  expect(server.output).toContain("The embedded database stopped");
+  // Long enough for it to try to start again, with no room at all.
   disk.fill();
   await untilFailing(load, FULL, 500);
+  disk.free();
+
+  await load.advance(100);
+  disk.fill();
+  await expect.poll(() => server.output).toContain("could not extend file");
   disk.free();
   await expectRecovered(load, [FULL]);
 });

@@ -1,6 +1,10 @@
 import { fileURLToPath } from "node:url";
 import { expect, onTestFinished } from "vitest";
-import { createPostgres, findPostgres } from "../../scripts/throwAwayPostgres";
+import {
+  createPostgres,
+  findPostgres,
+  freePort,
+} from "../../scripts/throwAwayPostgres";
 import { listenAs } from "../test/support/live";
 import { startCommand } from "../test/support/process";
 import { foundSchool, mailedToken } from "../test/support/runningSchool";
@@ -34,14 +38,26 @@ export function report({ writes, bookings, photos, failures }) {
   );
 }
 
-/** A server with a school and an open socket, for an outage that it must ride out with no restart. */
-export async function serveThroughOutage(settings) {
-  const server = await startCommand(["serve"], {
-    ...settings,
-    ...UNDER_LOAD,
-    LOG_LEVEL: "info",
-  });
+/**
+ * A server with a school and an open socket, for an outage that it must ride out with no restart.
+ * `prepare` has the database to itself, once the school is in it.
+ */
+export async function serveThroughOutage(settings, prepare) {
+  const PORT = String(await freePort());
+  const serve = () =>
+    startCommand(["serve"], {
+      ...settings,
+      ...UNDER_LOAD,
+      PORT,
+      LOG_LEVEL: "info",
+    });
+  let server = await serve();
   const school = await foundSchool(server, settings, 6);
+  if (prepare) {
+    await server.stop();
+    await prepare();
+    server = await serve();
+  }
   const { admin, preceptor } = school;
   const socket = await listenAs(server.origin, preceptor);
 
