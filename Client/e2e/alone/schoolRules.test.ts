@@ -106,9 +106,10 @@ test("a clinic that approves automatically books at once", async ({
   session,
   patientCase,
 }) => {
-  const staff = await open(admin, "school");
-  await staff.option(clinic.name).click();
-  await expect(staff.option(clinic.name)).toBeChecked();
+  const staff = await open(admin, `clinics/${clinic.id}`);
+  await staff.option("Approve requests automatically").click();
+  await staff.tap("Save clinic");
+  await staff.announcement("Clinic saved").waitFor();
   const app = await open(
     student,
     `sessions/${session.id}?caseId=${patientCase.id}`,

@@ -19,6 +19,11 @@ const LEARNER = {
   fullName: "Omar Vale",
   email: "omar@lakeside.example",
 } as Member;
+const ROSTER = `Name,E-mail,Role,Class of
+${TEACHER.fullName},${TEACHER.email},Preceptor,
+${LEARNER.fullName},${LEARNER.email},Student,${COHORT_YEAR}
+Lee Park,lee@lakeside.example,Hygienist,
+`;
 
 test("1. Administrator sets up a school, which reaches its first approved booking with only the app and its mail", async ({
   open,
@@ -51,7 +56,7 @@ test("1. Administrator sets up a school, which reaches its first approved bookin
 
   // The server took a free port after the link was printed.
   const admin = await accept(founding.pathname + founding.hash);
-  await admin.tap("Add a clinic");
+  await admin.row("Add a clinic").click();
   await admin.fill({ Name: "Clinic A", Chairs: "20" });
   await admin.tap("Save clinic");
   await expect(admin.row("Add a clinic", "Done")).toBeVisible();
@@ -62,37 +67,37 @@ test("1. Administrator sets up a school, which reaches its first approved bookin
   await expect(admin.dialog.option("Clinic A")).toBeVisible();
   await admin.visit("");
 
-  await admin.tap("Add a term");
+  // Asking for sessions too early leads to what they need first.
+  await admin.row("Add sessions").click();
+  await admin.tap("Invite people");
+  await admin.tap("Import a roster");
+  await admin.chooseFiles(admin.button("Choose a file"), {
+    name: "roster.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(ROSTER),
+  });
+  await expect(admin.text("Line 4, Role")).toBeVisible();
+  await admin.tap("Import, leaving those out");
+  await expect(admin.row(LEARNER.fullName, "Invited")).toBeVisible();
+  const preceptor = await accept(await invitationOf(TEACHER));
+  const student = await accept(await invitationOf(LEARNER));
+
+  await admin.tap("Back");
+  await admin.tap("New term");
   await admin.fill({
     Name: "Spring",
     "First day": typed(MONDAY),
     "Last day": typed(MONDAY),
   });
   await admin.tap("Save term");
-  await admin.announcement("Term saved").waitFor();
-
-  for (const [{ fullName, email }, role] of [
-    [TEACHER, "Preceptor"],
-    [LEARNER, "Student"],
-  ] as const) {
-    await admin.visit("");
-    await admin.row("Invite preceptors and students").click();
-    await admin.button("Invite").first().click();
-    await admin.fill({ "Full name": fullName, "E-mail": email });
-    await admin.choose("Role", role);
-    if (role === "Student")
-      await admin.fill({ "Cohort year": String(COHORT_YEAR) });
-    await admin.tap("Send invitation");
-    await admin.announcement("Invitation sent").waitFor();
-  }
-  const preceptor = await accept(await invitationOf(TEACHER));
-  const student = await accept(await invitationOf(LEARNER));
-
-  await admin.tab("Schedule").click();
-  await admin.tap("New session");
-  await steps.fillSession(admin, { name: "Clinic A" }, TEACHER, 4);
-  await admin.tap("Save session");
-  await admin.heading("Clinic A").waitFor();
+  await admin.tap("Clinics and half days");
+  await admin.dialog.option("Afternoon").click();
+  await admin.dialog.tap("Add to the week");
+  await admin.chooseEach("Preceptors", TEACHER);
+  await admin.fill({ Capacity: "4" });
+  await admin.tap("Preview");
+  await admin.dialog.tap("Add sessions");
+  await expect(admin.text("4 of 5 done")).toBeVisible();
   await steps.createCase(admin, "P-1", LEARNER, TEACHER);
   await admin.visit("");
   await admin.heading("Today").waitFor();

@@ -97,12 +97,16 @@ test("a person is invited, invited again and corrected", async ({
   await expect(app.announcement("Invitation sent again")).toBeVisible();
 
   await app.tap("Edit person");
-  await app.fill({ "Full name": `Dr. ${fullName}` });
+  const corrected = newAddress();
+  await app.fill({ "Full name": `Dr. ${fullName}`, "E-mail": corrected });
   await app.choose("Role", "Preceptor");
   await app.tap("Save changes");
   await expect(app.heading(`Dr. ${fullName}`)).toBeVisible();
+  await school.letterTo({ email: corrected }, "Join");
   await app.tap("Back");
-  await expect(app.row(`Dr. ${fullName}`, "Preceptor")).toBeVisible();
+  await app.fill({ "Search by name or e-mail": fullName });
+  await app.choose("Role", "Preceptor");
+  await expect(app.row(`Dr. ${fullName}`, corrected)).toBeVisible();
 });
 
 test("a deactivated student's cases lead to the handover, and the student can come back", async ({
@@ -137,7 +141,7 @@ test("a deactivated preceptor's cases and sessions are listed", async ({
   await expect(app.row(patientCase.caseCode)).toBeVisible();
   await expect(app.row(session.clinicName)).toBeVisible();
   await app.tap("Swap a preceptor");
-  await expect(app.heading("Swap a preceptor")).toBeVisible();
+  await expect(app.button(`Who is away: ${preceptor.fullName}`)).toBeVisible();
 });
 
 test("a phone number is checked, then shown on the profile", async ({
@@ -168,6 +172,8 @@ test("a new e-mail address counts once its link is confirmed", async ({
   await expect(app.alert("not your current password")).toBeVisible();
   await app.fill({ "Current password": PASSWORD });
   await app.tap("Send the link");
+
+  await expect(app.text(`Your address changes to ${email}`)).toBeVisible();
 
   const { link } = await school.letterTo({ email }, "Confirm");
   const other = await open(null, link);

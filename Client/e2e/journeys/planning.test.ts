@@ -14,7 +14,7 @@ import {
   ZONE,
 } from "../support/calendar";
 import { test } from "../support/journey";
-import { unique } from "../support/school";
+import { COHORT_YEAR, unique } from "../support/school";
 
 /** Well past the sample term. */
 const LATER = weeksAfter(MONDAY, 30);
@@ -231,11 +231,14 @@ test("a preceptor is swapped over a date range, with a warning where the cover i
   const elsewhere = await school.addSession(await school.addClinic(), cover);
   const app = await open(admin, "swap-preceptor");
   await app.choose("Who is away", preceptor.fullName);
-  await app.choose("Who covers", cover.fullName);
-  await app.fill({
-    "First day": typed(MONDAY),
-    "Last day": typed(weeksAfter(MONDAY, 1)),
-  });
+  await app.fill({ "First day": typed(MONDAY) });
+  await expect(app.field("Last day")).toHaveValue(typed(MONDAY));
+  await app.fill({ "Last day": typed(weeksAfter(MONDAY, 1)) });
+  await app.row("Who covers: ").click();
+  await app.dialog.fill({ "Search by name": cover.fullName });
+  await app.dialog
+    .option(`${cover.fullName} Busy in ${elsewhere.clinicName} · Mon`)
+    .click();
   await app.tap("Preview");
   await expect(
     app.dialog.text(`${cover.fullName} is also in ${elsewhere.clinicName}`),
@@ -283,11 +286,48 @@ test("a rotation previews its clashes, and puts the students on duty", async ({
   await app.tap("Preview");
   await expect(app.figure(2, "duties to add")).toBeVisible();
   await app.dialog.tap("Roster them");
-  await expect(app.button(`End ${name}`)).toBeVisible();
+  await expect(app.row(name, "2 duties to come")).toBeVisible();
 
   const own = await open(student, `sessions/${second.id}`);
   await expect(own.text("You are on duty")).toBeVisible();
   await expect(own.button("Cancel booking")).toBeDisabled();
+});
+
+test("a rotation is corrected to take a whole class, and then ended", async ({
+  open,
+  school,
+  admin,
+  clinic,
+  student,
+  preceptor,
+}) => {
+  await school.addSeries(clinic, preceptor);
+  const year = COHORT_YEAR + 2;
+  await Promise.all([1, 2].map(() => school.invite("student", year)));
+  const { name } = await admin.api("createRotation", {
+    body: {
+      name: unique("Urgent care"),
+      clinicId: clinic.id,
+      studentIds: [student.id],
+      weekdays: [1],
+      firstDate: MONDAY,
+      lastDate: MONDAY,
+    },
+  });
+  const app = await open(admin, "rotations");
+  await app.row(name).click();
+  await app.row("Students: ").click();
+  await app.dialog.choose("Class", `Class of ${year}`);
+  await app.dialog.option("Select all 2").click();
+  await app.dialog.tap("Done");
+  await app.tap("Preview");
+  await expect(app.figure(2, "duties to add")).toBeVisible();
+  await app.dialog.tap("Save changes");
+
+  await app.row(name, "3 duties to come").click();
+  await app.tap("End rotation");
+  await app.dialog.tap("End rotation");
+  await expect(app.row(name, "0 duties to come")).toBeVisible();
 });
 
 test("time away lists what it collides with, and blocks booking", async ({

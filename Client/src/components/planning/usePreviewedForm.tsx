@@ -25,11 +25,13 @@ interface Options<
   preview: PreviewName;
   labels: ImpactLabels;
   confirm: string;
+  /** Why it cannot be saved when no session is touched. Without it, that is allowed. */
+  ifNoSessions?: string;
 }
 
 interface SheetProps<Name extends EndpointName> extends Pick<
   Options<Name, FieldValues>,
-  "endpoint" | "labels" | "confirm" | "onSaved"
+  "endpoint" | "labels" | "confirm" | "ifNoSessions" | "onSaved"
 > {
   impact: Impact;
   call: Call<Name>;
@@ -42,6 +44,7 @@ function PreviewSheet<Name extends EndpointName>({
   endpoint,
   labels,
   confirm,
+  ifNoSessions,
   onSaved,
   onClose,
 }: SheetProps<Name>): ReactElement {
@@ -51,18 +54,21 @@ function PreviewSheet<Name extends EndpointName>({
     toCall: () => call,
     onSaved,
   });
-  const blocked = impact.clashes.count > 0;
+  const obstacle =
+    impact.clashes.count > 0
+      ? t("Nothing is saved until the clashes are resolved.")
+      : impact.sessionCount === 0 && ifNoSessions;
   const footer = (
     <>
-      {blocked && (
+      {obstacle && (
         <Words size="small" tone="muted">
-          {t("Nothing is saved until the clashes are resolved.")}
+          {obstacle}
         </Words>
       )}
       <SubmitBar
         form={save}
         label={confirm}
-        disabled={blocked}
+        disabled={Boolean(obstacle)}
         beside={
           <ActionButton
             grow

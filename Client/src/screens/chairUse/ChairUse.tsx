@@ -8,7 +8,6 @@ import { View } from "react-native";
 import ActionButton from "../../components/buttons/ActionButton";
 import OptionFilter from "../../components/buttons/OptionFilter";
 import Figure from "../../components/cards/Figure";
-import Panel from "../../components/cards/Panel";
 import Columns from "../../components/layout/Columns";
 import Pane from "../../components/layout/Pane";
 import ClinicFilter from "../../components/planning/ClinicFilter";
@@ -76,19 +75,14 @@ export default function ChairUse(): ReactElement {
             />
           ) : (
             <>
-              <Panel>
-                <View className="flex-row">
-                  <Figure
-                    value={total(items, "offered")}
-                    label={t("offered")}
-                  />
-                  <Figure value={total(items, "booked")} label={t("booked")} />
-                  <Figure
-                    value={total(items, "waitlisted")}
-                    label={t("waitlisted")}
-                  />
-                </View>
-              </Panel>
+              <View className="flex-row">
+                <Figure value={total(items, "offered")} label={t("offered")} />
+                <Figure value={total(items, "booked")} label={t("booked")} />
+                <Figure
+                  value={total(items, "waitlisted")}
+                  label={t("waitlisted")}
+                />
+              </View>
               <Columns least={340}>
                 {[...new Set(items.map((week) => week.clinicId))].map((id) => (
                   <UseChart

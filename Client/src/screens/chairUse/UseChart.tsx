@@ -19,7 +19,7 @@ const PARTS: {
   },
   {
     ground: "bg-line",
-    label: t("offered"),
+    label: t("free"),
     chairs: (week) => week.offered - week.booked,
   },
   {

@@ -7,6 +7,7 @@ import Pane from "../../components/layout/Pane";
 import ClassFilter from "../../components/planning/ClassFilter";
 import Loaded from "../../components/states/Loaded";
 import Placeholder from "../../components/states/Placeholder";
+import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import { useRead } from "../../services/api/reads";
 import { downloadCsv } from "../../services/files/downloadCsv";
@@ -15,7 +16,8 @@ import ClassTable from "./ClassTable";
 
 /** A tab where there is room for one, and a screen under More where not. */
 export default function ClassProgress(): ReactElement {
-  const Frame = usePanes().side === "list" ? Page : Pane;
+  const [{ role }, { side, open }] = [useViewer(), usePanes()];
+  const Frame = side === "list" ? Page : Pane;
   const [typed, setTyped] = useState("");
   const [cohortYear, setCohortYear] = useState<number>();
   const query = { cohortYear };
@@ -34,8 +36,8 @@ export default function ClassProgress(): ReactElement {
         />
       }
     >
-      <View className="flex-row gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-2">
+        <View className="min-w-[200px] flex-1">
           <SearchBox
             label={t("Search by name")}
             value={typed}
@@ -59,6 +61,13 @@ export default function ClassProgress(): ReactElement {
             <Placeholder
               icon="accountGroupOutline"
               title={typed ? t("Nobody has that name.") : t("No students yet")}
+              action={
+                !typed &&
+                role === "admin" && {
+                  label: t("Invite students"),
+                  onPress: () => open({ name: "People" }),
+                }
+              }
             />
           );
         }}

@@ -47,7 +47,7 @@ function StudentRow({
       onPress={() => open({ name: "StudentProgress", params: { id } })}
       className="min-h-14 flex-row items-center border-b border-line active:opacity-60"
     >
-      <View className="pr-2" style={{ width: NAME_WIDTH }}>
+      <View className="py-1.5 pr-2" style={{ width: NAME_WIDTH }}>
         <Words size="strong" numberOfLines={2}>
           {fullName}
         </Words>

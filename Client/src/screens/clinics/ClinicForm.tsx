@@ -13,6 +13,7 @@ interface Values {
   location: string;
   chairCount: string;
   active: boolean;
+  autoApprove: boolean;
 }
 
 export default function ClinicForm({
@@ -28,6 +29,7 @@ export default function ClinicForm({
       location: clinic?.location ?? "",
       chairCount: String(clinic?.chairCount ?? ""),
       active: clinic?.active ?? true,
+      autoApprove: clinic?.autoApprove ?? false,
     },
     version: clinic?.version,
     toCall(values, version) {
@@ -63,6 +65,12 @@ export default function ClinicForm({
         name="active"
         label={t("Active")}
         hint={t("An inactive clinic takes no new sessions.")}
+      />
+      <CheckField
+        control={control}
+        name="autoApprove"
+        label={t("Approve requests automatically")}
+        hint={t("Otherwise a preceptor or an administrator decides each.")}
       />
     </EditorPane>
   );

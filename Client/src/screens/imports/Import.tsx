@@ -8,7 +8,8 @@ import {
 import { getDocumentAsync } from "expo-document-picker";
 import { type ReactElement, useState } from "react";
 import ActionButton from "../../components/buttons/ActionButton";
-import ButtonRow from "../../components/layout/ButtonRow";
+import Row from "../../components/cards/Row";
+import RowGroup from "../../components/cards/RowGroup";
 import Pane from "../../components/layout/Pane";
 import Callout from "../../components/states/Callout";
 import NotAvailable from "../../components/states/NotAvailable";
@@ -75,7 +76,23 @@ function Importing({ kind }: { kind: ImportKind }): ReactElement {
   ]
     .map((row) => `${row.join(",")}\r\n`)
     .join("");
-  const footer = report && (
+  const headings = (needed: boolean): string =>
+    columns
+      .filter(({ required = false }) => required === needed)
+      .map(({ heading }) => heading)
+      .join(", ");
+  const chooseButton = (
+    <ActionButton
+      kind={report ? "outline" : "main"}
+      icon="fileUploadOutline"
+      label={t("Choose a file")}
+      busy={preview.pending}
+      onPress={() => void choose().catch(fail)}
+    />
+  );
+  const footer = !report ? (
+    chooseButton
+  ) : (
     <ActionButton
       label={
         report.errorCount > 0 ? t("Import, leaving those out") : t("Import")
@@ -92,48 +109,35 @@ function Importing({ kind }: { kind: ImportKind }): ReactElement {
 
   return (
     <Pane title={t(`import.${kind}`)} subtitle={file?.name} footer={footer}>
-      {!report && (
+      {failure ? <Callout kind="error" text={failure} /> : null}
+      {report ? (
+        <>
+          {chooseButton}
+          <ImportPreview report={report} />
+        </>
+      ) : (
         <>
           <Words>{t(`importHelp.${kind}`)}</Words>
-          <Words tone="muted">
+          <RowGroup>
+            <Row title={t("Columns needed")} subtitle={headings(true)} />
+            <Row title={t("Other columns")} subtitle={headings(false)} />
+            <Row
+              icon="download"
+              title={t("Template")}
+              onPress={() =>
+                void saveCsv(`${kind}-template.csv`, template).catch(
+                  announceFailure,
+                )
+              }
+            />
+          </RowGroup>
+          <Words size="small" tone="muted">
             {t(
-              "Columns: {{columns}}. CSV or .xlsx, up to 20,000 rows and 10 MB. Nothing is saved until you have seen the preview.",
-              {
-                columns: columns
-                  .map(({ heading, required }) =>
-                    required
-                      ? heading
-                      : t("{{heading}} (optional)", { heading }),
-                  )
-                  .join(", "),
-              },
+              "CSV or .xlsx, up to 20,000 rows and 10 MB. Nothing is saved until you have seen the preview.",
             )}
           </Words>
         </>
       )}
-      <ButtonRow>
-        <ActionButton
-          grow
-          kind="outline"
-          icon="download"
-          label={t("Template")}
-          onPress={() =>
-            void saveCsv(`${kind}-template.csv`, template).catch(
-              announceFailure,
-            )
-          }
-        />
-        <ActionButton
-          grow
-          kind={report ? "outline" : "main"}
-          icon="fileUploadOutline"
-          label={t("Choose a file")}
-          busy={preview.pending}
-          onPress={() => void choose().catch(fail)}
-        />
-      </ButtonRow>
-      {failure ? <Callout kind="error" text={failure} /> : null}
-      {report && <ImportPreview report={report} />}
     </Pane>
   );
 }

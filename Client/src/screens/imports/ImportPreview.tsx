@@ -5,6 +5,7 @@ import Figure from "../../components/cards/Figure";
 import Panel from "../../components/cards/Panel";
 import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
+import Columns from "../../components/layout/Columns";
 import Callout from "../../components/states/Callout";
 import { t } from "../../translations/i18n";
 
@@ -24,15 +25,19 @@ export default function ImportPreview({
   return (
     <>
       <Panel>
-        <View className="flex-row">
-          <Figure value={created} label={t("new")} />
-          <Figure value={updated} label={t("updated")} />
-          <Figure value={unchanged} label={t("already there")} />
-          <Figure
-            value={errorCount}
-            label={t("errors", { count: errorCount })}
-          />
-        </View>
+        <Columns least={150}>
+          <View className="flex-row">
+            <Figure value={created} label={t("new")} />
+            <Figure value={updated} label={t("updated")} />
+          </View>
+          <View className="flex-row">
+            <Figure value={unchanged} label={t("already there")} />
+            <Figure
+              value={errorCount}
+              label={t("errors", { count: errorCount })}
+            />
+          </View>
+        </Columns>
       </Panel>
       {ignoredColumns.length > 0 && (
         <Callout

@@ -13,7 +13,7 @@ import Placeholder from "../../components/states/Placeholder";
 import { usePanes } from "../../routes/panes";
 import { usePagedList } from "../../services/api/reads";
 import { useDebounced } from "../../services/useDebounced";
-import { dots, personDetail } from "../../services/wording";
+import { personDetail } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import StandingChip from "./StandingChip";
 
@@ -37,7 +37,9 @@ export default function People(): ReactElement {
       <ActionButton
         grow
         kind="outline"
-        label={t("import.people")}
+        label={t("Import")}
+        spokenLabel={t("import.people")}
+        icon="fileUploadOutline"
         onPress={() => open({ name: "Import", params: { kind: "people" } })}
       />
       <ActionButton
@@ -73,7 +75,7 @@ export default function People(): ReactElement {
         row={(person) => (
           <LinkRow
             title={person.fullName}
-            subtitle={dots(personDetail(person), person.email)}
+            subtitle={[personDetail(person), person.email].join("\n").trim()}
             trailing={
               (!person.active || person.invitationPending) && (
                 <StandingChip person={person} />

@@ -41,6 +41,28 @@ export default function Planning(): ReactElement {
           to={{ name: "TimeAway" }}
         />
       </RowGroup>
+      <RowGroup title={t("School")}>
+        <LinkRow
+          icon="hospitalBuilding"
+          title={t("Clinics")}
+          to={{ name: "Clinics" }}
+        />
+        <LinkRow
+          icon="accountGroupOutline"
+          title={t("People")}
+          to={{ name: "People" }}
+        />
+        <LinkRow
+          icon="accountOffOutline"
+          title={t("Deletion requests")}
+          to={{ name: "DeletionRequests" }}
+        />
+        <LinkRow
+          icon="cogOutline"
+          title={t("School settings")}
+          to={{ name: "SchoolSettings" }}
+        />
+      </RowGroup>
       <RowGroup title={t("Curriculum")}>
         <LinkRow
           icon="clipboardTextOutline"
@@ -63,22 +85,8 @@ export default function Planning(): ReactElement {
           to={{ name: "Import", params: { kind: "credit" } }}
         />
       </RowGroup>
-      <RowGroup title={t("School")}>
-        <LinkRow
-          icon="hospitalBuilding"
-          title={t("Clinics")}
-          to={{ name: "Clinics" }}
-        />
-        <LinkRow
-          icon="accountGroupOutline"
-          title={t("People")}
-          to={{ name: "People" }}
-        />
-        <LinkRow
-          icon="accountOffOutline"
-          title={t("Deletion requests")}
-          to={{ name: "DeletionRequests" }}
-        />
+      <RowGroup title={t("Reports")}>
+        {" "}
         <LinkRow
           icon="chartBar"
           title={t("Chair use")}
@@ -88,11 +96,6 @@ export default function Planning(): ReactElement {
           icon="printerOutline"
           title={t("Day sheet")}
           to={{ name: "DaySheet" }}
-        />
-        <LinkRow
-          icon="cogOutline"
-          title={t("School settings")}
-          to={{ name: "SchoolSettings" }}
         />
       </RowGroup>
     </Page>

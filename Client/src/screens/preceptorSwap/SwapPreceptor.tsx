@@ -32,6 +32,7 @@ function Form({ away }: { away: Person[] }): ReactElement {
     preview: "previewPreceptorSwap",
     labels: { sessions: "sessionsChanged", bookings: "bookingsAffected" },
     confirm: t("Swap"),
+    ifNoSessions: t("That preceptor has no coming sessions on those days."),
     defaults: {
       fromId: away,
       toId: [] as Person[],
@@ -75,7 +76,10 @@ function Form({ away }: { away: Person[] }): ReactElement {
       <PeopleField
         control={form.control}
         name="toId"
-        notes={busyNotes(uncovered, shifts)}
+        notes={{
+          ...busyNotes(uncovered, shifts),
+          ...(absent && { [absent.id]: t("Away") }),
+        }}
         label={t("Who covers")}
         role="preceptor"
         required

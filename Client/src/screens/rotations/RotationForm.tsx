@@ -17,9 +17,10 @@ import {
 } from "../../components/planning/options";
 import { usePreviewedForm } from "../../components/planning/usePreviewedForm";
 import { useToday, useViewer } from "../../provider/viewer";
-import { useFinish } from "../../routes/panes";
+import { useFinish, usePanes } from "../../routes/panes";
 import { useWholeList } from "../../services/api/reads";
 import { t } from "../../translations/i18n";
+import EndRotation from "./EndRotation";
 
 const PART_OPTIONS = PARTS_OF_DAY.map((value) => ({
   value,
@@ -42,6 +43,9 @@ export default function RotationForm({
     preview: rotation ? "previewRotationEdit" : "previewRotation",
     labels: { sessions: "sessionsCovered", bookings: "dutiesMade" },
     confirm: rotation ? t("Save changes") : t("Roster them"),
+    ifNoSessions: rotation
+      ? undefined
+      : t("That clinic has no coming sessions on those days."),
     defaults: {
       name: rotation?.name ?? "",
       clinicId: rotation?.clinicId ?? "",
@@ -67,6 +71,7 @@ export default function RotationForm({
     onSaved: () => finish(),
   });
   const { control } = form;
+  const leave = usePanes().finish;
   return (
     <EditorPane
       title={rotation ? t("Edit rotation") : t("New rotation")}
@@ -79,6 +84,9 @@ export default function RotationForm({
       }
       form={form}
       submitLabel={t("Preview")}
+      beside={
+        rotation && <EndRotation rotation={rotation} onEnded={() => leave()} />
+      }
     >
       <Columns least={240}>
         <TextField control={control} name="name" label={t("Name")} />

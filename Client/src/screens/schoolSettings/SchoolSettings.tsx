@@ -1,17 +1,12 @@
 import type { ReactElement } from "react";
-import Row from "../../components/cards/Row";
-import RowGroup from "../../components/cards/RowGroup";
 import EditorPane from "../../components/forms/EditorPane";
 import SelectField from "../../components/forms/SelectField";
 import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import Columns from "../../components/layout/Columns";
 import Section from "../../components/layout/Section";
-import Words from "../../components/text/Words";
 import { useViewer } from "../../provider/viewer";
 import { useFinish } from "../../routes/panes";
-import { useWholeList } from "../../services/api/reads";
-import { useAction } from "../../services/api/useAction";
 import { readTypedNumber } from "../../services/typedTime";
 import { zoneName } from "../../services/wording";
 import { t } from "../../translations/i18n";
@@ -33,8 +28,6 @@ function readLimit(typed: string): number | null {
 
 export default function SchoolSettings(): ReactElement {
   const [{ school }, finish] = [useViewer(), useFinish(t("Settings saved"))];
-  const clinics = useWholeList("listClinics").data ?? [];
-  const editClinic = useAction("editClinic", t("Clinic saved"));
   const form = useApiForm({
     endpoint: "editSchool",
     defaults: {
@@ -121,29 +114,6 @@ export default function SchoolSettings(): ReactElement {
           />
         </Columns>
       </Section>
-      {clinics.length > 0 && (
-        <Section title={t("Approve requests automatically in")}>
-          <RowGroup>
-            {clinics.map(({ id, name, autoApprove, version }) => (
-              <Row
-                key={id}
-                title={name}
-                choice={{ role: "checkbox", checked: autoApprove }}
-                disabled={editClinic.pending}
-                onPress={() =>
-                  editClinic.run({
-                    id,
-                    body: { version, autoApprove: !autoApprove },
-                  })
-                }
-              />
-            ))}
-          </RowGroup>
-          <Words size="tiny" tone="muted">
-            {t("A tap here is saved at once.")}
-          </Words>
-        </Section>
-      )}
     </EditorPane>
   );
 }

@@ -30,13 +30,18 @@ function Form({
   const date = showDay(
     fields.day.safeParse(params?.date).data ?? schoolDay(now, zone),
   );
+  const active = basics.clinics.filter((each) => each.active);
+  const clinic =
+    active.length === 1
+      ? active[0]
+      : active.find(({ id }) => id === params?.clinicId);
   const defaults: SessionValues = {
-    clinicId: params?.clinicId ?? "",
+    clinicId: clinic?.id ?? "",
     date,
     startTime: "9:00 AM",
     endTime: "11:45 AM",
     preceptors: [],
-    capacity: "",
+    capacity: String(clinic?.chairCount ?? ""),
     cohortYears: [],
     scope: "one",
   };

@@ -1,6 +1,7 @@
 import { type Clinic, fields } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { View } from "react-native";
 import ActionButton from "../../components/buttons/ActionButton";
 import Sheet from "../../components/dialogs/Sheet";
 import CheckField from "../../components/forms/CheckField";
@@ -37,9 +38,10 @@ export default function AddPatternsSheet({
   onAdd(patterns: PatternValues[]): void;
   onClose(): void;
 }): ReactElement {
+  const options = clinicOptions(clinics);
   const { control } = useForm({
     defaultValues: {
-      clinicIds: [] as string[],
+      clinicIds: options.length === 1 ? options.map(({ value }) => value) : [],
       weekdays: [1, 2, 3, 4, 5],
       halves: HALVES,
     },
@@ -90,7 +92,7 @@ export default function AddPatternsSheet({
         control={control}
         name="clinicIds"
         label={t("Clinics")}
-        options={clinicOptions(clinics)}
+        options={options}
       />
       <ChipsField
         control={control}
@@ -99,25 +101,27 @@ export default function AddPatternsSheet({
         options={WEEKDAY_OPTIONS}
       />
       {[t("Morning"), t("Afternoon")].map((label, index) => (
-        <Columns key={label} least={110}>
+        <View key={label} className="gap-1">
           <CheckField
             control={control}
             name={`halves.${index}.on`}
             label={label}
           />
-          <TimeField
-            control={control}
-            name={`halves.${index}.startTime`}
-            label={t("{{label}} start", { label })}
-            readOnly={!halves[index]?.on}
-          />
-          <TimeField
-            control={control}
-            name={`halves.${index}.endTime`}
-            label={t("{{label}} end", { label })}
-            readOnly={!halves[index]?.on}
-          />
-        </Columns>
+          <Columns least={110}>
+            <TimeField
+              control={control}
+              name={`halves.${index}.startTime`}
+              label={t("{{label}} start", { label })}
+              readOnly={!halves[index]?.on}
+            />
+            <TimeField
+              control={control}
+              name={`halves.${index}.endTime`}
+              label={t("{{label}} end", { label })}
+              readOnly={!halves[index]?.on}
+            />
+          </Columns>
+        </View>
       ))}
     </Sheet>
   );

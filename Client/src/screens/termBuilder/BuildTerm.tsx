@@ -2,6 +2,8 @@ import type { Term } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import ActionButton from "../../components/buttons/ActionButton";
+import LinkRow from "../../components/cards/LinkRow";
+import RowGroup from "../../components/cards/RowGroup";
 import OptionSheet from "../../components/dialogs/OptionSheet";
 import DateRangeFields, {
   type DayRange,
@@ -55,6 +57,7 @@ function Form({
     preview: "previewTermPlan",
     labels: { sessions: "sessionsMade" },
     confirm: t("Add sessions"),
+    ifNoSessions: t("No open day of this range is on a chosen weekday."),
     defaults: { termId: term.id, ...restOf(term, today), patterns: [] },
     toCall: (values) => ({
       body: {
@@ -102,7 +105,6 @@ function Form({
   return (
     <EditorPane
       title={t("Add weekly sessions")}
-      subtitle={t("Closed days are skipped.")}
       form={form}
       submitLabel={t("Preview")}
     >
@@ -114,12 +116,22 @@ function Form({
         onChosen={followTerm}
       />
       <DateRangeFields control={form.control} />
+      <RowGroup>
+        <LinkRow
+          icon="calendarRemoveOutline"
+          title={t("Holidays and closures")}
+          subtitle={t("Add them first, and those days are skipped.")}
+          to={{ name: "Closures" }}
+        />
+      </RowGroup>
       <Section title={t("The week")}>
         {patterns.length === 0 && (
           <Words tone="muted">
-            {t(
-              "Choose clinics and half days, or start from another term's week.",
-            )}
+            {sources.length > 0
+              ? t(
+                  "Choose clinics and half days, or start from another term's week.",
+                )
+              : t("Choose clinics and half days, then who teaches each.")}
           </Words>
         )}
         {patterns.map((pattern, index) => (

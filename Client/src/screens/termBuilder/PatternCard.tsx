@@ -20,7 +20,7 @@ import {
 } from "../../components/planning/options";
 import Words from "../../components/text/Words";
 import { useViewer } from "../../provider/viewer";
-import { dots, weekdayName } from "../../services/wording";
+import { dots, unbroken, weekdayName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import { type PlanValues, readPattern } from "./planValues";
 
@@ -64,14 +64,14 @@ export default function PatternCard({
     Boolean(errors?.weekdays ?? errors?.startTime ?? errors?.endTime);
   const summary = dots(
     [...weekdays].sort().map(weekdayName).join(", "),
-    `${startTime}–${endTime}`,
+    unbroken(`${startTime}–${endTime}`),
     cohortYears.join(", "),
   );
 
   return (
     <View role="group" aria-label={dots(clinicName, summary)}>
       <Panel>
-        <View className="-my-1 -mr-2 flex-row items-center">
+        <View className="-mr-2 -mt-1 flex-row items-center">
           <View className="flex-1">
             <Words size="strong">{clinicName}</Words>
             <Words size="small" tone="muted">

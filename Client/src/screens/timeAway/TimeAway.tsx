@@ -44,8 +44,9 @@ export default function TimeAway(): ReactElement {
               <RowGroup>
                 <Row
                   icon="airplane"
-                  title={dots(role === "admin" && studentName, reason)}
+                  title={role === "admin" ? studentName : reason}
                   subtitle={dots(
+                    role === "admin" && reason,
                     daysOf(firstDate, lastDate),
                     !removable && t("set by the school"),
                   )}

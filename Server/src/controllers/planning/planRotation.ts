@@ -61,7 +61,7 @@ function earlierDuties(
     select id, session_id as "sessionId", student_id as "studentId", chair_number as chair, starts_at as start, ends_at as end,
       ${sql.raw(nameOf("bookings.student_id"))} as "studentName", ${sql.raw(clinicNameOf("bookings.clinic_id"))} as "clinicName",
       ${live()} as "isLive", starts_at > ${at(now)} as "isToCome"
-    from bookings where rotation_id = ${rotationId} and cancel_cause is null order by starts_at`);
+    from bookings where rotation_id = ${rotationId} and cancel_cause is null order by starts_at, chair_number`);
 }
 
 async function sessionsOf(viewer: Viewer, roster: Roster): Promise<Session[]> {
