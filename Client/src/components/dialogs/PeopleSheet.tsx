@@ -1,7 +1,7 @@
 import { LIMITS, type Person, type Role, type User } from "@chairtime/contract";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { useRead } from "../../services/api/reads";
+import { usePeopleSearch } from "../../services/offline/usePeopleSearch";
 import { useDebounced } from "../../services/useDebounced";
 import { dots, personDetail } from "../../services/wording";
 import { t } from "../../translations/i18n";
@@ -46,19 +46,13 @@ export default function PeopleSheet({
   const [typed, setTyped] = useState("");
   const [cohortYear, setCohortYear] = useState<number>();
   const multiple = Boolean(onPickAll);
-  const people = useRead(
-    "listUsers",
-    {
-      query: {
-        q: useDebounced(typed),
-        role,
-        active: formerToo ? undefined : "true",
-        cohortYear,
-        limit: cohortYear ? LIMITS.pageSize : SHOWN,
-      },
-    },
-    { keepPrevious: true },
-  );
+  const people = usePeopleSearch({
+    q: useDebounced(typed),
+    role,
+    active: formerToo ? undefined : "true",
+    cohortYear,
+    limit: cohortYear ? LIMITS.pageSize : SHOWN,
+  });
   const isChosen = ({ id }: Person): boolean =>
     chosen.some((person) => person.id === id);
   const narrowed = Boolean(typed || cohortYear);

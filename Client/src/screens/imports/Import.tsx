@@ -86,6 +86,7 @@ function Importing({ kind }: { kind: ImportKind }): ReactElement {
       kind={report ? "outline" : "main"}
       icon="fileUploadOutline"
       label={t("Choose a file")}
+      needsServer
       busy={preview.pending}
       onPress={() => void choose().catch(fail)}
     />
@@ -102,6 +103,7 @@ function Importing({ kind }: { kind: ImportKind }): ReactElement {
           ? t("This file has nothing new to import.")
           : undefined
       }
+      needsServer
       busy={save.pending}
       onPress={() => void importRows().catch(fail)}
     />

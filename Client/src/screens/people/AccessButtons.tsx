@@ -37,6 +37,7 @@ export default function AccessButtons({
           grow
           kind="outline"
           label={t("Reactivate")}
+          needsServer
           busy={reactivate.pending}
           onPress={() => reactivate.run({ id })}
         />
@@ -46,6 +47,7 @@ export default function AccessButtons({
           grow
           label={t("Resend")}
           spokenLabel={t("Resend invitation")}
+          needsServer
           busy={resend.pending}
           onPress={() => resend.run({ id })}
         />

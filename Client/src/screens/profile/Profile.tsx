@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
+import SignOutRow from "../../components/buttons/SignOutRow";
 import LinkRow from "../../components/cards/LinkRow";
-import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import Pane from "../../components/layout/Pane";
 import Callout from "../../components/states/Callout";
 import { useViewer } from "../../provider/viewer";
 import { useRead } from "../../services/api/reads";
-import { signOut } from "../../services/signOut";
 import { dots, personDetail } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import OwnDeletion from "./OwnDeletion";
@@ -50,7 +49,7 @@ export default function Profile(): ReactElement {
           title={t("Change password")}
           to={{ name: "Password" }}
         />
-        <Row icon="logout" title={t("Sign out")} onPress={signOut} />
+        <SignOutRow />
       </RowGroup>
       <OwnDeletion />
     </Pane>

@@ -1,4 +1,9 @@
-import { DAY_MS, type Input, type ReplyOf } from "@chairtime/contract";
+import {
+  DAY_MS,
+  type Input,
+  INVITATION_DAYS,
+  type ReplyOf,
+} from "@chairtime/contract";
 import { and, eq, gt, isNull, sql } from "drizzle-orm";
 import type { Db } from "../../config/database";
 import type { Services } from "../../config/services";
@@ -8,8 +13,6 @@ import { found, Problem } from "../../utils/problem";
 import { fingerprint, newToken, slowHash } from "../../utils/secrets";
 import { at } from "../../utils/sql/fragments";
 import { startSignIn } from "./signIn";
-
-export const INVITATION_DAYS = 7;
 
 /** Returns the link, which replaces any earlier one. */
 export async function issueInvitation(
