@@ -202,6 +202,7 @@ export async function liveClinicDays(
   const visits: Visit[] = [];
   for (const session of sessions) {
     const past = millis(session.end) < now;
+    const underWay = !past && millis(session.start) <= now;
     const busy = visits
       .filter((visit) => overlaps(visit.session, session))
       .map((visit) => visit.patientCase.student);
@@ -217,7 +218,9 @@ export async function liveClinicDays(
         : Math.max(
             1,
             Math.round(
-              (session.capacity * (20 + stage.roll(past ? 35 : 65))) / 100,
+              (session.capacity *
+                (underWay ? 80 : 20 + stage.roll(past ? 35 : 65))) /
+                100,
             ),
           );
 
@@ -243,8 +246,7 @@ export async function liveClinicDays(
       busy.push(visit.patientCase.student);
       visits.push(visit);
       const bookingId = await book(stage, visit);
-      if (!past && millis(session.start) <= now)
-        await begin(stage, visit, bookingId, chair);
+      if (underWay) await begin(stage, visit, bookingId, chair);
 
       const unsigned =
         session === lastEnded ||

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
-import { Button } from "react-native-paper";
-import { FONTS, useColors } from "../../provider/theme";
+import { ActivityIndicator, useWindowDimensions, View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { useColors } from "../../provider/theme";
 import { useOffline } from "../../services/offline/connection";
 import { t } from "../../translations/i18n";
 import Icon, { type IconName } from "../icons/Icon";
@@ -25,15 +25,17 @@ export interface ActionButtonProps {
 
 export const NEEDS_SERVER = t("You are offline. This needs a connection.");
 
-const MODES = {
-  main: "contained",
-  approve: "contained",
-  outline: "outlined",
-  link: "text",
+const LOOKS = {
+  main: { ground: "action", tone: "white" },
+  approve: { ground: "approve", tone: "white" },
+  outline: { ground: undefined, tone: "ink" },
+  link: { ground: undefined, tone: "accent" },
 } as const;
 
+const LEAST_WIDTH = 120;
 const PRESSED_SHADE = "rgba(0, 0, 0, 0.2)";
 
+/** Built on Paper's ripple, since its Button cuts a label that needs two lines. */
 export default function ActionButton({
   label,
   onPress,
@@ -46,50 +48,50 @@ export default function ActionButton({
   grow,
   spokenLabel,
 }: ActionButtonProps): ReactElement {
-  const colors = useColors();
+  const [colors, { fontScale }] = [useColors(), useWindowDimensions()];
   const offline = useOffline((state) => state && needsServer);
   const reason = ownReason ?? (offline ? NEEDS_SERVER : undefined);
+  const idle = Boolean(disabled || reason || busy);
+  const { ground } = LOOKS[kind];
+  const tone = idle ? "muted" : LOOKS[kind].tone;
+  const color = tone === "white" ? "#FFFFFF" : colors[tone];
   return (
-    <View className={grow ? "min-w-[128px] flex-1 gap-2" : "gap-2"}>
+    <View
+      className={`max-w-full gap-2 ${grow ? "shrink grow" : ""}`}
+      style={grow && { flexBasis: LEAST_WIDTH * fontScale }}
+    >
       {reason ? (
         <Words size="small" tone="muted">
           {reason}
         </Words>
       ) : null}
-      <Button
-        mode={MODES[kind]}
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={spokenLabel ?? label}
         onPress={onPress}
-        disabled={Boolean(disabled || reason || busy)}
-        accessibilityLabel={spokenLabel ?? label}
-        icon={
-          busy
-            ? ({ color }) => <ActivityIndicator aria-hidden color={color} />
-            : icon &&
-              (({ color }) => <Icon name={icon} size={20} color={color} />)
-        }
-        buttonColor={kind === "approve" ? colors.approve : undefined}
-        // Paper would lighten a filled button under the pointer, and its white label would lose contrast.
-        rippleColor={MODES[kind] === "contained" ? PRESSED_SHADE : undefined}
-        textColor={
-          kind === "outline"
-            ? colors.ink
-            : kind === "link"
-              ? colors.accent
-              : undefined
-        }
-        style={
-          MODES[kind] !== "contained" &&
-          Boolean(disabled || reason) && { opacity: 0.5 }
-        }
-        contentStyle={{ minHeight: 48 }}
-        labelStyle={{
-          fontFamily: FONTS.strong,
-          fontSize: 15,
-          letterSpacing: 0,
+        disabled={idle}
+        rippleColor={PRESSED_SHADE}
+        style={{
+          borderRadius: 10,
+          borderWidth: kind === "outline" ? 1 : 0,
+          borderColor: idle ? colors.line : colors.outline,
+          backgroundColor: ground && colors[idle ? "line" : ground],
         }}
       >
-        {label}
-      </Button>
+        <View
+          className={`flex-row items-center justify-center gap-2 py-2 ${kind === "outline" ? "min-h-[46px]" : "min-h-12"} ${grow ? "px-2" : "px-4"} ${idle && !ground ? "opacity-60" : ""}`}
+        >
+          {busy ? (
+            <ActivityIndicator aria-hidden color={color} />
+          ) : (
+            icon && <Icon name={icon} size={20} color={color} />
+          )}
+          <Words size="button" tone={tone} className="shrink text-center">
+            {label}
+          </Words>
+        </View>
+      </TouchableRipple>
     </View>
   );
 }

@@ -25,6 +25,8 @@ export default function PagedRows<Item extends { id: string }>({
         ) : (
           <View className="flex-1 overflow-hidden rounded-medium">
             <FlashList
+              // A keyboard can then scroll rows that are not controls.
+              tabIndex={0}
               data={items}
               keyExtractor={(item) => item.id}
               renderItem={({ item, index }) => (

@@ -66,7 +66,11 @@ export default function Pane({
           {children}
         </View>
       ) : (
-        <FormScroll contentContainerClassName="grow gap-4 px-4 pb-4 pt-1">
+        // A keyboard can then scroll a pane that holds no control.
+        <FormScroll
+          tabIndex={0}
+          contentContainerClassName="grow gap-4 px-4 pb-4 pt-1"
+        >
           {lead}
           {children}
         </FormScroll>

@@ -8,6 +8,7 @@ const SIZES = {
   heading: "font-heavy text-[17px] leading-[23px]",
   strong: "font-heavy text-[15px] leading-[21px]",
   body: "font-body text-[15px] leading-[21px]",
+  button: "font-strong text-[15px] leading-[20px]",
   label: "font-strong text-[14px] leading-[19px]",
   small: "font-body text-[14px] leading-[19px]",
   tinyStrong: "font-heavy text-[13px] leading-[17px]",

@@ -14,7 +14,7 @@ import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import { useAction } from "../../services/api/useAction";
 import { useNow } from "../../services/clock";
-import { dots, waitedFor, workName } from "../../services/wording";
+import { dots, waitedFor, workName, wrapWell } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
 const SETTLE_MS = 1000;
@@ -98,16 +98,18 @@ export default function CallCard({
           <Words size="figure" className="min-w-9">
             {booking.chairNumber}
           </Words>
-          <View className="flex-1">
-            <Words size="heading">{t(`check.${call.kind}`)}</Words>
-            <Words size="small" tone="muted">
-              {dots(booking.studentName, work && workName(work))}
-            </Words>
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+            <View className="shrink grow basis-[130px]">
+              <Words size="heading">{t(`check.${call.kind}`)}</Words>
+              <Words size="small" tone="muted">
+                {wrapWell(dots(booking.studentName, work && workName(work)))}
+              </Words>
+            </View>
+            <StatusChip
+              status="requested"
+              label={waitedFor(call.createdAt, now)}
+            />
           </View>
-          <StatusChip
-            status="requested"
-            label={waitedFor(call.createdAt, now)}
-          />
         </View>
         {role === "preceptor" && (
           <ButtonRow>

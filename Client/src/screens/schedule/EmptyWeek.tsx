@@ -21,7 +21,11 @@ export default function EmptyWeek({
       icon="calendarBlankOutline"
       title={t("No sessions this week")}
       text={
-        filtered ? t("Nothing matches these filters.") : t("Try another week.")
+        filtered
+          ? t("Nothing matches these filters.")
+          : build
+            ? t("Add sessions, or look at another week.")
+            : t("Your school has scheduled none. Look at another week.")
       }
       action={
         filtered ? { label: t("Show all sessions"), onPress: onShowAll } : build

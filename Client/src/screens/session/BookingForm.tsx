@@ -119,6 +119,7 @@ export default function BookingForm({
           kind="outline"
           label={t("Leave the waitlist")}
           busy={leave.pending}
+          needsServer
           onPress={() => leave.run({ id: place.id })}
         />
       )}
@@ -149,9 +150,6 @@ export default function BookingForm({
           }
         />
       )}
-      {!reason && !waiting && (
-        <CaseFields control={form.control} cases={cases} />
-      )}
       {session.status === "scheduled" && (
         <Section
           title={t("Chair")}
@@ -174,6 +172,7 @@ export default function BookingForm({
       )}
       {!reason && !waiting && (
         <>
+          <CaseFields control={form.control} cases={cases} />
           <TextField
             control={form.control}
             name="note"
