@@ -1,116 +1,100 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import type { Role } from "@chairtime/contract";
+import { type Role, ROLES } from "@chairtime/contract";
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
 import { describe, expect } from "vitest";
+import { DETAILS, TABS } from "../../src/routes/screenMap";
 import type { App } from "../support/app";
-import { PHONE, TABLET, test } from "../support/journey";
-import { sampleMember } from "../support/school";
+import { PHONE, TABLET, test as journey } from "../support/journey";
+import { planTour, type Screen, screensOf } from "../support/tour";
 
-/** Each stop leads on from the one before, and waits for something that only it shows. */
-const TOURS: Record<Role, Record<string, (app: App) => Promise<void>>> = {
-  student: {
-    Home: (app) => app.row("All notices").waitFor(),
-    async Schedule(app) {
-      await app.tab("Schedule").click();
-      await app.tap("Next week");
-      await app.row("Clinic").and(app.row("–")).first().waitFor();
-    },
-    async "Next free slot"(app) {
-      await app.tap("Next free slot");
-      await app.heading("Next free slot").waitFor();
-      await app.row("Dr.", "free").first().waitFor();
-    },
-    async Booking(app) {
+const PICTURE = join(import.meta.dirname, "../../public/logo/icon.png");
+const DEAD_END =
+  /^(Not available|This could not be loaded|This screen could not be shown)$/;
+
+const test = journey.extend<{ tour: Awaited<ReturnType<typeof planTour>> }>({
+  tour: [
+    async ({ school }, provide) => provide(await planTour(school)),
+    { scope: "worker" },
+  ],
+});
+
+/** The dialogs, errors and other states that a link cannot reach. Each leads on from the one before. */
+const FURTHER: Partial<
+  Record<`${Role} ${Screen}`, ((app: App) => Promise<void>)[]>
+> = {
+  "student OpenSlots": [
+    async (app) => {
       await app.row("Dr.", "free").last().click();
-      await app.page
-        .getByRole("radio", { name: "P-", disabled: false })
-        .first()
-        .click();
+      await app.option("P-").first().click();
     },
-    async Case(app) {
-      await app.tab("Cases").click();
-      await app.row("P-").first().click();
-      await app.heading("Treatment plan").waitFor();
+  ],
+  "student Case": [
+    async (app) => {
+      await app.tap("Add photo");
+      await app.chooseFiles(app.dialog.button("Library"), {
+        name: "before.png",
+        mimeType: "image/png",
+        buffer: await readFile(PICTURE),
+      });
+      await app.dialog.button("Upload 1 photo").waitFor();
     },
-    async "Log a procedure"(app) {
-      await app.tap("Log a procedure");
+    async (app) => {
+      await app.dialog.tap("Upload 1 photo");
+      await app.tap("Photo 1");
+      await app.dialog.picture("Photo").waitFor();
+    },
+  ],
+  "student NewEntry": [
+    async (app) => {
       await app.option("Something not in the plan").click();
-    },
-    async "Tooth picker"(app) {
       await app.tap("Pick on the tooth chart");
       await app.dialog.option(/^Tooth 14$/).click();
     },
-    async Progress(app) {
-      await app.dialog.tap("Close");
-      await app.tab("Progress").click();
-      await app.text("categories met").waitFor();
+  ],
+  "preceptor Board": [
+    async (app) => {
+      await app.row("Chair 1", "Start check").click();
+      await app.dialog.button("Pass check").waitFor();
     },
-  },
-  preceptor: {
-    Home: (app) => app.row("All notices").waitFor(),
-    async "Queue and review"(app) {
-      await app.tab("Queue").click();
-      await app.heading("Queue").waitFor();
-      await app.row("Entry ·", "P-").first().click();
-      await app.button("Return").waitFor();
-    },
-    async Calendar(app) {
-      await app.tab("Schedule").click();
-      await app.row("Clinic A").first().waitFor();
-    },
-    async Session(app) {
-      await app.row("Clinic A").last().click();
-      await app.heading("Chairs").waitFor();
-    },
-    async "Chair board"(app) {
-      await app.visit(`${/sessions\/[\w-]+/.exec(app.page.url())?.[0]}/board`);
-      await app.row("Bookings").waitFor();
-    },
-    async More(app) {
-      await app.tab("More").click();
-      await app.button("Sign out").waitFor();
-    },
-  },
-  admin: {
-    async "Form with errors"(app) {
-      await app.visit("sessions/new");
+  ],
+  "admin NewSession": [
+    async (app) => {
       await app.tap("Save session");
       await app.alert("Choose a clinic.").waitFor();
     },
-    async "Date picker"(app) {
+    async (app) => {
       await app.tap("Open the calendar");
       await app.dialog.button("Next month").waitFor();
     },
-    async "Chair use"(app) {
-      await app.visit("chair-use");
-      await app.choose("Clinic", "Oral Surgery");
-      await app.heading("Clinic").waitFor({ state: "hidden" });
-      await app.text("offered").waitFor();
+  ],
+  "admin Import": [
+    async (app) => {
+      await app.chooseFiles(app.button("Choose a file"), {
+        name: "procedures.csv",
+        mimeType: "text/csv",
+        buffer: Buffer.from(
+          "Code,Description,Category\nD2987,Onlay,\n2X,Mistyped,\n",
+        ),
+      });
+      await app.text(/^Line 3, /).waitFor();
     },
-    async "Class grid"(app) {
-      await app.visit("class-progress");
-      await app.row("competencies passed").first().waitFor();
-    },
-    async "Case editor"(app) {
-      await app.tab("Cases").click();
-      await app.tap("New case");
-      await app.field("Procedure code").waitFor();
-    },
-    async People(app) {
-      await app.visit("people");
-      await app.row("class of").first().waitFor();
-    },
-    async "Form builder"(app) {
-      await app.visit("evaluation-forms/new");
-      await app.field("Label").waitFor();
-    },
-    async Settings(app) {
-      await app.visit("school");
-      await app.option("Clinic A").waitFor();
-    },
-  },
+  ],
 };
 
+/** As the browser's Forward button would, which spares loading the app again. */
+async function moveTo({ page }: App, path: string): Promise<void> {
+  await page.evaluate(async (url) => {
+    history.pushState(null, "", url);
+    dispatchEvent(new PopStateEvent("popstate"));
+    await new Promise((drawn) =>
+      requestAnimationFrame(() => requestAnimationFrame(drawn)),
+    );
+  }, `/app/${path}`);
+}
+
 async function violationsIn({ page }: App): Promise<string[]> {
+  // A spinner is an animation too, so this also waits for the screen's data.
   await page.waitForFunction(() => document.getAnimations().length === 0);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -127,6 +111,12 @@ async function violationsIn({ page }: App): Promise<string[]> {
   );
 }
 
+test("the tour leaves out no screen", () => {
+  expect(new Set(ROLES.flatMap(screensOf))).toEqual(
+    new Set(Object.keys({ ...TABS, ...DETAILS })),
+  );
+});
+
 describe.each([
   { colorScheme: "light", viewport: TABLET },
   { colorScheme: "dark", viewport: PHONE },
@@ -139,16 +129,24 @@ describe.each([
     expect(await violationsIn(app)).toEqual([]);
   });
 
-  for (const role of ["student", "preceptor", "admin"] as const)
-    test(`the ${role}'s screens meet WCAG 2.1 AA`, async ({ open, school }) => {
-      const app = await open(
-        await sampleMember(school.server, role),
-        "",
-        device,
-      );
-      for (const [screen, reach] of Object.entries(TOURS[role])) {
-        await reach(app);
+  for (const role of ROLES)
+    test(`the ${role}'s screens meet WCAG 2.1 AA`, async ({ open, tour }) => {
+      const app = await open(tour.members[role], "", device);
+      for (const { screen, path } of tour.stopsOf(role)) {
+        await app.tab("Home").waitFor();
+        await moveTo(app, path);
         expect.soft(await violationsIn(app), screen).toEqual([]);
+        expect
+          .soft(await app.text(DEAD_END).isVisible(), `${screen} is a dead end`)
+          .toBe(screen === "Missing");
+
+        const further = FURTHER[`${role} ${screen}`];
+        if (!further) continue;
+        for (const reach of further) {
+          await reach(app);
+          expect.soft(await violationsIn(app), `beyond ${screen}`).toEqual([]);
+        }
+        await app.visit("");
       }
     });
 });

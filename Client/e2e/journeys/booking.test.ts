@@ -250,3 +250,27 @@ test("the first on a waitlist gets a freed slot, with a notice and an e-mail", a
   await app.tab("Home").click();
   await expect(app.row("A chair opened up and is held for you")).toBeVisible();
 });
+
+test("a preceptor books the next visit from the chair of one that has ended", async ({
+  open,
+  school,
+  clinic,
+  student,
+  preceptor,
+  patientCase,
+  session,
+}) => {
+  const today = await school.addSessionSoon(clinic, preceptor);
+  const { id } = await school.book(today, patientCase);
+  await student.api("endVisit", { id, body: { outcome: "seen" } });
+  const app = await open(preceptor, `sessions/${today.id}/board`);
+  await app.row(student.fullName).click();
+  await app.dialog.tap("Book again");
+  await app.row(morningOf(MONDAY), "4 free").click();
+  await app.dialog.tap("Book chair");
+
+  await expect(app.announcement("Chair booked")).toBeVisible();
+  expect(await school.bookingsIn(session)).toMatchObject([
+    { caseId: patientCase.id, status: "approved" },
+  ]);
+});

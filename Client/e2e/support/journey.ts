@@ -92,7 +92,7 @@ export const test = base.extend<Fixtures>({
         page.on("console", (message) => {
           // The browser logs every refusal and lost connection, and those are the app's to handle.
           if (
-            message.type() === "error" &&
+            ["error", "warning"].includes(message.type()) &&
             !/^(Failed to load resource|WebSocket connection to)/.test(
               message.text(),
             )
@@ -119,7 +119,7 @@ export const test = base.extend<Fixtures>({
         await keepEvidence(page, `${task.name} ${index + 1}`);
       await page.close();
     }
-    expect(errors, "errors in the page").toEqual([]);
+    expect(errors, "errors and warnings in the page").toEqual([]);
   },
 
   pair: async ({ school }, provide) =>
