@@ -90,6 +90,13 @@ export const authEndpoints = defineEndpoints({
     }),
     status: 204,
   },
+  checkPassword: {
+    route: "POST /auth/password/check",
+    summary: "Check the caller's password, as a locked device does",
+    access: "account",
+    body: z.object({ password: typedPassword }),
+    status: 204,
+  },
   changeEmail: {
     route: "POST /auth/email",
     summary: "Mail a confirmation link to a new address",

@@ -1,3 +1,4 @@
+import { checkPassword } from "../controllers/auth/checkPassword";
 import { acceptInvitation } from "../controllers/auth/invitation";
 import { sendMagicLink, verifyMagicLink } from "../controllers/auth/magicLink";
 import { login, logout, setPassword } from "../controllers/auth/signIn";
@@ -215,6 +216,7 @@ export const handlers: Handlers = {
   verifyMagicLink: open(verifyMagicLink),
   acceptInvitation: open(acceptInvitation),
   setPassword: forAccount(setPassword),
+  checkPassword: forAccount(checkPassword),
   changeEmail: forAccount(changeEmail),
   confirmEmail: open(confirmEmail),
   logout: forAccount(logout),

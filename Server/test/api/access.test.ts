@@ -24,6 +24,7 @@ const EXPECTED = `
   verifyMagicLink      401 401 401 401 401 401 401 401 401
   acceptInvitation     401 401 401 401 401 401 401 401 401
   setPassword          ok  ok  ok  ok  ok  ok  ok  ok  401
+  checkPassword        422 422 422 422 422 422 422 422 401
   changeEmail          ok  ok  ok  ok  ok  ok  ok  ok  401
   confirmEmail         401 401 401 401 401 401 401 401 401
   logout               ok  ok  ok  ok  ok  ok  ok  ok  401

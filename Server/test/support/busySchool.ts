@@ -171,6 +171,7 @@ export async function addBusySchool(server) {
     verifyMagicLink: { email: owner.email, code: "123456" },
     acceptInvitation: { token: "unknown", password: "a long password" },
     setPassword: { password: "a long password" },
+    checkPassword: { password: "not the password" },
     changeEmail: { email: newAddress(), currentPassword: "a long password" },
     confirmEmail: { token: "unknown" },
     editMe: { version: 2, fullName: "New Name", phone: "(212) 555-0142" },
