@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
+import { OWN_SCRATCH } from "./scratchFiles";
 
 /** Reads a picked file, and deletes the picker's unencrypted copy. */
 export async function takeBytes(uri: string): Promise<Uint8Array> {
@@ -14,8 +15,9 @@ export async function lendAsFile<Result>(
   bytes: Uint8Array,
   borrow: (uri: string) => Promise<Result>,
 ): Promise<Result> {
-  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  const file = new File(Paths.cache, OWN_SCRATCH, `${randomUUID()}.jpg`);
   try {
+    file.create({ intermediates: true });
     file.write(bytes);
     return await borrow(file.uri);
   } finally {

@@ -19,6 +19,8 @@ export async function uploadConfig(
       const { status, body } = await new File(file.uri)
         .upload(axios.getUri(config), {
           uploadType: UploadType.MULTIPART,
+          // In the default, background session, iOS waits for a network instead of failing, and outlives the sign-in.
+          sessionType: "foreground",
           fieldName: "file",
           parameters: fields,
           headers: Object.fromEntries(headers) as Record<string, string>,

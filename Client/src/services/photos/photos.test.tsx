@@ -137,7 +137,10 @@ test("a photo goes by the system's uploader, shows why it failed, and arrives on
   expect(start).toHaveBeenLastCalledWith(
     expect.stringMatching(/\/attachments$/),
     expect.objectContaining({ uri: "file:///cache/model.png" }),
-    expect.objectContaining({ uploadType: UploadType.MULTIPART }),
+    expect.objectContaining({
+      uploadType: UploadType.MULTIPART,
+      sessionType: "foreground",
+    }),
   );
   const { attachments } = await request("getCase", { id });
   expect(attachments.filter((each) => each.caption === caption)).toHaveLength(
