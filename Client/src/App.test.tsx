@@ -10,7 +10,7 @@ import {
 } from "../test/app";
 import { request } from "./services/api/request";
 
-const storedToken = () => getItemAsync("chairtime.token");
+const storedToken = () => getItemAsync("chairtime.signIn");
 const heading = (name: string) => screen.findByRole("heading", { name });
 const press = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole("button", { name }));
@@ -27,7 +27,7 @@ describe("signing in", () => {
   test("keeps the token in the keychain alone, and outlasts a restart", async () => {
     await launch();
     await typeSignIn();
-    const token = await storedToken();
+    const { token } = JSON.parse((await storedToken())!);
     expect(token).toEqual(expect.any(String));
     expect(
       JSON.stringify(
@@ -42,7 +42,7 @@ describe("signing in", () => {
   test("on a shared device stores nothing", async () => {
     await launch();
     fireEvent.press(
-      await screen.findByRole("checkbox", { name: /Stay signed in/ }),
+      await screen.findByRole("checkbox", { name: /my own device/ }),
     );
     await typeSignIn();
 

@@ -20,6 +20,8 @@ test("the app starts offline at any link, and its cache holds no reply of the AP
 }) => {
   const app = await open(student);
   await app.installed();
+  await app.heading("Home").waitFor();
+  expect(new URL(app.page.url()).pathname).toBe("/app/");
   await app.tab("Cases").click();
   await app.row(patientCase.caseCode).waitFor();
   await app.tab("More").click();

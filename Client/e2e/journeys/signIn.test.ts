@@ -135,6 +135,23 @@ test("a link opened before sign-in is followed after it", async ({
   await expect(app.heading("Cases")).toBeVisible();
 });
 
+test("a record's link is followed after a mailed sign-in link, whose page offers the phone app", async ({
+  open,
+  school,
+  student,
+  patientCase,
+}) => {
+  const app = await open(null, `cases/${patientCase.id}`, { viewport: PHONE });
+  await askForLink(app, student);
+  const { link } = await school.letterTo(student, "Sign in");
+  await app.visit(link);
+  await expect(app.button("Open in the phone app")).toBeVisible();
+  await app.tap("Sign in here");
+  await app.tap("Not now");
+
+  await expect(app.heading(patientCase.caseCode)).toBeVisible();
+});
+
 test("a deactivated user is signed out", async ({ open, admin, student }) => {
   const app = await open(student);
   await app.text("No sessions today").waitFor();

@@ -1,46 +1,62 @@
-import type { ReactElement } from "react";
-import Placeholder from "../components/states/Placeholder";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
 import AcceptInvitation from "../screens/signIn/AcceptInvitation";
+import ChooseServer from "../screens/signIn/ChooseServer";
 import ConfirmEmail from "../screens/signIn/ConfirmEmail";
 import OpenLink from "../screens/signIn/OpenLink";
+import OtherServerSheet from "../screens/signIn/OtherServerSheet";
 import SignIn from "../screens/signIn/SignIn";
-import { serverAddress } from "../services/api/serverAddress";
-import { useMailedLink } from "../services/links/mailedLink";
+import { useServerAddress } from "../services/api/serverAddress";
+import { parseMailedLink } from "../services/links/mailedLink";
+import { otherServerOf } from "../services/links/phoneLink";
+import { useIncomingLink } from "../services/links/useIncomingLink";
+import { useLock } from "../services/lock/lock";
 import { useSignIn } from "../services/signIn";
-import { t } from "../translations/i18n";
 import SignedIn from "./SignedIn";
+
+const MAILED_SCREENS = {
+  link: OpenLink,
+  invitation: AcceptInvitation,
+  email: ConfirmEmail,
+};
 
 /** The navigator mounts only once someone is signed in, so a link opened before then is still there to follow. */
 export default function Entrance(): ReactElement | null {
   const token = useSignIn((state) => state.token);
-  const [link, dismissLink] = useMailedLink();
+  const unopened = useLock((state) => state.unopened);
+  const server = useServerAddress();
+  const [url, dismissLink] = useIncomingLink();
+  const restored = token !== undefined;
+  useEffect(() => {
+    if (restored) hideSplashScreen();
+  }, [restored]);
+  if (!restored) return null;
 
-  if (serverAddress() === null)
-    return (
-      <Placeholder
-        icon="wifiOff"
-        title={t("This build has no server")}
-        text={t(
-          "It needs the school's https address. Ask whoever gave you the app.",
-        )}
-      />
-    );
-  if (link?.kind === "invitation")
-    return (
-      <AcceptInvitation
-        key={link.token}
-        token={link.token}
-        onDone={dismissLink}
-      />
-    );
-  if (link?.kind === "email")
-    return (
-      <ConfirmEmail key={link.token} token={link.token} onDone={dismissLink} />
-    );
-  if (link)
-    return (
-      <OpenLink key={link.token} token={link.token} onDone={dismissLink} />
-    );
-  if (token === undefined) return null;
-  return token ? <SignedIn key={token} token={token} /> : <SignIn />;
+  const otherServer = otherServerOf(url);
+  const mailed = otherServer ? null : parseMailedLink(url);
+
+  function screen(): ReactElement | null {
+    if (server === null) return <ChooseServer />;
+    if (mailed) {
+      const Screen = MAILED_SCREENS[mailed.kind];
+      return (
+        <Screen key={mailed.token} token={mailed.token} onDone={dismissLink} />
+      );
+    }
+    if (!token) return <SignIn key={server} />;
+    return unopened ? null : <SignedIn key={token} token={token} />;
+  }
+  return (
+    <>
+      {screen()}
+      {otherServer && (
+        <OtherServerSheet
+          key={url}
+          url={url}
+          origin={otherServer.origin}
+          onClose={dismissLink}
+        />
+      )}
+    </>
+  );
 }

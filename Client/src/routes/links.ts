@@ -1,14 +1,14 @@
 import type { Role } from "@chairtime/contract";
 import {
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
   type ParamListBase,
 } from "@react-navigation/native";
 import { currentLink } from "../services/links/incomingLink";
 import { parseMailedLink } from "../services/links/mailedLink";
+import { APP_SCHEME, otherServerOf } from "../services/links/phoneLink";
 import { type Destination, DETAILS, TABS, tabsFor } from "./screenMap";
-
-export const APP_SCHEME = "chairtime://";
 
 export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
   const screens = tabsFor(role).map((tab) => {
@@ -29,7 +29,10 @@ export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
     config: { path: "app", screens: Object.fromEntries(screens) },
     // A link that came before sign-in still counts once the user is in.
     getInitialURL: currentLink,
-    filter: (url) => !parseMailedLink(url),
+    filter: (url) => !parseMailedLink(url) && !otherServerOf(url),
+    // Without its slash, Home would lie outside the service worker's scope and not reload offline.
+    getPathFromState: (state, config) =>
+      getPathFromState(state, config).replace(/^\/app(?=$|\?)/, "/app/"),
     getStateFromPath: (path, config) =>
       getStateFromPath(path, config) ??
       getStateFromPath(`/app/${DETAILS.Missing.path}`, config),

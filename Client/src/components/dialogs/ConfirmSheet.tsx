@@ -1,12 +1,11 @@
 import { type Call, type EndpointName, refusal } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { announce } from "../../services/announcements";
-import { t } from "../../translations/i18n";
-import ActionButton from "../buttons/ActionButton";
 import SubmitBar from "../forms/SubmitBar";
 import TextField from "../forms/TextField";
 import { useApiForm } from "../forms/useApiForm";
 import Words from "../text/Words";
+import GoBackButton from "./GoBackButton";
 import Sheet from "./Sheet";
 
 interface Props<Name extends EndpointName> {
@@ -55,18 +54,7 @@ export default function ConfirmSheet<Name extends EndpointName>({
       title={title}
       onClose={onClose}
       footer={
-        <SubmitBar
-          form={form}
-          label={confirm}
-          beside={
-            <ActionButton
-              grow
-              kind="outline"
-              label={t("Go back")}
-              onPress={onClose}
-            />
-          }
-        />
+        <SubmitBar form={form} label={confirm} beside={<GoBackButton />} />
       }
     >
       <Words>{text}</Words>

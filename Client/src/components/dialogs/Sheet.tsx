@@ -1,11 +1,22 @@
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, View } from "react-native";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useReducer,
+  useState,
+} from "react";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import ColorScope from "../../provider/ColorScope";
+import { askBeforeUnload } from "../../services/unloading";
 import { t } from "../../translations/i18n";
+import ActionButton from "../buttons/ActionButton";
 import IconAction from "../buttons/IconAction";
-import Words from "../text/Words";
+import ButtonRow from "../layout/ButtonRow";
 import FormScroll from "../layout/FormScroll";
+import Words from "../text/Words";
+import Overlay from "./Overlay";
+import { TypedTextContext } from "./typedText";
 
 interface Props {
   title: string;
@@ -19,7 +30,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** A dialog on the platform's own modal, which keeps focus inside and answers Escape and Android's back button. */
+/** Closes the dialog as its own cross does, for a button inside it. */
+export const CloseSheetContext = createContext<() => void>(() => undefined);
+
+/** A dialog. Closing it with typed text asks first, at its own foot, since iOS cannot dismiss two modals at once. */
 export default function Sheet({
   title,
   visible = true,
@@ -29,54 +43,77 @@ export default function Sheet({
   footer,
   children,
 }: Props): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [typedFields, countTyped] = useReducer(
+    (count: number, change: number) => count + change,
+    0,
+  );
+  const [asking, setAsking] = useState(false);
+  const typed = typedFields > 0;
+  if (asking && !typed) setAsking(false);
+  const close = (): void => (typed ? setAsking(true) : onClose());
+  useEffect(() => (typed ? askBeforeUnload() : undefined), [typed]);
+
+  const foot = asking ? (
+    <>
+      <Words size="strong" role="alert">
+        {t("Discard what you typed?")}
+      </Words>
+      <ButtonRow>
+        <ActionButton
+          grow
+          kind="outline"
+          label={t("Keep editing")}
+          onPress={() => setAsking(false)}
+        />
+        <ActionButton grow label={t("Discard")} onPress={onClose} />
+      </ButtonRow>
+    </>
+  ) : (
+    footer
+  );
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={visible}
-      aria-label={title}
-      onRequestClose={onClose}
-      onDismiss={onGone}
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-    >
-      <ColorScope>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <Overlay label={title} visible={visible} onClose={close} onGone={onGone}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className="flex-1 items-center justify-center bg-scrim"
+          style={{
+            paddingTop: top + 16,
+            paddingBottom: bottom + 16,
+            paddingLeft: left + 12,
+            paddingRight: right + 12,
+          }}
+        >
           <View
-            className="flex-1 items-center justify-center bg-scrim px-3"
-            style={{ paddingTop: top + 16, paddingBottom: bottom + 16 }}
+            className={`max-h-full w-full max-w-[480px] shrink rounded-large bg-pane ${header ? "h-[620px]" : ""}`}
           >
-            <View
-              className={`max-h-full w-full max-w-[480px] shrink rounded-large bg-pane ${header ? "h-[620px]" : ""}`}
-            >
-              <View className="flex-row items-center py-2 pl-4 pr-1">
-                <Words
-                  size="title"
-                  role="heading"
-                  aria-level={2}
-                  className="flex-1"
-                >
-                  {title}
-                </Words>
-                <IconAction icon="close" label={t("Close")} onPress={onClose} />
-              </View>
-              {header ? <View className="px-4 pb-3">{header}</View> : null}
-              <FormScroll
-                className="shrink"
-                contentContainerClassName="gap-4 px-4 pb-4"
+            <View className="flex-row items-center py-2 pl-4 pr-1">
+              <Words
+                size="title"
+                role="heading"
+                aria-level={2}
+                className="flex-1"
               >
-                {children}
-              </FormScroll>
-              {footer ? (
-                <View className="gap-2 border-t border-line px-4 py-3">
-                  {footer}
-                </View>
-              ) : null}
+                {title}
+              </Words>
+              <IconAction icon="close" label={t("Close")} onPress={close} />
             </View>
+            {header ? <View className="px-4 pb-3">{header}</View> : null}
+            <FormScroll
+              className="shrink"
+              contentContainerClassName="gap-4 px-4 pb-4"
+            >
+              <TypedTextContext value={countTyped}>{children}</TypedTextContext>
+            </FormScroll>
+            {foot ? (
+              <View className="gap-2 border-t border-line px-4 py-3">
+                <CloseSheetContext value={close}>{foot}</CloseSheetContext>
+              </View>
+            ) : null}
           </View>
-        </KeyboardAvoidingView>
-      </ColorScope>
-    </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { useColors } from "../../provider/theme";
+import { noteActivity } from "../../services/lock/lock";
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -33,6 +34,7 @@ export default function InputBox({
         placeholderTextColor={mutedOnCard}
         textAlignVertical={input.multiline ? "top" : "center"}
         className={`min-w-0 flex-1 px-2.5 py-2.5 font-body text-[16px] text-ink web:outline-none ${PLACEHOLDER} ${input.multiline ? "min-h-[88px]" : ""}`}
+        onChange={noteActivity}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

@@ -12,8 +12,8 @@ export default function OwnDeviceField<Values extends { ownDevice: boolean }>({
     <CheckField
       control={control as unknown as Control<{ ownDevice: boolean }>}
       name="ownDevice"
-      label={t("Stay signed in")}
-      hint={t("Only on a device of your own.")}
+      label={t("This is my own device")}
+      hint={t("You stay signed in. A shared device locks when idle.")}
     />
   );
 }

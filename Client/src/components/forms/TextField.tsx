@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { t } from "../../translations/i18n";
+import { useTypedText } from "../dialogs/typedText";
 import FieldFrame, { type FieldProps } from "./FieldFrame";
 import InputBox, { type InputBoxProps } from "./InputBox";
 
@@ -25,8 +26,9 @@ export default function TextField<Values extends FieldValues>({
 }: TextFieldProps<Values>): ReactElement {
   const {
     field: { ref, value, onChange },
-    fieldState: { error },
+    fieldState: { error, isDirty },
   } = useController({ control, name });
+  useTypedText(isDirty);
   const tidyUp = (): void => {
     const tidied = tidy?.(value) ?? value;
     if (tidied !== value) onChange(tidied);

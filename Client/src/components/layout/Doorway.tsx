@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import Icon from "../icons/Icon";
+import Icon, { type IconName } from "../icons/Icon";
 import Words from "../text/Words";
 
 /** The centred column of the screens before Home. */
 export default function Doorway({
+  icon = "seatReclineExtra",
   title,
   text,
   children,
 }: {
+  /** Null where the room is needed. */
+  icon?: IconName | null;
   title: string;
   text?: string;
   children: ReactNode;
@@ -23,9 +26,11 @@ export default function Doorway({
         >
           <View role="main" className="w-full max-w-[400px] gap-4">
             <View className="items-center gap-2 pb-2">
-              <View className="mb-1 size-[72px] items-center justify-center rounded-large bg-action">
-                <Icon name="seatReclineExtra" size={46} color="#FFFFFF" />
-              </View>
+              {icon && (
+                <View className="mb-1 size-[72px] items-center justify-center rounded-large bg-action">
+                  <Icon name={icon} size={46} color="#FFFFFF" />
+                </View>
+              )}
               <Words
                 size="figure"
                 role="heading"

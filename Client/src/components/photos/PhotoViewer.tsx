@@ -1,15 +1,15 @@
 import { type Attachment, formatMoment } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import ColorScope from "../../provider/ColorScope";
 import { useViewer } from "../../provider/viewer";
 import { usePicture } from "../../services/api/usePicture";
 import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import IconAction from "../buttons/IconAction";
 import ConfirmSheet from "../dialogs/ConfirmSheet";
+import Overlay from "../dialogs/Overlay";
 import Loaded from "../states/Loaded";
 import Words from "../text/Words";
 import ZoomableImage from "./ZoomableImage";
@@ -31,86 +31,82 @@ export default function PhotoViewer({
   openId?: string;
   onOpen(id?: string): void;
 }): ReactElement | null {
-  const [{ zone }, { top, bottom }] = [useViewer(), useSafeAreaInsets()];
+  const [{ zone }, { top, bottom, left, right }] = [
+    useViewer(),
+    useSafeAreaInsets(),
+  ];
   const [removing, setRemoving] = useState<string>();
   const index = photos.findIndex(({ id }) => id === openId);
   const photo = photos[index];
   if (!photo) return null;
   return (
-    <Modal
-      aria-label={t("Photo")}
-      onRequestClose={() => onOpen()}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-    >
+    <Overlay label={t("Photo")} onClose={() => onOpen()}>
       <GestureHandlerRootView>
-        <ColorScope>
-          <View
-            className="flex-1 bg-page"
-            style={{ paddingTop: top, paddingBottom: bottom }}
-          >
-            <View className="flex-row items-center py-2 pl-4 pr-1">
-              <View className="flex-1">
-                <Words size="strong" numberOfLines={2}>
-                  {photo.caption ??
-                    t("Photo {{number}}", { number: index + 1 })}
-                </Words>
-                <Words size="tiny" tone="muted">
-                  {dots(
-                    photo.uploaderName,
-                    formatMoment(photo.createdAt, zone),
-                  )}
-                </Words>
-              </View>
-              {photo.removable && (
-                <IconAction
-                  icon="trashCanOutline"
-                  label={t("Remove photo")}
-                  onPress={() => setRemoving(photo.id)}
-                />
-              )}
-              <IconAction
-                icon="chevronLeft"
-                label={t("Previous photo")}
-                disabled={index === 0}
-                onPress={() => onOpen(photos[index - 1]?.id)}
-              />
-              <IconAction
-                icon="chevronRight"
-                label={t("Next photo")}
-                disabled={index === photos.length - 1}
-                onPress={() => onOpen(photos[index + 1]?.id)}
-              />
-              <IconAction
-                icon="close"
-                label={t("Close")}
-                onPress={() => onOpen()}
-              />
+        <View
+          className="flex-1 bg-page"
+          style={{
+            paddingTop: top,
+            paddingBottom: bottom,
+            paddingLeft: left,
+            paddingRight: right,
+          }}
+        >
+          <View className="flex-row items-center py-2 pl-4 pr-1">
+            <View className="flex-1">
+              <Words size="strong" numberOfLines={2}>
+                {photo.caption ?? t("Photo {{number}}", { number: index + 1 })}
+              </Words>
+              <Words size="tiny" tone="muted">
+                {dots(photo.uploaderName, formatMoment(photo.createdAt, zone))}
+              </Words>
             </View>
-            <Picture key={photo.id} photo={photo} />
-          </View>
-          {removing === photo.id && (
-            <ConfirmSheet
-              title={t("Remove this photo?")}
-              text={[
-                photo.entryId &&
-                  t("It belongs to an entry, which may already be signed."),
-                t("It is deleted for good."),
-                photo.ownerType === "case" &&
-                  t("The case's timeline records who removed it."),
-              ]
-                .filter(Boolean)
-                .join(" ")}
-              confirm={t("Remove")}
-              done={t("Photo removed")}
-              endpoint="removeAttachment"
-              call={() => ({ id: photo.id })}
-              onClose={() => setRemoving(undefined)}
+            {photo.removable && (
+              <IconAction
+                icon="trashCanOutline"
+                label={t("Remove photo")}
+                onPress={() => setRemoving(photo.id)}
+              />
+            )}
+            <IconAction
+              icon="chevronLeft"
+              label={t("Previous photo")}
+              disabled={index === 0}
+              onPress={() => onOpen(photos[index - 1]?.id)}
             />
-          )}
-        </ColorScope>
+            <IconAction
+              icon="chevronRight"
+              label={t("Next photo")}
+              disabled={index === photos.length - 1}
+              onPress={() => onOpen(photos[index + 1]?.id)}
+            />
+            <IconAction
+              icon="close"
+              label={t("Close")}
+              onPress={() => onOpen()}
+            />
+          </View>
+          <Picture key={photo.id} photo={photo} />
+        </View>
+        {removing === photo.id && (
+          <ConfirmSheet
+            title={t("Remove this photo?")}
+            text={[
+              photo.entryId &&
+                t("It belongs to an entry, which may already be signed."),
+              t("It is deleted for good."),
+              photo.ownerType === "case" &&
+                t("The case's timeline records who removed it."),
+            ]
+              .filter(Boolean)
+              .join(" ")}
+            confirm={t("Remove")}
+            done={t("Photo removed")}
+            endpoint="removeAttachment"
+            call={() => ({ id: photo.id })}
+            onClose={() => setRemoving(undefined)}
+          />
+        )}
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -4,6 +4,7 @@ import { createPortal } from "react-dom";
 import ActionButton from "../../components/buttons/ActionButton";
 import { useViewer } from "../../provider/viewer";
 import { OnScreenContext } from "../../services/api/reads";
+import { useLocked } from "../../services/lock/lock";
 import { dots, hoursOf, namesOf, stepName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import type { PrintButtonProps } from "./PrintButton";
@@ -36,9 +37,10 @@ export default function PrintButton({
   date,
   sessions,
 }: PrintButtonProps): ReactElement {
-  const [{ school, zone }, onScreen] = [
+  const [{ school, zone }, onScreen, locked] = [
     useViewer(),
     useContext(OnScreenContext),
+    useLocked(),
   ];
   const paper = (
     <div id="day-sheet">
@@ -90,7 +92,7 @@ export default function PrintButton({
         disabled={sessions.length === 0}
         onPress={() => window.print()}
       />
-      {onScreen && createPortal(paper, document.body)}
+      {onScreen && !locked && createPortal(paper, document.body)}
     </>
   );
 }

@@ -7,6 +7,7 @@ import RowGroup from "../../components/cards/RowGroup";
 import Columns from "../../components/layout/Columns";
 import Page from "../../components/layout/Page";
 import Section from "../../components/layout/Section";
+import LockButton from "../../components/lock/LockButton";
 import UploadList from "../../components/photos/UploadList";
 import CompetencyChart from "../../components/progress/CompetencyChart";
 import Loaded from "../../components/states/Loaded";
@@ -14,6 +15,7 @@ import Words from "../../components/text/Words";
 import { useToday, useViewer } from "../../provider/viewer";
 import { useRead } from "../../services/api/reads";
 import { t } from "../../translations/i18n";
+import PinOffer from "../lock/PinOffer";
 import NoticeRow from "../notices/NoticeRow";
 import StaffWaiting from "./StaffWaiting";
 import StudentBookings from "./StudentBookings";
@@ -32,6 +34,7 @@ function Groups({ home }: { home: HomeData }): ReactElement {
     <>
       <CallRows calls={home.calls} />
       <SetUpSteps setUp={home.setUp} />
+      <PinOffer />
       <Introduction />
       <RowGroup title={t("Today")}>
         {today.map((session) => (
@@ -105,11 +108,14 @@ export default function Home(): ReactElement {
     <Page
       title={t("Home")}
       actions={
-        <Words
-          size="small"
-          tone="muted"
-          className="shrink text-right"
-        >{`${user.fullName}\n${formatDay(today, "EEEE, MMMM d")}`}</Words>
+        <>
+          <Words
+            size="small"
+            tone="muted"
+            className="shrink text-right"
+          >{`${user.fullName}\n${formatDay(today, "EEEE, MMMM d")}`}</Words>
+          <LockButton />
+        </>
       }
     >
       <Loaded reading={useRead("getHome", {}, { polled: true })}>

@@ -22,7 +22,10 @@ const POINTS: Record<Role, [IconName, string][]> = {
       t("Queue holds everything that needs your decision."),
     ],
     ["viewGridOutline", t("During clinic, Chairs shows who needs you.")],
-    ["lockOutline", t("On a shared tablet, sign out under More.")],
+    [
+      "lockOutline",
+      t("Lock a shared tablet when you step away, and sign out under More."),
+    ],
   ],
   admin: [
     ["calendarEditOutline", t("Build terms and invite people in Planning.")],

@@ -11,6 +11,7 @@ import { useViewer } from "../../provider/viewer";
 import { personDetail } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import { usePanes } from "../../routes/panes";
+import SharedDeviceRows from "../lock/SharedDeviceRows";
 
 export default function More(): ReactElement {
   const { user, role, school } = useViewer();
@@ -36,6 +37,7 @@ export default function More(): ReactElement {
           to={{ name: "Profile" }}
         />
       </RowGroup>
+      <SharedDeviceRows />
       <RowGroup title={t("School")}>
         {!split && role === "preceptor" && (
           <LinkRow

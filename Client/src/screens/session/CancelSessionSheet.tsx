@@ -1,7 +1,7 @@
 import type { SeriesScope, Session } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import ActionButton from "../../components/buttons/ActionButton";
+import GoBackButton from "../../components/dialogs/GoBackButton";
 import Sheet from "../../components/dialogs/Sheet";
 import SubmitBar from "../../components/forms/SubmitBar";
 import { useApiForm } from "../../components/forms/useApiForm";
@@ -44,14 +44,7 @@ export default function CancelSessionSheet({
           form={form}
           label={t("Yes, cancel")}
           disabled={!impact.data || impact.isPlaceholderData}
-          beside={
-            <ActionButton
-              grow
-              kind="outline"
-              label={t("Go back")}
-              onPress={onClose}
-            />
-          }
+          beside={<GoBackButton />}
         />
       }
     >

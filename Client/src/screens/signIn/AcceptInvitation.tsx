@@ -6,9 +6,10 @@ import SubmitBar from "../../components/forms/SubmitBar";
 import { useApiForm } from "../../components/forms/useApiForm";
 import Doorway from "../../components/layout/Doorway";
 import { announce } from "../../services/announcements";
-import { beginSignIn } from "../../services/signIn";
 import { OWN_DEVICE_BY_DEFAULT } from "../../services/storage/tokenVault";
 import { t } from "../../translations/i18n";
+import { enter } from "./enter";
+import OpenInApp from "./OpenInApp";
 
 export default function AcceptInvitation({
   token,
@@ -20,10 +21,10 @@ export default function AcceptInvitation({
   const form = useApiForm({
     endpoint: "acceptInvitation",
     defaults: { password: "", ownDevice: OWN_DEVICE_BY_DEFAULT },
-    toCall: ({ password }) => ({ body: { token, password } }),
+    toCall: (values) => ({ body: { token, ...values } }),
     refreshes: false,
     async onSaved(signIn): Promise<void> {
-      await beginSignIn(signIn, form.getValues());
+      await enter(signIn, form.getValues());
       if (signIn.keptPassword)
         announce(
           t("You already had a password, and it has not changed."),
@@ -40,6 +41,7 @@ export default function AcceptInvitation({
       <NewPasswordField control={form.control} onSubmit={form.submit} />
       <OwnDeviceField control={form.control} />
       <SubmitBar form={form} label={t("Join")} />
+      <OpenInApp />
       <ActionButton
         kind="link"
         label={t("Sign in another way")}

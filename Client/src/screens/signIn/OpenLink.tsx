@@ -1,15 +1,14 @@
-import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
-import { Platform } from "react-native";
 import ActionButton from "../../components/buttons/ActionButton";
 import OwnDeviceField from "../../components/forms/OwnDeviceField";
 import SubmitBar from "../../components/forms/SubmitBar";
 import { useApiForm } from "../../components/forms/useApiForm";
 import Doorway from "../../components/layout/Doorway";
-import { APP_SCHEME } from "../../routes/links";
-import { beginSignIn } from "../../services/signIn";
+import { replaceLink } from "../../services/links/incomingLink";
 import { OWN_DEVICE_BY_DEFAULT } from "../../services/storage/tokenVault";
 import { t } from "../../translations/i18n";
+import { enter } from "./enter";
+import OpenInApp from "./OpenInApp";
 
 /** The link is spent by a tap, so that a mail scanner that opens it does not use it up. */
 export default function OpenLink({
@@ -22,24 +21,22 @@ export default function OpenLink({
   const form = useApiForm({
     endpoint: "verifyMagicLink",
     defaults: { ownDevice: OWN_DEVICE_BY_DEFAULT },
-    toCall: () => ({ body: { token } }),
+    toCall: ({ ownDevice }) => ({ body: { token, ownDevice } }),
     refreshes: false,
     async onSaved(signIn): Promise<void> {
-      await beginSignIn(signIn, { ...form.getValues(), offerPassword: true });
+      const wanted = await enter(signIn, {
+        ...form.getValues(),
+        offerPassword: true,
+      });
       onDone();
+      replaceLink(wanted);
     },
   });
   return (
     <Doorway title={t("Chairtime")} text={t("One tap to finish signing in.")}>
       <OwnDeviceField control={form.control} />
       <SubmitBar form={form} label={t("Sign in here")} />
-      {Platform.OS === "web" && (
-        <ActionButton
-          kind="outline"
-          label={t("Open in the phone app")}
-          onPress={() => void openURL(`${APP_SCHEME}app/link#token=${token}`)}
-        />
-      )}
+      <OpenInApp />
       <ActionButton
         kind="link"
         label={t("Sign in another way")}

@@ -7,31 +7,49 @@ import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import Doorway from "../../components/layout/Doorway";
 import Callout from "../../components/states/Callout";
-import { beginSignIn, useSignIn } from "../../services/signIn";
+import Words from "../../components/text/Words";
+import {
+  builtInServer,
+  hostOf,
+  serverAddress,
+} from "../../services/api/serverAddress";
+import { keepWantedScreen } from "../../services/links/wantedScreen";
+import { useLock } from "../../services/lock/lock";
+import { useSignIn } from "../../services/signIn";
 import { OWN_DEVICE_BY_DEFAULT } from "../../services/storage/tokenVault";
+import { useBackButton } from "../../services/useBackButton";
 import { t } from "../../translations/i18n";
+import ChooseServer from "./ChooseServer";
+import { enter } from "./enter";
 import TypeCode from "./TypeCode";
 
 export default function SignIn(): ReactElement {
   const expired = useSignIn((state) => state.expired);
-  const [step, setStep] = useState<"password" | "askForLink" | "code">(
-    "password",
-  );
+  const lockedOut = useLock((state) => state.lockedOut);
+  const [step, setStep] = useState<
+    "password" | "askForLink" | "code" | "server"
+  >("password");
   const byPassword = step === "password";
   const form = useApiForm({
     endpoint: byPassword ? "login" : "sendMagicLink",
     defaults: { email: "", password: "", ownDevice: OWN_DEVICE_BY_DEFAULT },
-    toCall: ({ email, password }) => ({
-      body: byPassword ? { email, password } : { email },
+    toCall: ({ email, password, ownDevice }) => ({
+      body: byPassword ? { email, password, ownDevice } : { email },
     }),
-    onSaved: (signIn): Promise<void> | void =>
-      signIn ? beginSignIn(signIn, form.getValues()) : setStep("code"),
+    async onSaved(signIn): Promise<void> {
+      if (signIn) return void (await enter(signIn, form.getValues()));
+      await keepWantedScreen();
+      setStep("code");
+    },
   });
   const goTo = (next: typeof step): void => {
     form.clearFailures();
     setStep(next);
   };
+  useBackButton(byPassword ? undefined : () => goTo("password"));
 
+  if (step === "server")
+    return <ChooseServer onDone={() => goTo("password")} />;
   if (step === "code")
     return <TypeCode {...form.getValues()} onBack={() => goTo("askForLink")} />;
   return (
@@ -47,6 +65,11 @@ export default function SignIn(): ReactElement {
     >
       {expired && (
         <Callout text={t("You were signed out. Please sign in again.")} />
+      )}
+      {lockedOut && (
+        <Callout
+          text={t("Five wrong tries ended the sign-in. Please sign in again.")}
+        />
       )}
       <TextField
         control={form.control}
@@ -91,6 +114,18 @@ export default function SignIn(): ReactElement {
             label={t("Forgot your password?")}
             onPress={() => goTo("askForLink")}
           />
+        )}
+        {builtInServer() === null && (
+          <>
+            <Words size="small" tone="muted" className="pt-4 text-center">
+              {hostOf(serverAddress() ?? "")}
+            </Words>
+            <ActionButton
+              kind="link"
+              label={t("Use another server")}
+              onPress={() => goTo("server")}
+            />
+          </>
         )}
       </View>
     </Doorway>

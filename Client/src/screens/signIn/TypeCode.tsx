@@ -4,8 +4,8 @@ import SubmitBar from "../../components/forms/SubmitBar";
 import TextField from "../../components/forms/TextField";
 import { useApiForm } from "../../components/forms/useApiForm";
 import Doorway from "../../components/layout/Doorway";
-import { beginSignIn } from "../../services/signIn";
 import { t } from "../../translations/i18n";
+import { enter } from "./enter";
 
 export default function TypeCode({
   email,
@@ -19,9 +19,9 @@ export default function TypeCode({
   const form = useApiForm({
     endpoint: "verifyMagicLink",
     defaults: { code: "" },
-    toCall: ({ code }) => ({ body: { email, code } }),
-    onSaved: (signIn) =>
-      beginSignIn(signIn, { ownDevice, offerPassword: true }),
+    toCall: ({ code }) => ({ body: { email, code, ownDevice } }),
+    onSaved: async (signIn) =>
+      void (await enter(signIn, { ownDevice, offerPassword: true })),
   });
   return (
     <Doorway

@@ -1,7 +1,10 @@
 import * as Linking from "expo-linking";
 
+let replacement: string | null = null;
+
+/** The latest link, whether it started the app or reached it later. */
 export function currentLink(): string | null {
-  return Linking.getLinkingURL();
+  return Linking.getLinkingURL() ?? replacement;
 }
 
 export function onLink(listener: (url: string) => void): () => void {
@@ -11,6 +14,11 @@ export function onLink(listener: (url: string) => void): () => void {
   return () => subscription.remove();
 }
 
-export function forgetLink(): void {
+export function replaceLink(url: string | null): void {
   Linking.clearInitialURL();
+  replacement = url;
+}
+
+export function forgetLink(): void {
+  replaceLink(null);
 }

@@ -9,6 +9,10 @@ export function onLink(listener: (url: string) => void): () => void {
   return () => removeEventListener("hashchange", changed);
 }
 
+export function replaceLink(url: string | null): void {
+  history.replaceState(null, "", url ?? "/app/");
+}
+
 export function forgetLink(): void {
-  history.replaceState(null, "", "/app/");
+  replaceLink(null);
 }
