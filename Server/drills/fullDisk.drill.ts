@@ -70,26 +70,29 @@ test("the photos' disk fills: uploads are refused, and booking goes on", async (
   );
 });
 
-/** Brings the embedded database's log near the end of its file, with no spare one, so that a load soon needs another. */
+/** Brings the embedded database's log near the end of a file, and gives that file's name. */
 async function nearlyFillLogFile(dataDir) {
   const driver = await openEmbedded(dataDir);
   await driver.script("select pg_switch_wal()");
   await writeToLog(driver, LOG_FILE_BYTES - 1_000_000);
-  const [{ last }] = await driver.script(
-    "select pg_walfile_name(pg_current_wal_insert_lsn()) as last",
+  const [{ name }] = await driver.script(
+    "select pg_walfile_name(pg_current_wal_insert_lsn()) as name",
   );
   await driver.close();
-  const log = join(dataDir, "database", "pg_wal");
-  for (const name of readdirSync(log))
-    if (name.length === last.length && name > last) rmSync(join(log, name));
+  return name;
 }
 
 test("the embedded database's disk fills: no room for its log, then none for its tables", async () => {
   const disk = await smallDisk();
+  let inUse;
   const { server, startLoad, expectRecovered } = await serveThroughOutage(
     { program, DATA_DIR: disk.path },
-    () => nearlyFillLogFile(disk.path),
+    async () => (inUse = await nearlyFillLogFile(disk.path)),
   );
+  // Without the blank files that it keeps ready, the load soon needs a new one.
+  const log = join(disk.path, "database", "pg_wal");
+  for (const name of readdirSync(log))
+    if (name.length === inUse.length && name > inUse) rmSync(join(log, name));
   disk.fill(LOG_FILE_BYTES / 2);
   const load = startLoad();
   await untilFailing(load, FULL);

@@ -23,7 +23,7 @@ import type { Operation } from "./operation";
 
 const LONGEST_SOCKET_PATH = 100;
 /** A backup holds the database, so a command that stops reading must not hold it for ever. */
-const STALLED_MS = 30_000;
+const STALLED_MS = 15_000;
 
 function folderIn(dataDir: string): string {
   return join(dataDir, "control");
@@ -116,7 +116,9 @@ export async function askServer(
     return decodeURIComponent(done);
   } catch (error) {
     throw (error as NodeJS.ErrnoException).code === "ECONNRESET"
-      ? new OperatorError("The server stopped before it had finished.")
+      ? new OperatorError(
+          "The server broke off before the command had finished.",
+        )
       : error;
   }
 }
