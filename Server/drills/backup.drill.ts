@@ -2,11 +2,12 @@ import { join } from "node:path";
 import { expect, test } from "vitest";
 import { openDriver } from "../src/config/database";
 import { readSettings } from "../src/config/settings";
-import { listPhotos } from "../src/utils/storage/photoStore";
+import { getPhoto, listPhotos } from "../src/utils/storage/photoStore";
 import { plainPicture } from "../test/support/files";
 import { runCommand, startCommand, tempFolder } from "../test/support/process";
 import { foundSchool } from "../test/support/runningSchool";
 import { startLoad, UNDER_LOAD } from "../test/support/writeLoad";
+import { startSeaweed } from "./cluster/seaweed";
 import { ownPostgres, program, report } from "./support";
 
 const BACKUPS = 5;
@@ -87,3 +88,48 @@ test.for(["embedded", "PostgreSQL"])(
     report(load);
   },
 );
+
+test("photos move into a bucket and out again, and a store that is down fails the backup", async () => {
+  const source = { program, DATA_DIR: await tempFolder() };
+  const server = await startCommand(["serve"], source);
+  const {
+    students: [student],
+  } = await foundSchool(server, source, 1);
+  const { id } = await student.addAttachment({
+    ownerType: "case",
+    ownerId: student.case.id,
+    file: await plainPicture().jpeg().toBuffer(),
+  });
+  const { bytes } = await student.getPicture({ id });
+  await server.stop();
+
+  const store = await startSeaweed();
+  const inBucket = {
+    program,
+    DATA_DIR: await tempFolder(),
+    DATABASE_URL: (await ownPostgres()).url,
+    ...store.settings,
+  };
+  const back = { program, DATA_DIR: await tempFolder() };
+  const file = join(await tempFolder(), "school.tar");
+  const backUp = (settings) =>
+    runCommand(["backup", file, "--replace"], settings);
+  for (const [from, to] of [
+    [source, inBucket],
+    [inBucket, back],
+  ]) {
+    expect(await backUp(from)).toMatchObject({ exitCode: 0 });
+    expect(await runCommand(["restore", file], to)).toMatchObject({
+      exitCode: 0,
+    });
+    expect(
+      Buffer.from(await getPhoto(readSettings(to), id, "picture")),
+    ).toEqual(bytes);
+  }
+
+  await store.stop();
+  expect(await backUp(inBucket)).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining("ECONNREFUSED"),
+  });
+});
