@@ -91,7 +91,10 @@ const test = base.extend({
         ),
       ];
       const drafts = {
-        owner: home.inputs.editPortfolioEntry.id,
+        owner: [
+          home.inputs.editPortfolioEntry.id,
+          home.inputs.editProcedureDraft.id,
+        ],
         supervisor: home.inputs.editEvaluation.id,
       };
       await provide({
@@ -101,12 +104,16 @@ const test = base.extend({
         fileLike: known.map(({ value }) => value).filter(Buffer.isBuffer),
         hiddenFrom: {
           owner: [...ofOtherSchool, drafts.supervisor],
-          supervisor: [...ofOtherSchool, drafts.owner],
-          admin: [...ofOtherSchool, ...Object.values(drafts)],
-          unrelated: [...ofOtherSchool, ...Object.values(drafts), ...clinical],
+          supervisor: [...ofOtherSchool, ...drafts.owner],
+          admin: [...ofOtherSchool, ...Object.values(drafts).flat()],
+          unrelated: [
+            ...ofOtherSchool,
+            ...Object.values(drafts).flat(),
+            ...clinical,
+          ],
           classmate: [
             ...ofOtherSchool,
-            ...Object.values(drafts),
+            ...Object.values(drafts).flat(),
             ...clinical,
             owner.id,
             REFLECTION.body,
