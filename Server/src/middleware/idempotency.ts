@@ -25,12 +25,11 @@ export async function once<Outcome>(
     fingerprint(JSON.stringify(request)),
   ];
   const thisKey = sql`user_id = ${actor.id} and key_hash = ${keyHash}`;
+  const insert = sql`insert into idempotency_keys (user_id, key_hash, request_hash, expires_at)
+    values (${actor.id}, ${keyHash}, ${requestHash}, ${at(new Date(now.getTime() + KEPT_MS))})`;
 
   // A twin that is still running makes this insert wait for its commit or rollback.
-  const claimed = await db.rows(sql`
-    insert into idempotency_keys (user_id, key_hash, request_hash, expires_at)
-    values (${actor.id}, ${keyHash}, ${requestHash}, ${at(new Date(now.getTime() + KEPT_MS))})
-    on conflict do nothing returning 1`);
+  const claimed = await db.rows(sql`${insert} on conflict do nothing returning 1`);
   if (claimed.length === 0) {
     const earlier = found(
       await db.rows<{ request_hash: string; outcome: Outcome }>(
@@ -46,8 +45,9 @@ export async function once<Outcome>(
   }
 
   const outcome = await act();
+  // An upsert always uses the key's index. An update planned on a quiet day would read the whole table in a rush.
   await db.ahead(
-    sql`update idempotency_keys set outcome = ${JSON.stringify(outcome ?? null)}::text::jsonb where ${thisKey}`,
+    sql`${insert} on conflict (user_id, key_hash) do update set outcome = ${JSON.stringify(outcome ?? null)}::text::jsonb`,
   );
   return { outcome, replayed: false };
 }

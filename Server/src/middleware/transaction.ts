@@ -76,7 +76,8 @@ export async function performAndTell<S extends Setting, T>(
   await queueMail(services, db, work.mail);
   // The audit triggers list what changed, so no controller has to.
   const [noted] = await db.rows<{ topics: string | null }>(
-    sql`select current_setting('chairtime.topics', true) as topics`,
+    // With a value, the statement is prepared once.
+    sql`select current_setting(${"chairtime.topics"}, true) as topics`,
   );
   const topics = [
     ...(noted?.topics?.match(/\S+/g) ?? []),
