@@ -29,7 +29,9 @@ export async function once<Outcome>(
     values (${actor.id}, ${keyHash}, ${requestHash}, ${at(new Date(now.getTime() + KEPT_MS))})`;
 
   // A twin that is still running makes this insert wait for its commit or rollback.
-  const claimed = await db.rows(sql`${insert} on conflict do nothing returning 1`);
+  const claimed = await db.rows(
+    sql`${insert} on conflict do nothing returning 1`,
+  );
   if (claimed.length === 0) {
     const earlier = found(
       await db.rows<{ request_hash: string; outcome: Outcome }>(

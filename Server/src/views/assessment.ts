@@ -83,7 +83,8 @@ export const portfolioView: View<PortfolioEntry> = {
       body: "portfolio_entries.body",
       competency: "portfolio_entries.competency",
       linkedCaseId: "portfolio_entries.linked_case_id",
-      linkedCaseCode: sql`(select case_code ${visibleRows(viewer, { policy: casePolicy }, "cases.id = portfolio_entries.linked_case_id")})`,
+      // `offset 0` finds the case first. Otherwise the index is searched with all of a preceptor's cases, for each entry.
+      linkedCaseCode: sql`(select case_code from (select * from cases where id = portfolio_entries.linked_case_id offset 0) cases where ${casePolicy.allows(viewer)})`,
       linkedEvaluationId: "portfolio_entries.linked_evaluation_id",
       linkedEvaluationTitle: sql`(select evaluations.title ${visibleRows(viewer, evaluationView, "evaluations.id = portfolio_entries.linked_evaluation_id")})`,
       status: "portfolio_entries.status",

@@ -31,7 +31,7 @@ type Asked = Omit<Wish, "studentId">;
 
 /** Sessions that overlap in one clinic draw on the same chairs, so all are locked, in a fixed order. */
 async function lockChairs(write: Write, sessionId: string): Promise<void> {
-    await write.db.ahead(sql`
+  await write.db.ahead(sql`
       select beside.id from sessions join sessions beside
         on beside.school_id = sessions.school_id and beside.clinic_id = sessions.clinic_id and ${overlapping("beside", "sessions")}
       where sessions.id = ${sessionId} and ${sessionPolicy.allows(write)}

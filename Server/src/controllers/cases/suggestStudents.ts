@@ -7,7 +7,6 @@ import {
   APPROVED_BY_CATEGORY,
   IMPORTED_BY_CATEGORY,
   PLANNED_STEPS,
-  REQUIRED_BY_CATEGORY,
   TO_REVIEW_BY_CATEGORY,
 } from "../../views/progress";
 import {
@@ -15,13 +14,13 @@ import {
   byCategory,
   categoriesOf,
   type Counts,
+  requiredByClass,
   sumOf,
 } from "../progress/classCounts";
 
 const SUGGESTED = 5;
 
 type Candidate = Omit<Suggestion, "needs"> & {
-  required: Counts;
   covered: Counts;
 };
 
@@ -39,7 +38,6 @@ async function candidatesFor(
   const students = await viewer.db.rows<Candidate>(sql`
     select id, full_name as "fullName", cohort_year as "cohortYear",
       (select count(*) from cases where student_id = users.id and ${sql.raw(ACTIVE_CASE)}) as "caseLoad",
-      ${byCategory(sql`select * from (${REQUIRED_BY_CATEGORY}) every where category_id = any(${wanted})`)} as required,
       ${byCategory(sql`select * from (${logged}) every where category_id = any(${wanted})`)} as covered
     ${activeStudents(viewer)} order by full_name`);
 
@@ -64,6 +62,7 @@ export async function suggestStudents(
   { body: { plans, exceptId } }: Input<"suggestStudents">,
 ): Promise<{ items: Suggestion[][] }> {
   const categories = await categoriesOf(viewer);
+  const classes = await requiredByClass(viewer);
   const stepsOfPlans = plans.map((plan) =>
     plan.flatMap((name) =>
       categories.filter(
@@ -84,7 +83,9 @@ export async function suggestStudents(
         const needs = [...new Set(steps)]
           .map(({ id, name }) => ({
             category: name,
-            lacking: (student.required[id] ?? 0) - (student.covered[id] ?? 0),
+            lacking:
+              (classes.get(student.cohortYear)?.[id] ?? 0) -
+              (student.covered[id] ?? 0),
           }))
           .filter(({ lacking }) => lacking > 0);
         return {

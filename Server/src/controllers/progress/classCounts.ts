@@ -2,6 +2,7 @@ import type { Category } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
 import { userView } from "../../views/people";
+import { REQUIRED_BY_CATEGORY } from "../../views/progress";
 import { categoryView } from "../../views/school";
 import { visibleRows } from "../../views/view";
 
@@ -25,6 +26,19 @@ export function activeStudents(viewer: Viewer): SQL {
     userView,
     "users.role = 'student' and users.active",
   );
+}
+
+/** What each class that has an active student must do, earliest class first. */
+export async function requiredByClass(
+  viewer: Viewer,
+): Promise<Map<number | null, Counts>> {
+  const classes = await viewer.db.rows<{
+    year: number | null;
+    required: Counts;
+  }>(sql`
+    select cohort_year as year, ${byCategory(REQUIRED_BY_CATEGORY)} as required
+    from (select distinct school_id, cohort_year ${activeStudents(viewer)}) users order by 1`);
+  return new Map(classes.map(({ year, required }) => [year, required]));
 }
 
 export function categoriesOf(viewer: Viewer): Promise<Category[]> {

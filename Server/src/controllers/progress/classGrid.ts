@@ -11,19 +11,18 @@ import { allOf } from "../../utils/sql/fragments";
 import {
   APPROVED_BY_CATEGORY,
   IMPORTED_BY_CATEGORY,
-  REQUIRED_BY_CATEGORY,
 } from "../../views/progress";
 import {
   activeStudents,
   byCategory,
   categoriesOf,
   type Counts,
+  requiredByClass,
   sumOf,
 } from "./classCounts";
 
 type Counted = Omit<ClassRow, "percent" | "approved" | "required"> & {
   approved: Counts;
-  required: Counts;
 };
 
 function total(counts: number[]): number {
@@ -37,19 +36,19 @@ export async function getClassGrid(
   const students = await viewer.db.rows<Counted>(sql`
     select id, full_name as "fullName", cohort_year as "cohortYear",
       (select count(*) from procedure_entries where student_id = users.id and competency_passed) as "competenciesPassed",
-      ${byCategory(sumOf(APPROVED_BY_CATEGORY, IMPORTED_BY_CATEGORY))} as approved, ${byCategory(REQUIRED_BY_CATEGORY)} as required
+      ${byCategory(sumOf(APPROVED_BY_CATEGORY, IMPORTED_BY_CATEGORY))} as approved
     ${activeStudents(viewer)} and ${allOf(cohortYear && sql`cohort_year = ${cohortYear}`)} order by lower(full_name)`);
-  const years = await viewer.db.rows<{ year: number }>(
-    sql`select distinct cohort_year as year ${activeStudents(viewer)} and cohort_year is not null order by 1`,
-  );
+  const classes = await requiredByClass(viewer);
+  const requiredOf = (student: Counted): Counts =>
+    classes.get(student.cohortYear) ?? {};
   const categories = (await categoriesOf(viewer)).filter(({ id }) =>
-    students.some((student) => student.required[id] || student.approved[id]),
+    students.some((student) => requiredOf(student)[id] || student.approved[id]),
   );
 
   const items = students.map((student) => {
     const [approved, required] = [
       categories.map(({ id }) => student.approved[id] ?? 0),
-      categories.map(({ id }) => student.required[id] ?? 0),
+      categories.map(({ id }) => requiredOf(student)[id] ?? 0),
     ];
     const counted = total(
       approved.map((count, index) => Math.min(count, required[index] ?? 0)),
@@ -66,7 +65,7 @@ export async function getClassGrid(
   });
   return {
     categories: categories.map(({ name }) => name),
-    cohortYears: years.map(({ year }) => year),
+    cohortYears: [...classes.keys()].filter((year) => year !== null),
     items: items
       .sort((one, other) => one.share - other.share)
       .map(({ row }) => row),
