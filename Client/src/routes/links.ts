@@ -1,5 +1,6 @@
 import type { Role } from "@chairtime/contract";
 import {
+  findFocusedRoute,
   getPathFromState,
   getStateFromPath,
   type LinkingOptions,
@@ -9,6 +10,11 @@ import { currentLink } from "../services/links/incomingLink";
 import { parseMailedLink } from "../services/links/mailedLink";
 import { APP_SCHEME, otherServerOf } from "../services/links/phoneLink";
 import { type Destination, DETAILS, TABS, tabsFor } from "./screenMap";
+
+/** React Navigation drops Home's closing slash, which would put it outside the service worker's scope. */
+function inScope(path: string): string {
+  return path.replace(/^\/app(?=$|\?)/, "/app/");
+}
 
 export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
   const screens = tabsFor(role).map((tab) => {
@@ -30,12 +36,17 @@ export function linkingFor(role: Role): LinkingOptions<ParamListBase> {
     // A link that came before sign-in still counts once the user is in.
     getInitialURL: currentLink,
     filter: (url) => !parseMailedLink(url) && !otherServerOf(url),
-    // Without its slash, Home would lie outside the service worker's scope and not reload offline.
     getPathFromState: (state, config) =>
-      getPathFromState(state, config).replace(/^\/app(?=$|\?)/, "/app/"),
-    getStateFromPath: (path, config) =>
-      getStateFromPath(path, config) ??
-      getStateFromPath(`/app/${DETAILS.Missing.path}`, config),
+      inScope(getPathFromState(state, config)),
+    getStateFromPath(path, config) {
+      const state =
+        getStateFromPath(path, config) ??
+        getStateFromPath(`/app/${DETAILS.Missing.path}`, config);
+      // The navigator writes this path back to the address bar.
+      const route = state && findFocusedRoute(state);
+      if (route?.path) Object.assign(route, { path: inScope(route.path) });
+      return state;
+    },
   };
 }
 
