@@ -3,10 +3,10 @@ import type {
   CaseSummary,
   ProgressNote,
 } from "@chairtime/contract";
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../context";
 import { casePolicy } from "../policies/records";
-import { endsAfter, live, nameOf } from "../utils/sql/fragments";
+import { amongFew, endsAfter, live, nameOf } from "../utils/sql/fragments";
 import { jsonArray, jsonObject, type Shape } from "../utils/sql/json";
 import { bookingView } from "./bookings";
 import { entryJson } from "./entries";
@@ -27,6 +27,13 @@ export const READY_TO_CONFIRM = `cases.status = 'in_treatment'
   and not exists (select from plan_steps where plan_steps.case_id = cases.id and ${OPEN_STEP})
   and not exists (select from plan_steps where plan_steps.case_id = cases.id and plan_steps.state = 'proposed')
   and exists (select from plan_steps where plan_steps.case_id = cases.id and plan_steps.done)`;
+
+/** The cases in a short list of ids. A preceptor's policy is such a list too, and an index search by both would try every pair. */
+export function casesAmong({ actor }: Viewer, ids: SQL): SQL {
+  return actor.role === "preceptor"
+    ? sql`(cases.id in (${ids})) is true`
+    : amongFew("cases.id", ids);
+}
 
 export function summaryShape({ now }: Viewer): Shape<CaseSummary> {
   return {

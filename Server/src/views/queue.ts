@@ -14,16 +14,15 @@ import {
   covers,
   hasActiveSupervisor,
 } from "../policies/supervision";
-import {
-  allOf,
-  amongFew,
-  at,
-  endsAfter,
-  type Fragment,
-} from "../utils/sql/fragments";
+import { allOf, at, endsAfter, type Fragment } from "../utils/sql/fragments";
 import { jsonArray, jsonObject, type Shape } from "../utils/sql/json";
 import { bookingView } from "./bookings";
-import { READY_TO_CONFIRM, STEP_COUNTS, summaryShape } from "./cases";
+import {
+  casesAmong,
+  READY_TO_CONFIRM,
+  STEP_COUNTS,
+  summaryShape,
+} from "./cases";
 import { entrySummaryView } from "./entries";
 import { ACTIVE_CASE } from "./progress";
 import { PROPOSED_STEP } from "./steps";
@@ -68,12 +67,12 @@ function latestEvent(kind: string): string {
   return `(select max(created_at) from case_events where case_id = cases.id and kind = '${kind}')`;
 }
 
-function withStep({ school }: Viewer, condition: string): SQL {
+function withStep(viewer: Viewer, condition: string): SQL {
   return allOf(
     ACTIVE_CASE,
-    amongFew(
-      "cases.id",
-      sql`select case_id from plan_steps where plan_steps.school_id = ${school.id} and ${sql.raw(condition)}`,
+    casesAmong(
+      viewer,
+      sql`select case_id from plan_steps where plan_steps.school_id = ${viewer.school.id} and ${sql.raw(condition)}`,
     ),
   );
 }

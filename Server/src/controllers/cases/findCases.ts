@@ -12,7 +12,6 @@ import type { Viewer } from "../../context";
 import { toCsv } from "../../utils/csv";
 import {
   allOf,
-  amongFew,
   at,
   contains,
   endsAfter,
@@ -22,6 +21,7 @@ import {
 } from "../../utils/sql/fragments";
 import { jsonObject, type JsonText } from "../../utils/sql/json";
 import {
+  casesAmong,
   caseSummaryView,
   READY_TO_CONFIRM,
   STEP_COUNTS,
@@ -36,14 +36,15 @@ function noVisitAfter(moment: Date, counted = "true"): SQL {
   return sql`not exists (select from bookings visit where visit.case_id = cases.id and ${sql.raw(counted)} and ${live("visit")} and ${endsAfter("visit", moment)})`;
 }
 
-function needing(attention: Attention, { now, school }: Viewer): SQL {
+function needing(attention: Attention, viewer: Viewer): SQL {
+  const { now, school } = viewer;
   const longAgo = new Date(now.getTime() - IDLE_DAYS * DAY_MS);
   switch (attention) {
     case "to_review":
       return allOf(
         ACTIVE_CASE,
-        amongFew(
-          "cases.id",
+        casesAmong(
+          viewer,
           sql`
         select case_id from procedure_entries where school_id = ${school.id} and status = 'submitted'
         union all select case_id from plan_steps where school_id = ${school.id} and ${sql.raw(PROPOSED_STEP)}`,
