@@ -145,5 +145,5 @@ test("the introduction shows until it is dismissed, and More lists the licences"
 
   await app.tab("More").click();
   await app.tap("Licences");
-  await expect(app.text(/^react-native\s*[\d.]+ · MIT$/)).toBeVisible();
+  await expect(app.text(/^react-native\s*[\d.]+\s·\sMIT$/)).toBeVisible();
 });
