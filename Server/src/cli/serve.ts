@@ -10,6 +10,7 @@ import {
   newSamplePassword,
   sampleSignIns,
 } from "../sample/addSample";
+import { loggable } from "../utils/loggable";
 import { serveOperations } from "./controlSocket";
 import { listen } from "./listen";
 import { OPERATIONS } from "./operate";
@@ -17,7 +18,14 @@ import { OPERATIONS } from "./operate";
 async function openFromEnvironment(): Promise<Services> {
   const settings = readSettings(process.env);
   const services = await openServices(settings, await openDriver(settings));
-  if (services.driver.embedded) await serveOperations(services, OPERATIONS);
+  // Some shared folders cannot hold a socket, which is no reason not to serve.
+  if (services.driver.embedded)
+    await serveOperations(services, OPERATIONS).catch((error: unknown) =>
+      services.log.warn(
+        loggable(error),
+        "DATA_DIR cannot hold the control socket, so the operator's commands need the server stopped",
+      ),
+    );
   return services;
 }
 

@@ -68,6 +68,14 @@ test("the commands work through a running server on the embedded database", asyn
   });
 });
 
+test("a folder that cannot hold the socket is named, and the server starts all the same", async () => {
+  const DATA_DIR = await migratedFolder();
+  await writeFile(join(DATA_DIR, "control"), "in the way");
+  const server = await startCommand(["serve"], { DATA_DIR });
+  await server.stop();
+  expect(server.output).toContain("cannot hold the control socket");
+});
+
 test("a backup that cannot be made says why, and leaves the folder as it was", async () => {
   const [DATA_DIR, folder] = [await tempFolder(), await tempFolder()];
   await writeFile(join(folder, "only.tar"), "the only backup");
