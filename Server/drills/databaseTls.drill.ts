@@ -4,7 +4,7 @@ import { openServices } from "../src/config/services";
 import { readSettings } from "../src/config/settings";
 import { makeCertificate } from "../test/support/certificates";
 import { tempFolder } from "../test/support/process";
-import { requireTlsOn } from "./cluster/securePostgres";
+import { queryOnce, requireTlsOn } from "./cluster/securePostgres";
 import { ownPostgres } from "./support";
 
 /** Opens a server on loopback with the options that a remote one is given. */
@@ -50,4 +50,21 @@ test("a remote database must speak TLS, with a known certificate in its own name
   expect(await openAsRemote(url, `?sslrootcert=${own.certFile}`)).toEqual([
     { ssl: true },
   ]);
+});
+
+test("a database that is missing, or is not the user's own, is named", async () => {
+  const { url } = await ownPostgres();
+  await queryOnce(url, "create role app login");
+  await queryOnce(url, "create database own owner app");
+  async function open(database) {
+    const settings = readSettings({
+      DATABASE_URL: `postgres://app@${new URL(url).host}/${database}`,
+    });
+    await (await openServices(settings, await openDriver(settings))).close();
+  }
+  await expect(open("none")).rejects.toThrow(/^DATABASE_URL: .*does not exist/);
+  await expect(open("postgres")).rejects.toThrow(
+    /^DATABASE_URL: permission denied/,
+  );
+  await open("own");
 });

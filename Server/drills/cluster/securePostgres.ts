@@ -2,7 +2,7 @@ import { chown, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import pg from "pg";
 
-async function queryOnce(url: string, statement: string) {
+export async function queryOnce(url: string, statement: string) {
   const client = new pg.Client(url);
   await client.connect();
   return (await client.query(statement).finally(() => client.end())).rows;

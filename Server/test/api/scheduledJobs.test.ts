@@ -1,4 +1,4 @@
-import { expect, test } from "../support/harness";
+import { expect, newAddress, test } from "../support/harness";
 
 test("a request that nobody decides is cancelled when its session ends", async ({
   server,
@@ -68,4 +68,30 @@ test("expired sign-ins and keys are forgotten, and live ones kept", async ({
   clock.set("2027-04-05 08:00");
   await server.runJob("forget-expired");
   expect(await kept()).toBe(0);
+});
+
+test("expired links, invitations and counts of tries are forgotten", async ({
+  server,
+  admin,
+  clock,
+}) => {
+  const email = newAddress();
+  await admin.inviteUser({ email, fullName: "Pat Lee", role: "student" });
+  await server.guest.sendMagicLink({ email });
+  await server.mailTo(email);
+  async function keptAt(wallTime) {
+    clock.set(wallTime);
+    await server.runJob("forget-expired");
+    const tables = await server.sql(
+      "select 'link' as kept from magic_links union select 'invitation' from invitations union select 'tries' from attempt_counts order by 1",
+    );
+    return tables.map(({ kept }) => kept);
+  }
+  expect(await keptAt("2027-03-01 08:10")).toEqual([
+    "invitation",
+    "link",
+    "tries",
+  ]);
+  expect(await keptAt("2027-03-02 09:00")).toEqual(["invitation"]);
+  expect(await keptAt("2027-03-08 09:00")).toEqual([]);
 });
