@@ -1,6 +1,7 @@
 import type { AddressInfo } from "node:net";
 import type { FastifyInstance } from "fastify";
 import { buildApp } from "../app";
+import { keepHeapSmall } from "../config/heap";
 import type { Services } from "../config/services";
 import type { Settings } from "../config/settings";
 import { mailFolder } from "../utils/email/mailer";
@@ -35,6 +36,7 @@ export async function listen(
     footer,
   }: { extend?: (app: FastifyInstance) => Promise<void>; footer?: string } = {},
 ): Promise<void> {
+  keepHeapSmall();
   const { settings, log } = services;
   const app = await buildApp(services, extend);
   await checkMail(services);
