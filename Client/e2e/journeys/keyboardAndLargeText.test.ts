@@ -96,7 +96,7 @@ test("the clinic loop works by keyboard alone, and a screen reader hears what ot
   await expect(heard(preceptor, "Start check called at chair 2")).toBeVisible();
   await press(preceptor, preceptor.row("Start check", "Chair 2"));
   await press(preceptor, preceptor.button("Pass check"));
-  await expect(student.text("Start check: passed")).toBeVisible();
+  await expect(heard(student, "Start check: passed")).toBeVisible();
 
   await press(student, student.button("Log a procedure"));
   await write(student, "What you did", "Bonded and cured.");

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
+import { IconButton } from "react-native-paper";
 import Icon, { type IconName } from "../icons/Icon";
 
 export default function IconAction({
@@ -14,14 +14,18 @@ export default function IconAction({
   disabled?: boolean;
 }): ReactElement {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
+    <IconButton
+      icon={() => <Icon name={icon} size={24} />}
+      accessibilityLabel={label}
       disabled={disabled}
       onPress={onPress}
-      className={`size-12 items-center justify-center rounded-medium active:opacity-50 ${disabled ? "opacity-30" : ""}`}
-    >
-      <Icon name={icon} size={24} />
-    </Pressable>
+      style={{
+        width: 48,
+        height: 48,
+        margin: 0,
+        borderRadius: 10,
+        opacity: disabled ? 0.3 : 1,
+      }}
+    />
   );
 }

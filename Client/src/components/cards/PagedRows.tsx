@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import type { Reading } from "../../services/api/reads";
 import Loaded from "../states/Loaded";
 import RowDivider from "./RowDivider";
@@ -23,7 +24,10 @@ export default function PagedRows<Item extends { id: string }>({
         items.length === 0 ? (
           empty
         ) : (
-          <View className="flex-1 overflow-hidden rounded-medium">
+          <Animated.View
+            entering={FadeIn.duration(120)}
+            style={{ flex: 1, overflow: "hidden", borderRadius: 10 }}
+          >
             <FlashList
               // A keyboard can then scroll rows that are not controls.
               tabIndex={0}
@@ -46,7 +50,7 @@ export default function PagedRows<Item extends { id: string }>({
               maintainVisibleContentPosition={{ disabled: true }}
               keyboardShouldPersistTaps="handled"
             />
-          </View>
+          </Animated.View>
         )
       }
     </Loaded>

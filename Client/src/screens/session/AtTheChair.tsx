@@ -17,6 +17,7 @@ import ButtonRow from "../../components/layout/ButtonRow";
 import Section from "../../components/layout/Section";
 import UploadList from "../../components/photos/UploadList";
 import Callout from "../../components/states/Callout";
+import News from "../../components/states/News";
 import { useViewer } from "../../provider/viewer";
 import { useAction } from "../../services/api/useAction";
 import { useNow } from "../../services/clock";
@@ -44,7 +45,11 @@ export default function AtTheChair({
   const waiting = calls.find(({ status }) => status === "waiting");
   const answered = calls
     .filter(({ status }) => status === "passed" || status === "not_yet")
-    .reverse();
+    .reverse()
+    .map((check) => ({
+      ...check,
+      text: `${t(`check.${check.kind}`)}: ${check.status === "passed" ? t("passed") : t("not yet")}`,
+    }));
 
   return (
     <>
@@ -100,7 +105,7 @@ export default function AtTheChair({
             icon={
               check.status === "passed" ? "checkCircleOutline" : "undoVariant"
             }
-            title={`${t(`check.${check.kind}`)}: ${check.status === "passed" ? t("passed") : t("not yet")}`}
+            title={check.text}
             subtitle={dots(
               check.comment && `“${check.comment}”`,
               check.answeredByName,
@@ -143,6 +148,7 @@ export default function AtTheChair({
           />
         ) : null}
       </RowGroup>
+      <News lines={answered} />
       {ending && (
         <OutcomeSheet booking={booking} onClose={() => setEnding(false)} />
       )}
