@@ -9,15 +9,45 @@ const TESTS = [
   "**/*.config.{js,ts}",
 ];
 
-function forbid(files, group, message) {
+const NO_FETCHING = {
+  group: ["axios", "@tanstack/*", "**/api/request"],
+  message: "Read and write through the hooks in services/api.",
+};
+const NO_HTTP = {
+  group: ["fastify", "@fastify/*"],
+  message: "Only routes and middleware know about HTTP.",
+};
+
+function folders(...names) {
   return {
-    files,
-    ignores: TESTS,
-    rules: {
-      "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
-    },
+    regex: `^(\\.\\./)+(${names.join("|")})(/|$)`,
+    caseSensitive: true,
+ message: "Imports run one way: see Misc/docs/architecture.md.",
   };
 }
+
+const ABOVE_ROUTES = ["cli", "app", "standIn", "sample"];
+
+/** What each folder may not import. */
+const LAYERS = {
+  "Contract/src": [
+    {
+      group: ["node:*", "react*", "drizzle-orm*", "**/Server/**", "**/Client/**"],
+      message: "The Contract runs on both sides.",
+    },
+  ],
+  "Server/src/routes": [folders(...ABOVE_ROUTES, "models", "policies")],
+  "Server/src/middleware": [folders(...ABOVE_ROUTES, "routes")],
+  "Server/src/controllers": [NO_HTTP, folders(...ABOVE_ROUTES, "routes")],
+  "Server/src/views": [NO_HTTP, folders(...ABOVE_ROUTES, "routes", "middleware", "controllers")],
+  "Server/src/policies": [NO_HTTP, folders(...ABOVE_ROUTES, "routes", "middleware", "controllers", "views")],
+  "Server/src/models": [NO_HTTP, folders("[^./]+")],
+  "Server/src/{config,utils}": [folders(...ABOVE_ROUTES, "routes")],
+  "Client/src/screens": [NO_FETCHING, folders("App", "routes/[A-Z]\\w+", "routes/detailScreens")],
+  "Client/src/components": [NO_FETCHING, folders("App", "screens", "routes/[A-Z]\\w+", "routes/detailScreens")],
+  "Client/src/provider": [folders("App", "screens", "routes", "components")],
+  "Client/src/services": [folders("App", "screens", "routes", "components", "provider")],
+};
 
 export default defineConfig(
   globalIgnores(["**/dist", "data", "Client/{.expo,ios,android}"]),
@@ -50,19 +80,9 @@ export default defineConfig(
     files: ["Client/*.js"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
-  forbid(
-    ["Contract/src/**"],
-    ["node:*", "react*", "drizzle-orm*"],
-    "The Contract runs on both sides.",
-  ),
-  forbid(
-    ["Client/src/{screens,components}/**"],
-    ["axios", "@tanstack/*", "**/api/request"],
-    "Read and write through the hooks in services/api.",
-  ),
-  forbid(
-    ["Server/src/{controllers,views,policies,models}/**"],
-    ["fastify", "**/routes/*"],
-    "Only routes and middleware know about HTTP.",
-  ),
+  Object.entries(LAYERS).map(([folder, patterns]) => ({
+    files: [`${folder}/**`],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": ["error", { patterns }] },
+  })),
 );

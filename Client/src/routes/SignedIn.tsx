@@ -35,7 +35,7 @@ export default function SignedIn({ token }: { token: string }): ReactElement {
     () => (isMember ? followLiveUpdates(token) : undefined),
     [isMember, token],
   );
-  useOfflineSupport(viewer);
+  useOfflineSupport({ id: user?.id, role: user?.role, zone: school?.timezone });
   useDraftSync();
   const draftsReady = useDraftsReady();
   const offerPassword = useSignIn((state) => state.offerPassword);

@@ -19,7 +19,7 @@ const CASES_AHEAD = 40;
 
 export const ACTIVE_STUDENTS = { role: "student", active: "true" } as const;
 
-interface Reader {
+export interface Reader {
   id: string;
   role: Role;
   zone: string;

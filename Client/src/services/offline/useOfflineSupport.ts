@@ -1,10 +1,9 @@
 import { useEffect } from "react";
-import type { Viewer } from "../../provider/viewer";
 import type { ApiError } from "../api/apiError";
 import { queryClient } from "../api/queryClient";
 import { request } from "../api/request";
 import { useOffline, watchConnection } from "./connection";
-import { AHEAD_MS, fetchAhead } from "./fetchAhead";
+import { AHEAD_MS, fetchAhead, type Reader } from "./fetchAhead";
 
 /** A server that takes longer over its smallest answer counts as out of reach. */
 const PROBE_MS = 8000;
@@ -19,7 +18,7 @@ function serverAnswers(): Promise<boolean> {
 }
 
 /** For as long as someone is signed in: notices a lost connection, prepares for one, and catches up after it. */
-export function useOfflineSupport(viewer: Viewer | undefined): void {
+export function useOfflineSupport({ id, role, zone }: Partial<Reader>): void {
   useEffect(() => watchConnection(serverAnswers), []);
   useEffect(
     () =>
@@ -32,12 +31,7 @@ export function useOfflineSupport(viewer: Viewer | undefined): void {
     [],
   );
 
-  const [id, role, zone, offline] = [
-    viewer?.user.id,
-    viewer?.role,
-    viewer?.zone,
-    useOffline(),
-  ];
+  const offline = useOffline();
   useEffect(() => {
     if (!id || !role || !zone || offline) return;
     let wanted = true;
