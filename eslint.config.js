@@ -22,7 +22,7 @@ function folders(...names) {
   return {
     regex: `^(\\.\\./)+(${names.join("|")})(/|$)`,
     caseSensitive: true,
- message: "Imports run one way: see Misc/docs/architecture.md.",
+    message: "Imports run one way: see Misc/docs/architecture.md.",
   };
 }
 
@@ -32,21 +32,41 @@ const ABOVE_ROUTES = ["cli", "app", "standIn", "sample"];
 const LAYERS = {
   "Contract/src": [
     {
-      group: ["node:*", "react*", "drizzle-orm*", "**/Server/**", "**/Client/**"],
+      group: [
+        "node:*",
+        "react*",
+        "drizzle-orm*",
+        "**/Server/**",
+        "**/Client/**",
+      ],
       message: "The Contract runs on both sides.",
     },
   ],
   "Server/src/routes": [folders(...ABOVE_ROUTES, "models", "policies")],
   "Server/src/middleware": [folders(...ABOVE_ROUTES, "routes")],
   "Server/src/controllers": [NO_HTTP, folders(...ABOVE_ROUTES, "routes")],
-  "Server/src/views": [NO_HTTP, folders(...ABOVE_ROUTES, "routes", "middleware", "controllers")],
-  "Server/src/policies": [NO_HTTP, folders(...ABOVE_ROUTES, "routes", "middleware", "controllers", "views")],
+  "Server/src/views": [
+    NO_HTTP,
+    folders(...ABOVE_ROUTES, "routes", "middleware", "controllers"),
+  ],
+  "Server/src/policies": [
+    NO_HTTP,
+    folders(...ABOVE_ROUTES, "routes", "middleware", "controllers", "views"),
+  ],
   "Server/src/models": [NO_HTTP, folders("[^./]+")],
   "Server/src/{config,utils}": [folders(...ABOVE_ROUTES, "routes")],
-  "Client/src/screens": [NO_FETCHING, folders("App", "routes/[A-Z]\\w+", "routes/detailScreens")],
-  "Client/src/components": [NO_FETCHING, folders("App", "screens", "routes/[A-Z]\\w+", "routes/detailScreens")],
+  "Client/src/screens": [
+    NO_FETCHING,
+    folders("App", "routes/[A-Z]\\w+", "routes/detailScreens"),
+  ],
+  "Client/src/components": [
+    NO_FETCHING,
+    folders("App", "screens", "routes/[A-Z]\\w+", "routes/detailScreens"),
+  ],
   "Client/src/provider": [folders("App", "screens", "routes", "components")],
-  "Client/src/services": [folders("App", "screens", "routes", "components", "provider")],
+  "Client/src/services": [
+    folders("App", "screens", "routes", "components", "provider"),
+  ],
 };
 
 export default defineConfig(
@@ -60,7 +80,7 @@ export default defineConfig(
   {
     files: [
       "{Contract,Server,Client}/src/**/*.{ts,tsx}",
-      "Server/bench/**/*.ts",
+      "{Server,Client}/bench/**/*.ts",
       "scripts/*.ts",
     ],
     ignores: TESTS,

@@ -43,7 +43,11 @@ export default function SignedIn({ token }: { token: string }): ReactElement {
   if (me.error?.code === "no_membership") {
     return (
       <Doorway title={t("Chairtime")} text={NOT_LINKED}>
-        <ActionButton kind="outline" label={t("Sign out")} onPress={signOut} />
+        <ActionButton
+          kind="outline"
+          label={t("Sign out")}
+          onPress={() => void signOut()}
+        />
       </Doorway>
     );
   }

@@ -79,10 +79,14 @@ export async function performAndTell<S extends Setting, T>(
     // With a value, the statement is prepared once.
     sql`select current_setting(${"chairtime.topics"}, true) as topics`,
   );
+  const changed: string[] = noted?.topics?.match(/\S+/g) ?? [];
+  // A draft is saved at every pause in the typing, and no other screen shows it.
+  const onlyDrafts =
+    changed.length > 0 && changed.every((topic) => topic.startsWith("drafts:"));
   const topics = [
-    ...(noted?.topics?.match(/\S+/g) ?? []),
+    ...changed,
     ...work.notices.map(({ userId }) => `user:${userId}`),
-    ...(work.actor ? [`user:${work.actor.id}`] : []),
+    ...(work.actor && !onlyDrafts ? [`user:${work.actor.id}`] : []),
   ];
   db.afterCommit.push(() => services.live.publish(work.school.id, topics));
   return outcome;
