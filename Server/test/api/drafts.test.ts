@@ -48,9 +48,7 @@ test("a procedure draft and its photos are their author's alone", async ({
     expect((await other.getDrafts()).procedure).toEqual([]);
     await expect(other.getPicture({ id: photo.id })).toBeRefused("not_found");
   }
-  expect((await admin.getCase({ id: ana.case.id })).attachments).toEqual(
-    [],
-  );
+  expect((await admin.getCase({ id: ana.case.id })).attachments).toEqual([]);
 });
 
 test("submitting a draft makes the entry, with its photos, once", async ({
