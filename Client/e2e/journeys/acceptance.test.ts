@@ -1,7 +1,7 @@
 import { HOUR_MS } from "@chairtime/contract";
 import { expect } from "vitest";
 import { MONDAY, morningOf } from "../support/calendar";
-import { test } from "../support/journey";
+import { ROUTED, test } from "../support/journey";
 import {
   approveEntry,
   competencyBar,
@@ -64,7 +64,7 @@ test("4. Last slot taken twice", async ({
   const apps = await Promise.all(
     [student, await school.addMember("student")].map(async (each) => {
       await school.addCase(each);
-      const app = await open(each, `sessions/${session.id}`);
+      const app = await open(each, `sessions/${session.id}`, ROUTED);
       await app.button("Request next free chair").waitFor();
       return app;
     }),

@@ -1,6 +1,6 @@
 import { expect } from "vitest";
 import { MONDAY, morningOf, TUESDAY } from "../support/calendar";
-import { PHONE, test } from "../support/journey";
+import { PHONE, ROUTED, test } from "../support/journey";
 import { STEP } from "../support/school";
 
 const NOTE = "Note for the preceptor (optional)";
@@ -83,7 +83,7 @@ test("a chair lost to someone else keeps the choices and offers the next", async
   patientCase,
 }) => {
   const rival = await school.addCase(await school.addMember("student"));
-  const app = await open(student, `sessions/${session.id}`);
+  const app = await open(student, `sessions/${session.id}`, ROUTED);
   await app.chair(1).click();
   await app.fill({ [NOTE]: "Second visit." });
   await app.page.route(
@@ -148,6 +148,7 @@ test("a booking moves in one step, and stays where the move is refused", async (
     capacity: 1,
   });
   const app = await open(student, `sessions/${session.id}`, {
+    ...ROUTED,
     viewport: PHONE,
   });
   await app.tap("Move");

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect } from "vitest";
-import { PHONE, test } from "../support/journey";
+import { PHONE, ROUTED, test } from "../support/journey";
 import { STEP, unique } from "../support/school";
 
 const PICTURE = join(import.meta.dirname, "../../public/logo/icon.png");
@@ -81,7 +81,10 @@ test("photos are uploaded, tried again after a failure, viewed and removed", asy
   student,
   patientCase: { id },
 }) => {
-  const app = await open(student, `cases/${id}`, { viewport: PHONE });
+  const app = await open(student, `cases/${id}`, {
+    ...ROUTED,
+    viewport: PHONE,
+  });
   const png = { mimeType: "image/png", buffer: await readFile(PICTURE) };
   await app.tap("Add photo");
   await app.chooseFiles(

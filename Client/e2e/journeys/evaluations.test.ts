@@ -1,7 +1,7 @@
 import type { Evaluation, EvaluationForm } from "@chairtime/contract";
 import { expect } from "vitest";
 import type { App } from "../support/app";
-import { PHONE, test } from "../support/journey";
+import { PHONE, ROUTED, test } from "../support/journey";
 import { type Member, unique } from "../support/school";
 
 const UNSCORED = "Score this before you submit.";
@@ -140,7 +140,11 @@ test("a submission that fails leaves one draft, which can be submitted again", a
   preceptor,
 }) => {
   const { title } = await addForm(admin);
-  const app = await open(preceptor, `evaluations/new?studentId=${student.id}`);
+  const app = await open(
+    preceptor,
+    `evaluations/new?studentId=${student.id}`,
+    ROUTED,
+  );
   await app.choose("Form", title);
   await score(app, "Technique", "5");
   await score(app, "Asepsis", "Pass");

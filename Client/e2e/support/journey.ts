@@ -15,6 +15,8 @@ import { type Member, School } from "./school";
 
 export const TABLET = { width: 1280, height: 800 };
 export const PHONE = { width: 390, height: 844 };
+/** For a page that uses `page.route`, which misses requests once a service worker controls the page. */
+export const ROUTED = { serviceWorkers: "block" } as const;
 
 const RESULTS = join(import.meta.dirname, "../results");
 
@@ -93,7 +95,7 @@ export const test = base.extend<Fixtures>({
           // The browser logs every refusal and lost connection, and those are the app's to handle.
           if (
             ["error", "warning"].includes(message.type()) &&
-            !/^(Failed to load resource|WebSocket connection to)/.test(
+            !/^(Failed to load resource|WebSocket connection to|Service Worker registration blocked by Playwright)/.test(
               message.text(),
             )
           )
