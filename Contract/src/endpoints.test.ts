@@ -10,8 +10,19 @@ test("no two endpoints share a name or a route", () => {
 });
 
 test("every PATCH carries the version that it started from", () => {
-  // A plan step is replaced whole, so it also needs its code.
-  const needed = { "PATCH /plan-steps/:id": { procedureCode: "D2391" } };
+  const id = "00000000-0000-4000-8000-000000000000";
+  // A plan step and a rotation are replaced whole, so they need more.
+  const needed = {
+    "PATCH /plan-steps/:id": { procedureCode: "D2391" },
+    "PATCH /rotations/:id": {
+      name: "Surgery",
+      clinicId: id,
+      studentIds: [id],
+      weekdays: [1],
+      firstDate: "2027-03-01",
+      lastDate: "2027-03-05",
+    },
+  };
   for (const { route, body } of Object.values(endpoints).filter((each) =>
     each.route.startsWith("PATCH"),
   ))

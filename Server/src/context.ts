@@ -1,6 +1,6 @@
 import type { Role, School } from "@chairtime/contract";
 import type { Db } from "./config/database";
-import type { NoticeDraft } from "./controllers/notices/noticeKinds";
+import type { NoticeDraft } from "./views/noticeKinds";
 import type { MailJob } from "./utils/email/mailJob";
 
 export interface Actor {

@@ -251,7 +251,7 @@ export const planningEndpoints = defineEndpoints({
   editRotation: {
     route: "PATCH /rotations/:id",
     summary:
-      "Correct a rotation: coming duties that still fit stay, the others are cancelled, and missing ones are added",
+      "Replace a rotation's fields: coming duties that still fit stay, the others are cancelled, and missing ones are added",
     access: STAFF,
     body: rotationFields.safeExtend({ version }),
     reply: rotation,

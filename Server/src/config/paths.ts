@@ -14,3 +14,5 @@ export const WEB_APP_DIR = join(ROOT, "Client", "dist");
 export const MIGRATIONS_DIR = join(ROOT, "Server", "data", "migrations");
 export const MAIL_TEMPLATES_DIR = join(ROOT, "Server", "data", "email");
 export const WORKBOOK_READER = join(ROOT, "Server", "data", "readWorkbook.js");
+
+export const HEALTH_PATHS = ["/health", "/ready"];

@@ -4,7 +4,7 @@ import {
   type FastifyRequest,
   LogController,
 } from "fastify";
-import { HEALTH_PATHS } from "../routes/health";
+import { HEALTH_PATHS } from "../config/paths";
 import { loggable } from "../utils/loggable";
 import { Problem } from "../utils/problem";
 

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import helmet from "helmet";
 import type { Settings } from "../config/settings";
-import { HEALTH_PATHS } from "../routes/health";
+import { HEALTH_PATHS } from "../config/paths";
 import { Problem } from "../utils/problem";
 
 const [SELF, NONE] = ["'self'", "'none'"];

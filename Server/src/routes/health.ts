@@ -3,8 +3,6 @@ import type { FastifyInstance } from "fastify";
 import type { Services } from "../config/services";
 import { Problem } from "../utils/problem";
 
-export const HEALTH_PATHS = ["/health", "/ready"];
-
 const DATABASE_WAIT_MS = 3000;
 
 /**

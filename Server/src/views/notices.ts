@@ -1,9 +1,6 @@
 import type { Notice } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
-import {
-  NOTICE_KINDS,
-  type NoticeWording,
-} from "../controllers/notices/noticeKinds";
+import { NOTICE_KINDS, type NoticeWording } from "./noticeKinds";
 import { noticePolicy } from "../policies/records";
 import { clinicNameOf, nameOf } from "../utils/sql/fragments";
 import { jsonObject } from "../utils/sql/json";

@@ -19,6 +19,8 @@ interface Props<Name extends EndpointName> {
   asks?: string;
   /** The message for leaving that field blank, where the app asks for more than the API does. */
   insists?: string;
+  /** The text is about no patient, so it needs no reminder to leave their name out. */
+  notClinical?: boolean;
   onDone?(): void;
   onClose(): void;
 }
@@ -33,6 +35,7 @@ export default function ConfirmSheet<Name extends EndpointName>({
   call,
   asks,
   insists,
+  notClinical,
   onDone,
   onClose,
 }: Props<Name>): ReactElement {
@@ -63,7 +66,7 @@ export default function ConfirmSheet<Name extends EndpointName>({
           control={form.control}
           name="typed"
           label={asks}
-          clinical
+          clinical={!notClinical}
           multiline
         />
       ) : null}

@@ -42,6 +42,7 @@ export default function DecisionSheet({
       title={t("Reject the request?")}
       text={t("{{userName}} is told, and sees your reason.", { userName })}
       asks={t("Reason")}
+      notClinical
       confirm={t("Reject request")}
       done={t("Request rejected")}
       endpoint="rejectDeletion"

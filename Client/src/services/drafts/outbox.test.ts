@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { ApiError, unreachable } from "../api/apiError";
 import { request } from "../api/request";
 import { useSignIn } from "../signIn";
@@ -117,7 +117,8 @@ test("through edits, restarts, lost replies, refusals and sign-outs, no word is 
         const seen = [new Map(), new Map()];
         const settle = async (app) => {
           for (const { id, rivals } of await app.shelf.all())
-            for (const _ of rivals) await app.settle(id, joined);
+            for (let left = rivals.length; left > 0; left--)
+              await app.settle(id, joined);
         };
 
         for (const [

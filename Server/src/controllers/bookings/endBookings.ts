@@ -2,7 +2,7 @@ import type { CancelCause } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Work } from "../../context";
 import { at, live, uuid } from "../../utils/sql/fragments";
-import type { NoticeKind } from "../notices/noticeKinds";
+import type { NoticeKind } from "../../views/noticeKinds";
 import { retireCallsToAct } from "../notices/notices";
 import { notify } from "../notices/storeNotices";
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
 import type { Work } from "../../context";
 import { rowsOf } from "../../utils/sql/fragments";
-import { type NoticeDraft, wordingOf } from "./noticeKinds";
+import { type NoticeDraft, wordingOf } from "../../views/noticeKinds";
 
 export function notify(
   work: Work,

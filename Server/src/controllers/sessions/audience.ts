@@ -2,7 +2,7 @@ import type { Session } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Work } from "../../context";
 import { live, uuids } from "../../utils/sql/fragments";
-import type { NoticeKind } from "../notices/noticeKinds";
+import type { NoticeKind } from "../../views/noticeKinds";
 import { notify } from "../notices/storeNotices";
 
 /** Tells the students who are booked into these sessions. */

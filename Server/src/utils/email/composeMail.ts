@@ -3,10 +3,7 @@ import { sql } from "drizzle-orm";
 import type { Services } from "../../config/services";
 import { issueInvitation } from "../../controllers/auth/invitation";
 import { issueMagicLink, LINK_MINUTES } from "../../controllers/auth/magicLink";
-import {
-  type NoticeKind,
-  wordingOf,
-} from "../../controllers/notices/noticeKinds";
+import { type NoticeKind, wordingOf } from "../../views/noticeKinds";
 import { noticeJson } from "../../views/notices";
 import type { MailJob } from "./mailJob";
 import {

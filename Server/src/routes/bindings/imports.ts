@@ -1,15 +1,15 @@
 import type { ImportReport, Input } from "@chairtime/contract";
-import { caseImporter } from "../controllers/imports/caseList";
-import { creditImporter } from "../controllers/imports/earnedCredit";
+import { caseImporter } from "../../controllers/imports/caseList";
+import { creditImporter } from "../../controllers/imports/earnedCredit";
 import {
   type Importer,
   previewImport,
   saveImport,
-} from "../controllers/imports/importer";
-import { procedureImporter } from "../controllers/imports/procedureList";
-import { readRows } from "../controllers/imports/readRows";
-import { type Handler, viewerOf, writePlain } from "./handlers";
-import { rosterImporter } from "../controllers/imports/roster";
+} from "../../controllers/imports/importer";
+import { procedureImporter } from "../../controllers/imports/procedureList";
+import { readRows } from "../../controllers/imports/readRows";
+import { type Handler, viewerOf, writePlain } from "../handlers";
+import { rosterImporter } from "../../controllers/imports/roster";
 
 /** The file is read before any transaction opens. */
 function importing<Field extends string>(

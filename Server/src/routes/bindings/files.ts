@@ -3,22 +3,22 @@ import {
   readPhoto,
   removeAttachment,
   stagePhoto,
-} from "../controllers/attachments/attachments";
-import { sweepPhoto } from "../controllers/attachments/loosePhotos";
-import type { Write } from "../context";
-import { deleteProcedureDraft } from "../controllers/entries/procedureDrafts";
-import { attachmentView } from "../views/attachments";
+} from "../../controllers/attachments/attachments";
+import { sweepPhoto } from "../../controllers/attachments/loosePhotos";
+import type { Write } from "../../context";
+import { deleteProcedureDraft } from "../../controllers/entries/procedureDrafts";
+import { attachmentView } from "../../views/attachments";
 import {
   type Handler,
   type Handlers,
   viewerOf,
   write,
   writePlain,
-} from "./handlers";
-import { deletePortfolioEntry } from "../controllers/portfolio/portfolio";
-import { completeDeletion } from "../controllers/privacy/deletionRequests";
-import { purgeDeleted } from "../controllers/privacy/purgeDeleted";
-import { deletionView } from "../views/privacy";
+} from "../handlers";
+import { deletePortfolioEntry } from "../../controllers/portfolio/portfolio";
+import { completeDeletion } from "../../controllers/privacy/deletionRequests";
+import { purgeDeleted } from "../../controllers/privacy/purgeDeleted";
+import { deletionView } from "../../views/privacy";
 
 function withItsPhotos<In>(
   deleteRecord: (write: Write, input: In) => Promise<string[]>,
