@@ -45,7 +45,6 @@ export const VISIT_OUTCOMES = [
   "patient_cancelled",
   "student_absent",
 ] as const;
-export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
 
 export const booking = z.object({
   id,

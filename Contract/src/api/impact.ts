@@ -10,7 +10,6 @@ export const finding = z.object({
   detail: z.string(),
   times: z.int().describe("How often it comes up; the place is the first"),
 });
-export type Finding = z.infer<typeof finding>;
 
 const findings = z.object({
   count: z.int(),
