@@ -37,10 +37,10 @@ const FURTHER: Partial<
         mimeType: "image/png",
         buffer: await readFile(PICTURE),
       });
-      await app.dialog.button("Upload 1 photo").waitFor();
+      await app.dialog.button("Add 1 photo").waitFor();
     },
     async (app) => {
-      await app.dialog.tap("Upload 1 photo");
+      await app.dialog.tap("Add 1 photo");
       await app.tap("Photo 1");
       await app.dialog.picture("Photo").waitFor();
     },

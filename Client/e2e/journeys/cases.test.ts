@@ -100,7 +100,7 @@ test("photos are uploaded, tried again after a failure, viewed and removed", asy
   await app.page.route("**/attachments", (route) => route.abort(), {
     times: 1,
   });
-  await app.dialog.tap("Upload 3 photos");
+  await app.dialog.tap("Add 3 photos");
 
   await expect(app.button("Photo 1: After")).toBeVisible();
   await expect(app.alert(/broken.png was not added.*JPEG/)).toBeVisible();

@@ -7,7 +7,7 @@ import {
   reconnect,
   storedIn,
 } from "../support/device";
-import { PHONE, test } from "../support/journey";
+import { PHONE, ROUTED, test } from "../support/journey";
 import { PATIENCE_MS } from "../support/matchers";
 import { type Member, STEP, unique } from "../support/school";
 import { signIn, signOut } from "../support/steps";
@@ -153,7 +153,7 @@ test("a conflict shows both texts, and can keep both", async ({
       .filter({ hasText: "From the tablet." })
       .filter({ hasText: "From the phone." }),
   ).toBeVisible();
-  await app.tap("Keep both texts");
+  await app.tap("Keep both");
   const both = "From the tablet.\n\nFrom the phone.";
   await expect(app.field("Reflection")).toHaveValue(both);
   await expect
@@ -285,4 +285,76 @@ test("a full disk is reported, and the draft still syncs", async ({
   expect((await draftsOf(student)).portfolio).toMatchObject([
     { title: "No room" },
   ]);
+});
+
+test("a progress note whose reply is lost is saved once, and its form finds that out", async ({
+  open,
+  student,
+  patientCase: { id },
+}) => {
+  const app = await open(student, `cases/${id}/log`, ROUTED);
+  await app.fill({ "What you did": "Half done." });
+  await app.option("The step is not finished yet").click();
+  await app.page.route(
+    "**/progress-notes",
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await app.tap("Save progress note");
+  await expect(app.announcement("Progress note saved")).toBeVisible();
+  expect((await student.api("getCase", { id })).progressNotes).toHaveLength(1);
+  expect((await draftsOf(student)).procedure).toEqual([]);
+});
+
+test("a returned entry that was never opened is corrected offline", async ({
+  open,
+  school,
+  student,
+  preceptor,
+  patientCase,
+}) => {
+  const { id, version } = await school.logEntry(student, patientCase);
+  await preceptor.api("returnEntry", {
+    id,
+    body: { version, reviewComment: "Name the shade." },
+  });
+  const app = await open(student);
+  await readyForOffline(app);
+  await goOffline(app);
+  await app.visit(`entries/${id}`);
+  await app.tap("Edit and resubmit");
+  await app.fill({ "What you did": "Shade A2." });
+  await reconnect(app);
+  await app.tap("Resubmit");
+  await expect(app.announcement("Sent for review")).toBeVisible();
+  expect(await student.api("getEntry", { id })).toMatchObject({
+    status: "submitted",
+    notes: "Shade A2.",
+  });
+});
+
+test("a burst of keys is saved whole, and a second note for the case is not written over the first", async ({
+  open,
+  student,
+  patientCase,
+}) => {
+  const typed = "The margins were checked twice with an explorer.";
+  const app = await open(student, `cases/${patientCase.id}`);
+  await app.tap("Log a procedure");
+  await app.field("What you did").pressSequentially(typed);
+  await app.tap("Save draft");
+  await app.tap("Log a procedure");
+  await expect(app.field("What you did")).toHaveValue(typed);
+  await app.tap("Start another");
+  await expect(app.field("What you did")).toHaveValue("");
+  await app.fill({ "What you did": "Second." });
+  await expect
+    .poll(
+      async () =>
+        (await draftsOf(student)).procedure
+          .map(({ form }) => form.notes)
+          .sort(),
+      patiently,
+    )
+    .toEqual(["Second.", typed]);
 });

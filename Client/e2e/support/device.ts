@@ -71,5 +71,5 @@ export async function addPhoto(app: App, caption: string): Promise<void> {
     ),
   });
   await app.dialog.fill({ "Caption of photo 1": caption });
-  await app.dialog.tap("Upload 1 photo");
+  await app.dialog.tap("Add 1 photo");
 }

@@ -1,11 +1,12 @@
 import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
-import { Platform, useColorScheme } from "react-native";
+import { Appearance, Platform } from "react-native";
 import {
   configureFonts,
   MD3DarkTheme,
   MD3LightTheme,
   type MD3Theme,
 } from "react-native-paper";
+import { create } from "zustand";
 import { usePreferences } from "../services/preferences";
 import palette from "./palette.json";
 
@@ -23,8 +24,14 @@ export const FONTS = {
   heavy: family("RobotoBold"),
 };
 
+// One value for all: on the web, a component that renders just as the system switches can miss the news.
+const useSystemIsDark = create(() => Appearance.getColorScheme() === "dark");
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemIsDark.setState(colorScheme === "dark"),
+);
+
 export function useScheme(): Scheme {
-  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const system = useSystemIsDark() ? "dark" : "light";
   const chosen = usePreferences((state) => state.appearance);
   return chosen === "system" ? system : chosen;
 }

@@ -3,9 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { ZodError } from "zod";
 import { databaseCause, loggable } from "../utils/loggable";
 import { type Outage, outageOf } from "../utils/outage";
-import { Problem, refused, slotUnavailable } from "../utils/problem";
-
-const idInUse = (): Problem => refused("duplicate", "This id is in use.", "id");
+import { idInUse, Problem, refused, slotUnavailable } from "../utils/problem";
 
 /** What to tell the user when a constraint, rather than a controller, stops a write. */
 const CONSTRAINT_PROBLEMS: Record<string, () => Problem> = {

@@ -60,3 +60,7 @@ export function found<Row>(rows: Row[]): Row {
   if (rows[0] === undefined) throw notAvailable();
   return rows[0];
 }
+
+export function idInUse(): Problem {
+  return refused("duplicate", "This id is in use.", "id");
+}

@@ -78,6 +78,20 @@ test("a progress note puts its draft's photos on the case", async ({
   expect(detail.attachments).toMatchObject([{ id: photo.id, entryId: null }]);
 });
 
+test.for(["logEntry", "addProgressNote"])(
+  "a draft that %s has used cannot be made again",
+  async (name, { ana, draft, work }) => {
+    const caseId = ana.case.id;
+    await ana[name]({
+      ...work,
+      ...(name === "logEntry" ? { caseId } : { id: caseId }),
+    });
+    await expect(
+      ana.createProcedureDraft({ id: draft.id, caseId, form: TYPED_NOTE }),
+    ).toBeRefused("duplicate", "id");
+  },
+);
+
 test("a refused submission leaves the draft as it was", async ({
   ana,
   draft,

@@ -55,6 +55,12 @@ export default function Conflict({
         "This draft was also changed somewhere else. Choose what to keep.",
       )}
     >
+      <ActionButton label={t("Keep both")} onPress={() => settle(joined)} />
+      <Words size="small" tone="muted">
+        {t(
+          "Keeping both joins the texts. Where another field differs, it takes what was written here.",
+        )}
+      </Words>
       <Columns least={240}>
         {side(
           t("Written here"),
@@ -69,10 +75,6 @@ export default function Conflict({
           (_, theirs) => theirs,
         )}
       </Columns>
-      <ActionButton
-        label={t("Keep both texts")}
-        onPress={() => settle(joined)}
-      />
     </Callout>
   );
 }

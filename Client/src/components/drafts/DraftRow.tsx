@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { whatIsMissing } from "../../services/drafts/draftServer";
 import type { ShownDraft } from "../../services/drafts/useDrafts";
 import LinkRow from "../cards/LinkRow";
 import { describeDraft } from "./describeDraft";
@@ -17,7 +18,10 @@ export default function DraftRow({
   return (
     <LinkRow
       title={title}
-      subtitle={excerpt === whole ? whole || facts : `${excerpt}…`}
+      subtitle={
+        whatIsMissing(draft) ??
+        (excerpt === whole ? whole || facts : `${excerpt}…`)
+      }
       trailing={<DraftChip draft={draft} />}
       to={to}
     />

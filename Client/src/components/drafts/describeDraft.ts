@@ -1,6 +1,7 @@
 import type { Destination } from "../../routes/screenMap";
 import type { Draft, DraftKind } from "../../services/drafts/draft";
 import { textOf } from "../../services/drafts/draftText";
+import { scoreName } from "../../services/scoreName";
 import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import type { IconName } from "../icons/Icon";
@@ -26,13 +27,13 @@ const DESCRIBE: { [Kind in DraftKind]: (draft: Draft<Kind>) => Description } = {
       wording?.formId === formId ? wording.title : t("Evaluation"),
       student[0]?.fullName,
     ),
-    facts: Object.values(scores).some(Boolean)
-      ? t("Scores {{scores}}", {
-          scores: Object.values(scores)
-            .map((score) => score || "–")
-            .join(", "),
-        })
-      : "",
+    facts: dots(
+      ...(wording?.formId === formId ? wording.criteria : []).map(
+        ({ key, label, scale }) =>
+          Boolean(scores[key]) &&
+          `${label}: ${scoreName(scale, Number(scores[key]))}`,
+      ),
+    ),
     to: { name: "Evaluation", params: { id } },
   }),
   procedure: ({ id, values: { caseId, caseCode, entryId, date, time } }) => ({

@@ -39,7 +39,7 @@ export interface ApiFormOptions<
   /** False for a request that changes nothing on screen. */
   refreshes?: boolean;
   /** Runs once the form is valid, before its request. What it throws shows as the failure. */
-  prepare?(): Promise<void>;
+  prepare?(endpoint: Name): Promise<void>;
   onSaved(reply: ReplyOf<Name>, call: Call<Name>): void | Promise<void>;
 }
 
@@ -107,7 +107,7 @@ export function useApiForm<
     if (Object.keys(errors).length > 0) return show(errors);
 
     try {
-      await options.prepare?.();
+      await options.prepare?.(name);
       await options.onSaved(await writer.send(call, name), call);
     } catch (error) {
       // The reread after a refusal can take the form away, as when a colleague decided first.

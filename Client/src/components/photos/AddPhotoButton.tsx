@@ -32,7 +32,7 @@ export default function AddPhotoButton({
           footer={
             photos.length > 0 && (
               <ActionButton
-                label={t("uploadPhotos", { count: photos.length })}
+                label={t("addPhotos", { count: photos.length })}
                 onPress={add}
               />
             )

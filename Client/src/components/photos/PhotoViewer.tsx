@@ -15,8 +15,18 @@ import Words from "../text/Words";
 import ZoomableImage from "./ZoomableImage";
 
 function Picture({ photo }: { photo: Attachment }): ReactElement {
+  const [full, small] = [
+    usePicture("getPicture", photo.id),
+    usePicture("getThumbnail", photo.id),
+  ];
+  // Offline, the device has only the thumbnail.
   return (
-    <Loaded reading={usePicture("getPicture", photo.id)}>
+    <Loaded
+      reading={{
+        ...full,
+        data: full.data ?? (full.error ? small.data : undefined),
+      }}
+    >
       {(uri) => <ZoomableImage uri={uri} label={photo.caption ?? t("Photo")} />}
     </Loaded>
   );

@@ -5,11 +5,14 @@ import {
   isChairTime,
   schoolDay,
 } from "@chairtime/contract";
+import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
+import ActionButton from "../../components/buttons/ActionButton";
 import DraftPane from "../../components/drafts/DraftPane";
 import { useDraftForm, useDraftId } from "../../components/drafts/useDraftForm";
 import LoadedPane from "../../components/layout/LoadedPane";
+import Callout from "../../components/states/Callout";
 import { BLANK_STEP, showStep } from "../../components/steps/stepValues";
 import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
@@ -64,12 +67,20 @@ function likelyValues(
 
 interface Props {
   draftId: string;
+  /** It carries on a note that the user did not pick by name. */
+  resumed?: boolean;
   defaults: EntryValues;
   detail?: CaseDetail;
   visits: Booking[];
 }
 
-function Form({ draftId, defaults, detail, visits }: Props): ReactElement {
+function Form({
+  draftId,
+  resumed,
+  defaults,
+  detail,
+  visits,
+}: Props): ReactElement {
   const [{ zone }, { finish }] = [useViewer(), usePanes()];
   const form = useDraftForm<"logEntry" | "addProgressNote", "procedure">(
     "procedure",
@@ -112,6 +123,20 @@ function Form({ draftId, defaults, detail, visits }: Props): ReactElement {
           : t("This case is not available.")
       }
     >
+      {resumed && (
+        <Callout text={t("This is the note that you began earlier.")}>
+          <ActionButton
+            kind="outline"
+            label={t("Start another")}
+            onPress={() =>
+              finish({
+                name: "NewEntry",
+                params: { caseId: defaults.caseId, draft: randomUUID() },
+              })
+            }
+          />
+        </Callout>
+      )}
       <EntryFields isNew form={form} detail={detail} visits={visits} />
     </DraftPane>
   );
@@ -156,7 +181,14 @@ export default function NewEntry({
           : reading
       }
     >
-      {(loaded) => <Form key={draftId} draftId={draftId} {...loaded} />}
+      {(loaded) => (
+        <Form
+          key={draftId}
+          draftId={draftId}
+          resumed={!params.draft && Boolean(begun)}
+          {...loaded}
+        />
+      )}
     </LoadedPane>
   );
 }

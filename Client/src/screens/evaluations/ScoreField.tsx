@@ -5,7 +5,7 @@ import { View } from "react-native";
 import ChoiceChips from "../../components/forms/ChoiceChips";
 import { t } from "../../translations/i18n";
 import type { DraftValues } from "../../services/drafts/draft";
-import { scoreName } from "./scoreName";
+import { scoreName } from "../../services/scoreName";
 
 export default function ScoreField({
   control,

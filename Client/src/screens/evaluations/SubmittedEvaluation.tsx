@@ -16,7 +16,7 @@ import { useViewer } from "../../provider/viewer";
 import { useAction } from "../../services/api/useAction";
 import { t } from "../../translations/i18n";
 import EvaluationChip from "./EvaluationChip";
-import { scoreName } from "./scoreName";
+import { scoreName } from "../../services/scoreName";
 
 function result(scale: Criterion["scale"], score?: number): string {
   if (score === undefined) return t("Not scored");

@@ -6,6 +6,7 @@ import { useViewer } from "../../provider/viewer";
 import { destinationOf } from "../../routes/links";
 import { usePanes } from "../../routes/panes";
 import { useAction } from "../../services/api/useAction";
+import { useOffline } from "../../services/offline/connection";
 import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
@@ -19,11 +20,11 @@ export default function NoticeRow({
     usePanes(),
     useAction("readNotice"),
   ];
-  const navigation = useNavigation();
+  const [navigation, offline] = [useNavigation(), useOffline()];
   const [title = "", ...rest] = notice.text.split(": ");
   const follow = (): void => {
     const destination = destinationOf(notice.link);
-    if (!notice.read) markRead.run({ id: notice.id });
+    if (!notice.read && !offline) markRead.run({ id: notice.id });
     if (destination) open(destination);
     else if (notice.link === "/cases")
       navigation.dispatch(TabActions.jumpTo("Cases"));

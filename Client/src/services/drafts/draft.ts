@@ -71,7 +71,7 @@ export interface Draft<Kind extends DraftKind = DraftKind> {
   /** Texts written meanwhile on another device or in another tab. Nothing is sent until the author has chosen. */
   rivals: DraftValues[Kind][];
   /** Why the server refused the values with this stamp. */
-  refusal?: { stamp: string; reason: string };
+  refusal?: { stamp: string; reason: string; errors?: Record<string, string> };
   /** Submitted or deleted elsewhere, while this device held more. */
   gone?: boolean;
   /** Deleted here, and not yet on the server. */

@@ -18,13 +18,29 @@ export function sameValues(one: Values, other: Values): boolean {
   return hashKey([one]) === hashKey([other]);
 }
 
-/** Both texts, one after the other, with the first's other fields. */
+/** The first's fields, with the second's where those are blank. */
+function filledFrom<Fields extends object>(
+  mine: Fields,
+  theirs: Fields,
+): Fields {
+  return Object.fromEntries(
+    Object.entries(mine).map(([field, value]) => [
+      field,
+      value === "" ? (theirs[field as keyof Fields] ?? "") : value,
+    ]),
+  ) as Fields;
+}
+
+/** Both texts, one after the other. Of any other field, the first's unless it is blank. */
 export function joined(mine: Values, theirs: Values): Values {
   const [own, other] = [textOf(mine), textOf(theirs)];
-  const text = own.includes(other)
+  const text = own.includes(other.trim())
     ? own
-    : other.includes(own)
+    : other.includes(own.trim())
       ? other
       : `${own}\n\n${other}`;
-  return { ...mine, [textField(mine)]: text };
+  const both = { ...filledFrom(mine, theirs), [textField(mine)]: text };
+  return "scores" in mine && "scores" in theirs && mine.formId === theirs.formId
+    ? ({ ...both, scores: filledFrom(mine.scores, theirs.scores) } as Values)
+    : both;
 }

@@ -29,6 +29,16 @@ function reasonFor(error: ApiError): string {
     : (Object.values(error.errors)[0] ?? error.message);
 }
 
+/** A procedure note's fields travel inside its `form`. */
+function byField({ errors }: ApiError): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(errors).map(([path, message]) => [
+      path.replace(/^form\./, ""),
+      message,
+    ]),
+  );
+}
+
 function hasNews(draft: Draft): boolean {
   return (
     draft.stamp !== draft.syncedStamp &&
@@ -60,7 +70,13 @@ function afterRefusal(
     };
   return !theirs && (sent.version !== null || error.code === "duplicate")
     ? { gone: true }
-    : { refusal: { stamp: sent.stamp, reason: reasonFor(error) } };
+    : {
+        refusal: {
+          stamp: sent.stamp,
+          reason: reasonFor(error),
+          errors: byField(error),
+        },
+      };
 }
 
 /** Moves drafts between this device and the server. It never submits one. */

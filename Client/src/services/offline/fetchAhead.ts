@@ -1,5 +1,6 @@
 import {
   fields,
+  type Home,
   MINUTE_MS,
   mondayOf,
   type Role,
@@ -56,13 +57,35 @@ async function fetchWeeks({ id, role, zone }: Reader): Promise<void> {
   }
 }
 
+/** What the rows on Home open. */
+function behindHome(home: Home, role: Role): FetchQueryOptions[] {
+  const sessionIds = [
+    ...home.today.map(({ id }) => id),
+    ...[...home.upcoming.items, ...home.requests.items].map(
+      ({ sessionId }) => sessionId,
+    ),
+  ];
+  return [
+    ...[...new Set(sessionIds)].map((id) => oneRead("getSession", { id })),
+    ...[...home.entries.items, ...home.inReview.items].map(({ id }) =>
+      oneRead("getEntry", { id }),
+    ),
+    ...(role === "student"
+      ? home.evaluations.items.map(({ id }) => oneRead("getEvaluation", { id }))
+      : [
+          oneRead("getQueue", {}),
+          ...home.requests.items.map(({ id }) => oneRead("getBooking", { id })),
+        ]),
+  ];
+}
+
 /** One after another, so that a screen's own reads are not kept waiting. `wanted` turns false at sign-out. */
 export async function fetchAhead(
   reader: Reader,
   wanted: () => boolean,
 ): Promise<void> {
   const { id, role } = reader;
-  await fetchOne(oneRead("getHome", {}));
+  const home = await fetchOne(oneRead("getHome", {}));
   await fetchWeeks(reader);
   await queryClient.prefetchInfiniteQuery({
     ...pagedList("listCases"),
@@ -81,6 +104,7 @@ export async function fetchAhead(
           oneRead("getProgress", { id }),
         ]
       : [wholeList("listForms"), wholeList("listUsers", ACTIVE_STUDENTS)]),
+    ...(home ? behindHome(home, role) : []),
     ...(cases ?? [])
       .slice(0, CASES_AHEAD)
       .map((each) => oneRead("getCase", { id: each.id })),

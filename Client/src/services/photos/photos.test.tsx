@@ -120,7 +120,7 @@ test("a photo goes by the system's uploader, shows why it failed, and arrives on
       await screen.findByLabelText("Caption of photo 1"),
       caption,
     );
-    await press("Upload 1 photo");
+    await press("Add 1 photo");
   }
   await upload();
 

@@ -17,6 +17,7 @@ import {
   requireVersion,
 } from "../../utils/problem";
 import { caseSummaryView } from "../../views/cases";
+import { procedureDraftView } from "../../views/drafts";
 import { entryView } from "../../views/entries";
 import { namedStepJson } from "../../views/steps";
 import { load, loadLocked } from "../../views/view";
@@ -100,6 +101,7 @@ async function recordOf<Body extends BodyOf<"addProgressNote">>(
   body: Body,
 ): Promise<
   Omit<Body, "performedAt"> & {
+    id?: string;
     schoolId: string;
     studentId: string;
     caseId: string;
@@ -107,9 +109,12 @@ async function recordOf<Body extends BodyOf<"addProgressNote">>(
   }
 > {
   refuseIf(endedCaseRefusal(await loadLocked(write, caseSummaryView, caseId)));
+  if (body.draftId) await load(write, procedureDraftView, body.draftId);
   await requireSoundClaim(write, { ...body, caseId });
   return {
     ...body,
+    // It takes its draft's id, which can then never be a draft again.
+    id: body.draftId,
     caseId,
     schoolId: write.school.id,
     studentId: write.actor.id,

@@ -1,8 +1,8 @@
 import type { Input } from "@chairtime/contract";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { attachments, procedureDrafts } from "../../models";
-import { notAvailable, refused } from "../../utils/problem";
+import { idInUse, notAvailable, refused } from "../../utils/problem";
 import { caseSummaryView } from "../../views/cases";
 import { procedureDraftView } from "../../views/drafts";
 import { entrySummaryView } from "../../views/entries";
@@ -21,12 +21,18 @@ export async function createProcedureDraft(
       throw notAvailable();
   } else await load(write, caseSummaryView, body.caseId);
 
+  // A device that missed the reply to a submission must not bring its draft back.
+  const submitted = await write.db.rows(
+    sql`select from procedure_entries where id = ${body.id ?? null} union all select from progress_notes where id = ${body.id ?? null}`,
+  );
+  if (submitted.length > 0) throw idInUse();
+
   const [draft] = await write.db
     .insert(procedureDrafts)
     .values({ ...body, schoolId: write.school.id, studentId: write.actor.id })
     .onConflictDoNothing()
     .returning({ id: procedureDrafts.id });
-  if (!draft) throw refused("duplicate", "This id is in use.", "id");
+  if (!draft) throw idInUse();
   return draft.id;
 }
 

@@ -1,5 +1,5 @@
 import type { Criterion } from "@chairtime/contract";
-import { t } from "../../translations/i18n";
+import { t } from "../translations/i18n";
 
 export function scoreName(scale: Criterion["scale"], score: number): string {
   if (scale === "five_point") return String(score);
