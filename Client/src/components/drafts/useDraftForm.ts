@@ -152,7 +152,7 @@ export function useDraftForm<Name extends EndpointName, Kind extends DraftKind>(
   const repeatSubmission = useEffectEvent(() => {
     const endpoint = submittedTo.current;
     submittedTo.current = undefined;
-    if (endpoint) form.submitTo(endpoint);
+    if (endpoint && navigation.isFocused()) form.submitTo(endpoint);
   });
   useEffect(() => void (ended && repeatSubmission()), [ended]);
 
