@@ -3,8 +3,8 @@ import { constants } from "node:zlib";
 import compress from "@fastify/compress";
 import type { FastifyInstance, FastifyReply } from "fastify";
 
-/** A smaller reply leaves in a connection's first burst of packets anyway. */
-const COMPRESS_FROM_BYTES = 14_000;
+/** Compressing a smaller reply, such as a case, costs the server more than it spares a warm connection. */
+const COMPRESS_FROM_BYTES = 50_000;
 
 function isJsonRead(reply: FastifyReply): boolean {
   return (

@@ -84,7 +84,17 @@ test("a large reply is compressed for a client that accepts it, under the same t
   school,
   admin,
 }) => {
-  await school.addSeries({ weekdays: [1, 2, 3, 4, 5], lastDate: "2027-05-28" });
+  for (const [startTime, endTime] of [
+    ["08:00", "10:00"],
+    ["10:00", "12:00"],
+    ["13:00", "15:00"],
+  ])
+    await school.addSeries({
+      weekdays: [1, 2, 3, 4, 5],
+      lastDate: "2027-05-28",
+      startTime,
+      endTime,
+    });
   const plain = await call(admin, "listSessions");
   expect(plain.headers["content-encoding"]).toBeUndefined();
   for (const [encoding, unpack] of [

@@ -7,11 +7,12 @@ import {
   type Session,
 } from "@chairtime/contract";
 import { eq, sql } from "drizzle-orm";
-import ical, { ICalEventStatus } from "ical-generator";
+import { ICalEventStatus } from "ical-generator";
 import type { Services } from "../../config/services";
 import type { Viewer, Write } from "../../context";
 import { calendarFeeds } from "../../models";
 import { covers } from "../../policies/supervision";
+import { calendarText } from "../../utils/calendarText";
 import { found } from "../../utils/problem";
 import { fingerprint, newToken } from "../../utils/secrets";
 import { at, live } from "../../utils/sql/fragments";
@@ -94,18 +95,18 @@ export async function readCalendar(
     ) own on own.session_id = sessions.id
     where sessions.school_id = ${owner.schoolId} and starts_at > ${since} and ${attended} order by starts_at`);
 
-  const calendar = ical({
+  const heading = {
     name: `Chairtime: ${owner.schoolName}`,
     prodId: "//Chairtime//Schedule//EN",
     ttl: 3600,
-  });
-  for (const occurrence of occurrences) {
+  };
+  const events = occurrences.map((occurrence) => {
     const { id, start, end, sequence, clinicName, location, booking } =
       occurrence;
     const summary = booking
       ? `${clinicName}, chair ${booking.chairNumber}${booking.status === "requested" ? " (requested)" : ""}`
       : clinicName;
-    calendar.createEvent({
+    return {
       id: `${id}.${owner.id}@chairtime`,
       start,
       end,
@@ -115,7 +116,7 @@ export async function readCalendar(
       location: location || null,
       status: statusOf(occurrence),
       url: `${settings.publicUrl}/app/sessions/${id}`,
-    });
-  }
-  return calendar.toString();
+    };
+  });
+  return calendarText(heading, events);
 }
