@@ -142,7 +142,7 @@ test("a backup's disk fills: no file is left, and the server carries on", async 
     await runCommand(["backup", join(disk.path, "school.tar")], settings),
   ).toEqual({
     exitCode: 1,
-    output: expect.stringMatching(/^A disk is full/),
+    output: expect.stringMatching(/^A disk is full/m),
   });
   expect(readdirSync(disk.path)).toEqual(["ballast"]);
   await expectRecovered(load, []);

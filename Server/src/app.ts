@@ -23,7 +23,7 @@ export async function buildApp(
 ): Promise<FastifyInstance> {
   const { settings } = services;
   const app = Fastify({
-    https: readCertificate(settings, services.clock()) ?? null,
+    https: readCertificate(settings, services.clock(), services.log) ?? null,
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new RequestLog(),
     genReqId: () => randomUUID(),

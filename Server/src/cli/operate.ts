@@ -1,11 +1,16 @@
-import { statSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
+import { dirname, resolve } from "node:path";
 import { PassThrough, type Writable } from "node:stream";
-import { openDriver } from "../config/database";
 import { DatabaseInUse, type Driver } from "../config/driver";
 import { openServices, type Services } from "../config/services";
 import { readSettings, type Settings } from "../config/settings";
 import { OperatorError } from "../utils/operatorError";
 import { backupOperation } from "./backup";
+import {
+  announceDatabase,
+  openChosenDatabase,
+  rememberPostgres,
+} from "./chosenDatabase";
 import { askServer, reachServer } from "./controlSocket";
 import { createSchoolOperation } from "./createSchool";
 import type { Operation, Site } from "./operation";
@@ -50,16 +55,21 @@ async function operate(
   const settings = readSettings(process.env);
   let driver: Driver;
   try {
-    driver = await openDriver(settings, { create: name === "create-school" });
+    driver = await openChosenDatabase(settings, {
+      create: name === "create-school",
+    });
   } catch (error) {
     const server =
       error instanceof DatabaseInUse && (await reachServer(settings.dataDir));
     if (!server) throw error;
+    announceDatabase(settings);
     return askServer(server, name, options, output);
   }
-  return runHere(settings, driver, (site) =>
+  const outcome = await runHere(settings, driver, (site) =>
     OPERATIONS[name](site, options, output),
   );
+  if (name === "create-school") rememberPostgres(settings);
+  return outcome;
 }
 
 export function command(name: Name): (options: unknown) => Promise<void> {
@@ -70,6 +80,15 @@ export async function backup(
   file: string,
   options: { replace?: boolean },
 ): Promise<void> {
+  if (file === "-")
+    throw new OperatorError(
+      "A backup cannot go to standard output. Name a file to write.",
+    );
+  const folder = dirname(resolve(file));
+  if (!existsSync(folder))
+    throw new OperatorError(
+      `The folder ${folder} does not exist. Make it first.`,
+    );
   const existing = statSync(file, { throwIfNoEntry: false });
   if (existing && !existing.isFile())
     throw new OperatorError(`${file} is not a file. Name a file to write.`);

@@ -1,7 +1,6 @@
 import { existsSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { openDriver } from "../config/database";
 import { openServices, type Services } from "../config/services";
 import { readSettings } from "../config/settings";
 import { schools } from "../models";
@@ -11,13 +10,18 @@ import {
   sampleSignIns,
 } from "../sample/addSample";
 import { loggable } from "../utils/loggable";
+import { openChosenDatabase, rememberPostgres } from "./chosenDatabase";
 import { serveOperations } from "./controlSocket";
 import { listen } from "./listen";
 import { OPERATIONS } from "./operate";
 
 async function openFromEnvironment(): Promise<Services> {
   const settings = readSettings(process.env);
-  const services = await openServices(settings, await openDriver(settings));
+  const services = await openServices(
+    settings,
+    await openChosenDatabase(settings),
+  );
+  rememberPostgres(settings);
   // Some shared folders cannot hold a socket, which is no reason not to serve.
   if (services.driver.embedded)
     await serveOperations(services, OPERATIONS).catch((error: unknown) =>

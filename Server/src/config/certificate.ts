@@ -1,8 +1,8 @@
 import { createPrivateKey, X509Certificate } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { isIP } from "node:net";
+import type { Logger } from "pino";
 import { OperatorError, reasonFor } from "../utils/operatorError";
-import { isLoopback } from "./links";
 import type { Settings } from "./settings";
 
 function readPem<Parsed>(
@@ -24,6 +24,7 @@ function readPem<Parsed>(
 export function readCertificate(
   { tls, publicUrl, trustProxy }: Settings,
   now: Date,
+  log: Pick<Logger, "warn">,
 ): { cert: string; key: string } | undefined {
   if (!tls) return undefined;
   const [cert, certificate] = readPem(
@@ -37,14 +38,16 @@ export function readCertificate(
   if (new Date(certificate.validTo) < now)
     throw new OperatorError(`TLS_CERT: it expired on ${certificate.validTo}`);
 
-  // A proxy knows this server by a name of its own, and this machine has many.
   const host = new URL(publicUrl).hostname.replace(/^\[|\]$/g, "");
   const named = isIP(host)
     ? certificate.checkIP(host)
-    : certificate.checkHost(host);
-  if (!named && !trustProxy && !isLoopback(host))
-    throw new OperatorError(
-      `TLS_CERT: it is not for ${host}, the host in PUBLIC_URL`,
-    );
+    : // Browsers ignore the subject's common name.
+      certificate.checkHost(host, { subject: "never" });
+  if (!named) {
+    const fault = `TLS_CERT: it is not for ${host}, the host in PUBLIC_URL`;
+    if (!trustProxy) throw new OperatorError(fault);
+    // A proxy may know this server by a name of its own.
+    log.warn(`${fault}, so browsers must get the proxy's certificate instead`);
+  }
   return { cert, key };
 }

@@ -52,10 +52,16 @@ const environment = z.object({
   PUBLIC_URL: address(/^https?$/, "must be an https:// address")
     .refine((url) => new URL(url).pathname === "/", "must not have a path")
     .optional(),
-  SMTP_URL: address(
-    /^smtps?$/,
-    "must be an smtp:// or smtps:// address",
-  ).optional(),
+  SMTP_URL: z
+    .string()
+    .regex(/^[^#]*$/, 'percent-encode the password: write "#" as %23')
+    .pipe(
+      address(
+        /^smtps?$/,
+        "must be an address such as smtp://user:password@host:587 or smtps://…, with the password percent-encoded",
+      ),
+    )
+    .optional(),
   MAIL_FROM: z
     .string()
     .refine(
@@ -117,9 +123,11 @@ export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
     ),
   );
   if (parsed.success) return parsed.data;
-  throw new OperatorError(
-    parsed.error.issues
-      .map((issue) => `${String(issue.path[0])}: ${issue.message}`)
-      .join("\n"),
+  // One value can fail two checks that share a message.
+  const lines = new Set(
+    parsed.error.issues.map(
+      (issue) => `${String(issue.path[0])}: ${issue.message}`,
+    ),
   );
+  throw new OperatorError([...lines].join("\n"));
 }

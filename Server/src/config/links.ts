@@ -23,6 +23,13 @@ export function privateLinkHint(link: Link): string {
   return `If nobody else can reach that network, add "${link}" to PRIVATE_LINKS.`;
 }
 
+/** Advice for a connection that failed because nobody known vouches for the certificate. */
+export function authorityHint(reason: string): string {
+  return /self.signed|unable to (verify|get .*issuer)/.test(reason)
+    ? "If the school has its own certificate authority, name its PEM file in NODE_EXTRA_CA_CERTS."
+    : "";
+}
+
 function needsTls(link: Link, host: string, privateLinks: Link[]): boolean {
   return !isLoopback(host) && !privateLinks.includes(link);
 }

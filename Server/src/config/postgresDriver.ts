@@ -1,5 +1,6 @@
 import pg from "pg";
 import { type Connection, type Driver, PARSERS } from "./driver";
+import { watchForSilence } from "./postgresWatchdog";
 import { SESSION_SETTINGS, statementName } from "./statements";
 
 export const SESSION_OPTIONS = SESSION_SETTINGS.map(
@@ -97,6 +98,7 @@ export function openPostgres(url: string): Driver {
   pool
     .on("error", ignore)
     .on("connect", (client) => client.on("error", ignore));
+  const stopWatching = watchForSilence(pool, url);
 
   return {
     ...connectionOn(pool),
@@ -123,6 +125,6 @@ export function openPostgres(url: string): Driver {
       }
     },
     listen: listenerOn(url),
-    close: () => pool.end(),
+    close: () => pool.end().finally(stopWatching),
   };
 }

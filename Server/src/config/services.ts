@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import type PgBoss from "pg-boss";
 import type { Logger } from "pino";
 import { databaseCause } from "../utils/loggable";
@@ -6,9 +5,9 @@ import { OperatorError, reasonFor } from "../utils/operatorError";
 import { openJobQueue } from "../utils/scheduler/jobQueue";
 import { type Db, dbOn, oneAtATime } from "./database";
 import type { Driver } from "./driver";
-import { privateLinkHint } from "./links";
 import { openLog } from "./log";
 import { migrateDatabase } from "./migrations";
+import { requirePostgres } from "./postgresServer";
 import type { Settings } from "./settings";
 import { createPublisher, type Publisher } from "../utils/live/publisher";
 
@@ -24,26 +23,15 @@ export interface Services {
   close(): Promise<void>;
 }
 
-const OLDEST_POSTGRES = 15;
 /** A missing right, a missing extension, and a read-only standby. */
 const UNFIT_DATABASE = ["42501", "0A000", "58P01", "25006"];
 
 /** Migrates a PostgreSQL server, and names the setting where that server is out of reach or unfit. */
-async function prepareServer(driver: Driver): Promise<void> {
-  const [server] = await dbOn(driver)
-    .rows<{ major: number }>(
-      sql`select current_setting('server_version_num')::int / 10000 as major`,
-    )
-    .catch((error: unknown) => {
-      const reason = reasonFor(error);
-      throw new OperatorError(
-        `DATABASE_URL: cannot connect (${reason}). ${reason.includes("does not support SSL") ? privateLinkHint("database") : ""}`.trim(),
-      );
-    });
-  if (!server || server.major < OLDEST_POSTGRES)
-    throw new OperatorError(
-      `DATABASE_URL: PostgreSQL ${OLDEST_POSTGRES} or later is needed`,
-    );
+async function prepareServer(
+  { databaseUrl }: Settings,
+  driver: Driver,
+): Promise<void> {
+  await requirePostgres(driver, databaseUrl);
   await migrateDatabase(driver).catch((error: unknown) => {
     const { code = "" } = databaseCause(error) as { code?: string };
     throw UNFIT_DATABASE.includes(code)
@@ -61,12 +49,14 @@ export async function openServices(
 ): Promise<Services> {
   const log = openLog(settings);
   try {
-    await (driver.embedded ? migrateDatabase(driver) : prepareServer(driver));
+    await (driver.embedded
+      ? migrateDatabase(driver)
+      : prepareServer(settings, driver));
     const jobs = await oneAtATime(driver, () => openJobQueue(driver, log));
     const db = dbOn(driver);
     const live = createPublisher(db, log);
     const close = async (): Promise<void> => {
-      await jobs.stop({ timeout: 5000 });
+      await jobs.finish();
       await live.flush();
       await driver.close();
     };

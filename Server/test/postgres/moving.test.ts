@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { rm } from "node:fs/promises";
 import { join } from "node:path";
 import { onTestFinished } from "vitest";
 import { openEmbedded } from "../../src/config/embeddedDriver";
@@ -49,18 +50,31 @@ test("a school moves from the embedded database to PostgreSQL, as an ordinary ow
 
   const file = join(await tempFolder(), "move.tar");
   const moved = {
-    DATA_DIR: await tempFolder(),
+    ...embedded,
     DATABASE_URL: await ordinaryDatabase(server),
   };
   expect((await runCommand(["backup", file], embedded)).exitCode).toBe(0);
   expect(await runCommand(["restore", file], moved)).toEqual({
     exitCode: 0,
-    output: expect.stringMatching(/^Restored .* Photos: 1\.\n$/),
+    output: expect.stringMatching(
+      /^Database: "chairtime_test_\w+" on PostgreSQL at \S+, as \w+\nRestored .* Photos: 1\.\n$/,
+    ),
   });
+  // The embedded database is left behind, and a forgotten DATABASE_URL must not reach it.
+  const mark = join(embedded.DATA_DIR, "uses-postgresql");
+  const forgetful = () => runCommand(["backup", file, "--replace"], embedded);
+  expect(await forgetful()).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining(`delete ${mark}`),
+  });
+  await rm(mark);
+  expect((await forgetful()).exitCode).toBe(0);
+
   const postgres = openPostgres(moved.DATABASE_URL);
   expect(await contentsOf(postgres).finally(postgres.close)).toEqual(before);
 
   const { clientWith } = await startCommand(["serve"], moved);
+  expect((await forgetful()).exitCode).toBe(1);
   const anaThere = clientWith(ana.token);
   expect(await anaThere.getPicture({ id: photo.id })).toEqual(
     await ana.getPicture({ id: photo.id }),

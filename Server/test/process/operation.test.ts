@@ -1,7 +1,11 @@
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { request } from "node:http";
+import { setTimeout } from "node:timers/promises";
 import { buildApp } from "../../src/app";
+import { openServices } from "../../src/config/services";
 import { loggable } from "../../src/utils/loggable";
+import { MAIL_QUEUE } from "../../src/utils/scheduler/jobQueue";
+import { emptyTarget } from "../support/backup";
 import { expect, test, tokenIn } from "../support/harness";
 import {
   CREATE_SCHOOL,
@@ -122,4 +126,31 @@ test("a stop finishes the request in hand, takes no new one, and ends with 0", a
   reply.resume();
   expect(reply.statusCode).toBe(202);
   expect(await stopped).toBe(0);
+});
+
+test("a job that is being fetched at a stop is done before the database closes", async () => {
+  const { settings, driver } = await emptyTarget();
+  const events = [];
+  const fetched = new EventEmitter();
+  const services = await openServices(settings, {
+    ...driver,
+    async query(...statement) {
+      const rows = await driver.query(...statement);
+      if (rows[0]?.name === MAIL_QUEUE && rows[0].data) {
+        fetched.emit("job");
+        await setTimeout(100);
+      }
+      return rows;
+    },
+    close: async () => void events.push("closed"),
+  });
+  await services.jobs.send(MAIL_QUEUE, { kind: "invitation" });
+  const fetching = once(fetched, "job");
+  await services.jobs.work(MAIL_QUEUE, async () => {
+    await setTimeout(50);
+    events.push("done");
+  });
+  await fetching;
+  await services.close();
+  expect(events).toEqual(["done", "closed"]);
 });

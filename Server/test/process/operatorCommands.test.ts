@@ -27,12 +27,34 @@ test("the commands work through a running server on the embedded database", asyn
     tokenIn((await runCommand(command, { DATA_DIR })).output.trim());
   expect(await modeOf(join(DATA_DIR, "control"))).toBe(0o700);
 
+  const folder = await tempFolder();
+  const file = join(folder, "school.tar");
+  const named = `Database: embedded, in ${DATA_DIR}\n`;
+  expect(server.output).toContain(named);
+  expect(await runCommand(["backup", file], { DATA_DIR })).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining(`${named}This database holds no school`),
+  });
+  expect(await readdir(folder)).toEqual([]);
+
   // The first invitation is mislaid, then the password is forgotten and guessed at too often.
   await linkFrom(CREATE_SCHOOL);
   await guest.acceptInvitation({
     token: await linkFrom(RECOVER),
     password: "a forgotten password",
   });
+  const again = (...options) =>
+    runCommand([...CREATE_SCHOOL, ...options], { DATA_DIR });
+  expect(
+    await Promise.all([
+      again("--name", "LAKESIDE dental", "--admin-email", "new@school.example"),
+      again("--name", "Hillside Dental"),
+    ]),
+  ).toEqual(
+    [/--name: .* exists.*recover-admin/, /--admin-email: .*recover-admin/].map(
+      (reason) => ({ exitCode: 1, output: expect.stringMatching(reason) }),
+    ),
+  );
   const guess = () => guest.login({ email, password: "a wrong guess" });
   await Promise.allSettled(Array.from({ length: 10 }, guess));
   await expect(guess()).toBeRefused("slow_down");
@@ -51,20 +73,22 @@ test("the commands work through a running server on the embedded database", asyn
     }),
   ).toEqual({
     exitCode: 1,
-    output: `No active administrator has the address who@school.example.\n  Lakeside Dental: Pat Lee, ${email}\n`,
+    output: `${named}No active administrator has the address who@school.example.\n  Lakeside Dental: Pat Lee, ${email}\n`,
   });
 
-  const folder = await tempFolder();
-  const file = join(folder, "school.tar");
   expect(await runCommand(["backup", file], { DATA_DIR })).toEqual({
     exitCode: 0,
-    output: expect.stringMatching(/^Backed up\. Records: [1-9]/),
+    output: expect.stringMatching(
+      /^Backed up Lakeside Dental\. Records: [1-9]/m,
+    ),
   });
   expect(await readdir(folder)).toEqual(["school.tar"]);
   expect(await modeOf(file)).toBe(0o600);
   expect(await runCommand(["restore", file], { DATA_DIR })).toEqual({
     exitCode: 1,
-    output: expect.stringMatching(/^Another Chairtime process is using/),
+    output: expect.stringMatching(
+      /^A running Chairtime .* name a new DATA_DIR/,
+    ),
   });
 });
 
@@ -82,12 +106,22 @@ test("a backup that cannot be made says why, and leaves the folder as it was", a
   const refusals = {
     "new.tar": "^There is no database in",
     "only.tar": "only.tar exists",
-    "nowhere/new.tar": "^ENOENT: no such file or directory[^\n]*\n$",
+    "nowhere/new.tar": "^The folder .*nowhere does not exist",
   };
   for (const [name, reason] of Object.entries(refusals))
     expect(
       await runCommand(["backup", join(folder, name)], { DATA_DIR }),
     ).toEqual({ exitCode: 1, output: expect.stringMatching(reason) });
+  expect(
+    await Promise.all([
+      runCommand(["backup", "-"], { DATA_DIR }),
+      runCommand(["restore", join(folder, "none.tar")], { DATA_DIR }),
+    ]),
+  ).toEqual(
+    [/^A backup cannot go to standard output/, /^There is no file/].map(
+      (reason) => ({ exitCode: 1, output: expect.stringMatching(reason) }),
+    ),
+  );
   expect(await readdir(folder)).toEqual(["only.tar"]);
   expect(await readdir(DATA_DIR)).toEqual([]);
 });

@@ -10,6 +10,7 @@ const signInsIn = (output) =>
 test("start fills an empty folder with the sample school and prints three sign-ins, and prints them again next time", async () => {
   const settings = { DATA_DIR: await tempFolder() };
   const first = await startCommand(["start"], settings);
+  expect(first.output).toContain("a new one was made");
   const signIns = signInsIn(first.output);
   expect(signIns.map(({ role }) => role)).toEqual([
     "student",
@@ -19,6 +20,7 @@ test("start fills an empty folder with the sample school and prints three sign-i
   await first.stop();
 
   const second = await startCommand(["start"], settings);
+  expect(second.output).not.toContain("a new one was made");
   expect(signInsIn(second.output)).toEqual(signIns);
   const people = await signInToSample(second, signIns[0].password);
   await expectWorkForEveryone(people);

@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { get } from "node:https";
+import { vi } from "vitest";
 import { buildApp } from "../../src/app";
 import { readCertificate } from "../../src/config/certificate";
 import { readSettings } from "../../src/config/settings";
@@ -77,16 +78,19 @@ test("a certificate that a browser would refuse is refused by name", async () =>
   const [own, other] = ["chairtime.example", "other.example"].map((name) =>
     makeCertificate(folder, `DNS:${name}`),
   );
+  const log = { warn: vi.fn() };
   const reading =
-    (TLS_CERT, TLS_KEY, now = new Date()) =>
+    (TLS_CERT, TLS_KEY, now = new Date(), more = {}) =>
     () =>
       readCertificate(
         readSettings({
           PUBLIC_URL: "https://chairtime.example",
           TLS_CERT,
           TLS_KEY,
+          ...more,
         }),
         now,
+        log,
       );
   expect(reading(own.certFile, own.keyFile)().cert).toBe(String(own.cert));
   expect(reading(`${folder}/none`, own.keyFile)).toThrow(/^TLS_CERT: .*ENOENT/);
@@ -97,6 +101,16 @@ test("a certificate that a browser would refuse is refused by name", async () =>
   );
   expect(reading(other.certFile, other.keyFile)).toThrow(
     /^TLS_CERT: it is not for chairtime.example/,
+  );
+  const misnamed = (more) =>
+    reading(other.certFile, other.keyFile, new Date(), more);
+  expect(misnamed({ PUBLIC_URL: "https://localhost" })).toThrow(
+    /^TLS_CERT: it is not for localhost/,
+  );
+  expect(log.warn).not.toHaveBeenCalled();
+  expect(misnamed(BEHIND_PROXY)().cert).toBe(String(other.cert));
+  expect(log.warn).toHaveBeenCalledWith(
+    expect.stringMatching(/^TLS_CERT: it is not for chairtime.example/),
   );
   expect(reading(own.certFile, own.keyFile, new Date("2999-01-01"))).toThrow(
     /^TLS_CERT: it expired/,

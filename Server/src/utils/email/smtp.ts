@@ -1,5 +1,9 @@
 import nodemailer, { type Transporter } from "nodemailer";
-import { privateLinkHint, type SmtpSettings } from "../../config/links";
+import {
+  authorityHint,
+  privateLinkHint,
+  type SmtpSettings,
+} from "../../config/links";
 import type { Services } from "../../config/services";
 import { OperatorError } from "../operatorError";
 
@@ -41,6 +45,16 @@ function isOutage({ code, syscall, responseCode }: SmtpError): boolean {
   );
 }
 
+function explainRefusal({ message, command }: SmtpError): string {
+  // OpenSSL's words for a greeting in plain text.
+  if (/wrong version number|packet length too long/.test(message))
+    return "that port does not speak TLS from the first byte. Write smtp:// for STARTTLS, or use the port for smtps://, usually 465.";
+  const hint =
+    authorityHint(message) ||
+    (command === "STARTTLS" ? privateLinkHint("mail") : "");
+  return `${message}. ${hint}`.trim();
+}
+
 /** A wrong setting stops the start. A mail server that is merely down does not, since mail waits for it. */
 export async function checkMail({ settings, log }: Services): Promise<void> {
   if (!settings.smtp) {
@@ -57,8 +71,6 @@ export async function checkMail({ settings, log }: Services): Promise<void> {
           { reason: error.message },
           "SMTP_URL: the mail server does not answer, so mail waits",
         );
-      throw new OperatorError(
-        `SMTP_URL: ${error.message}. ${error.command === "STARTTLS" ? privateLinkHint("mail") : ""}`.trim(),
-      );
+      throw new OperatorError(`SMTP_URL: ${explainRefusal(error)}`);
     });
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import PgBoss from "pg-boss";
 import type { Logger } from "pino";
 import type { Driver } from "../../config/driver";
@@ -35,18 +36,35 @@ async function createQueues(db: PgBoss.Db): Promise<void> {
   }
 }
 
+const LAST_JOBS_MS = 5000;
+
+export interface JobQueue extends PgBoss {
+  /** Takes no more jobs and finishes those in hand. The database may then close. */
+  finish(): Promise<void>;
+}
+
 export async function openJobQueue(
   driver: Driver,
   log: Logger,
-): Promise<PgBoss> {
-  const executeSql = async (
+): Promise<JobQueue> {
+  const underWay = new Set<Promise<unknown>>();
+  async function executeSql(
     text: string,
     values?: unknown[],
-  ): Promise<{ rows: unknown[] }> => ({
-    rows: await (values?.length
+  ): Promise<{ rows: unknown[] }> {
+    const rows = values?.length
       ? driver.query(text, values)
-      : driver.script(text)),
-  });
+      : driver.script(text);
+    underWay.add(rows);
+    return { rows: await rows.finally(() => underWay.delete(rows)) };
+  }
+  async function settle(): Promise<void> {
+    do {
+      await Promise.allSettled(underWay);
+      // One statement's result may start the next.
+      await setImmediate();
+    } while (underWay.size > 0);
+  }
   await createQueues({ executeSql });
   const jobs = new PgBoss({
     db: { executeSql },
@@ -54,5 +72,13 @@ export async function openJobQueue(
     maintenanceIntervalSeconds: 30,
   });
   jobs.on("error", (error) => log.error(loggable(error), "background jobs"));
-  return jobs.start();
+  // pg-boss's own stop waits neither for a job that is being fetched, nor for the statement that closes one.
+  async function finish(): Promise<void> {
+    for (const name of [MAIL_QUEUE, ...SCHEDULED_QUEUES])
+      await jobs.offWork(name);
+    await settle();
+    await jobs.stop({ timeout: LAST_JOBS_MS });
+    await settle();
+  }
+  return Object.assign(await jobs.start(), { finish });
 }
