@@ -59,10 +59,10 @@ services:
     # A failed statement's details hold its values, which may be clinical text.
     command: postgres -c log_error_verbosity=terse
     environment:
-      POSTGRES_USER: chairtime
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?Set it in .env}
     volumes:
       - records:/var/lib/postgresql/data
+      - ./postgres-init.sql:/docker-entrypoint-initdb.d/chairtime.sql:ro
     networks: [back]
     healthcheck:
       # Over TCP, since the first start serves its socket before the database is ready.
