@@ -66,3 +66,20 @@ test("a review comment is not dropped without a question", async ({
   await app.tap("Discard");
   await expect(app.button("Approve")).not.toBeVisible();
 });
+
+test("a tap elsewhere while a form saves is followed once it has", async ({
+  open,
+  admin,
+}) => {
+  const app = await open(admin, "clinics/new", ROUTED);
+  await app.fill({ Name: unique("Clinic"), Chairs: "4" });
+  let answer = (): void => {};
+  const mayAnswer = new Promise<void>((resolve) => (answer = resolve));
+  await app.page.route("**/clinics", (route) =>
+    mayAnswer.then(() => route.continue()),
+  );
+  await app.tap("Save clinic");
+  await app.row("Terms").first().click();
+  answer();
+  await expect(app.heading("Terms")).toBeVisible();
+});

@@ -8,6 +8,7 @@ import {
   writeFile,
 } from "node:fs/promises";
 import { createServer, request } from "node:http";
+import { request as secureRequest } from "node:https";
 import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { extname, join } from "node:path";
@@ -33,8 +34,11 @@ export async function serveReleases(
   const server = createServer((incoming, reply) => {
     const { url = "", method, headers } = incoming;
     if (!url.startsWith("/app/")) {
-      const forwarded = request(apiUrl + url, { method, headers }, (answer) =>
-        answer.pipe(reply.writeHead(answer.statusCode!, answer.headers)),
+      const forwarded = (apiUrl.startsWith("https:") ? secureRequest : request)(
+        apiUrl + url,
+        { method, headers: { ...headers, host: new URL(apiUrl).host } },
+        (answer) =>
+          answer.pipe(reply.writeHead(answer.statusCode!, answer.headers)),
       );
       return void incoming.pipe(forwarded.on("error", () => reply.destroy()));
     }

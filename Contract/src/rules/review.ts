@@ -47,9 +47,10 @@ export function closingRefusal(patientCase: CaseState): Refusal | null {
 export function transferRefusal(
   patientCase: Pick<CaseSummary, "status" | "nextVisit" | "studentName">,
   now: Moment,
+  checkedInEarly = false,
 ): Refusal | null {
   const { nextVisit, studentName } = patientCase;
-  if (nextVisit && millis(nextVisit) <= millis(now))
+  if (checkedInEarly || (nextVisit && millis(nextVisit) <= millis(now)))
     return refusal(
       "in_a_chair",
       `${studentName} has this patient in a chair now. The case can move once the visit has ended.`,

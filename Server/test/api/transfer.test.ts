@@ -133,3 +133,21 @@ test("many cases are handed over all or not at all, with one notice for each per
   expect((await ben.getHome()).cases.count).toBe(2);
   expect((await admin.getHome()).stuckHandovers.count).toBe(2);
 });
+
+test("a visit that began before its session is neither handed over nor cancelled", async ({
+  admin,
+  ana,
+  ben,
+  clock,
+  session,
+}) => {
+  const { id } = await ana.book(session);
+  clock.set("2027-03-10 08:30");
+  await ana.callForCheck({ id, kind: "start" });
+  await expect(
+    admin.transferCase({ id: ana.case.id, studentId: ben.id }),
+  ).toBeRefused("in_a_chair");
+
+  await admin.closeCase({ id: ana.case.id, reason: "Moved away" });
+  expect((await admin.getBooking({ id })).status).not.toBe("cancelled");
+});

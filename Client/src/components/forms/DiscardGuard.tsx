@@ -27,7 +27,8 @@ export default function DiscardGuard<Values extends FieldValues>({
   const isDirty = !off && (field ? field in state.dirtyFields : state.isDirty);
   usePreventRemove(isDirty, ({ data: { action } }) =>
     isLeavingAfterSave(action)
-      ? navigation.dispatch(action)
+      ? // Someone who tapped elsewhere while it saved goes on to there.
+        navigation.dispatch(leaving ?? action)
       : setLeaving(action),
   );
   useEffect(() => (isDirty ? askBeforeUnload() : undefined), [isDirty]);

@@ -11,9 +11,7 @@ export function reasonFor({ needs, caseLoad }: Suggestion): string {
     .map(({ category, lacking: count }) => `${count} ${category}`)
     .join(", ");
   return dots(
-    lacking
-      ? t("Still needs {{lacking}}", { lacking })
-      : t("Needs none of this plan"),
+    lacking !== "" && t("Still needs {{lacking}}", { lacking }),
     t("activeCases", { count: caseLoad }),
   );
 }

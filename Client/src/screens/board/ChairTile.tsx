@@ -51,6 +51,13 @@ function stateOf({ booking, waiting, toSign, checkedIn, lastAnswer }: Chair): {
       icon: "undoVariant",
       color: "refused",
     };
+  if (lastAnswer?.kind === "final")
+    return {
+      label: t("Final passed"),
+      chip: "done",
+      icon: "checkCircleOutline",
+      color: "done",
+    };
   if (checkedIn && !lastAnswer)
     return {
       label: t("Checked in"),

@@ -43,6 +43,9 @@ export default function AtTheChair({
   const { id, caseId, outcome } = booking;
   const calls = session.calls.filter(({ bookingId }) => bookingId === id);
   const waiting = calls.find(({ status }) => status === "waiting");
+  const finished = calls.some(
+    ({ kind, status }) => kind === "final" && status === "passed",
+  );
   const answered = calls
     .filter(({ status }) => status === "passed" || status === "not_yet")
     .reverse()
@@ -85,8 +88,9 @@ export default function AtTheChair({
                 key={kind}
                 grow
                 kind={
+                  !finished &&
                   (kind === "start") ===
-                  !calls.some(({ status }) => status === "passed")
+                    !calls.some(({ status }) => status === "passed")
                     ? "main"
                     : "outline"
                 }

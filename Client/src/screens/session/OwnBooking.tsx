@@ -55,37 +55,43 @@ export default function OwnBooking({
   ];
   const { caseId } = booking;
 
-  const footer = !over && millis(session.start) > occasion.now && (
-    <>
-      <Words size="small" tone="muted">
-        {refusal?.detail ??
-          t("You can cancel until {{moment}}.", {
-            moment: formatMoment(
-              cutoffOf(session.start, occasion.school),
-              occasion.school.timezone,
-            ),
-          })}
-      </Words>
-      <ButtonRow>
-        <ActionButton
-          grow
-          kind="outline"
-          label={t("Move")}
-          disabled={Boolean(refusal)}
-          onPress={() =>
-            open({ name: "OpenSlots", params: { moving: booking.id } })
-          }
-        />
-        <ActionButton
-          grow
-          kind="outline"
-          label={t("Cancel booking")}
-          disabled={Boolean(refusal)}
-          onPress={() => setSheet("cancel")}
-        />
-      </ButtonRow>
-    </>
+  const checkedIn = session.calls.some(
+    ({ bookingId }) => bookingId === booking.id,
   );
+
+  const footer = !over &&
+    !checkedIn &&
+    millis(session.start) > occasion.now && (
+      <>
+        <Words size="small" tone="muted">
+          {refusal?.detail ??
+            t("You can cancel until {{moment}}.", {
+              moment: formatMoment(
+                cutoffOf(session.start, occasion.school),
+                occasion.school.timezone,
+              ),
+            })}
+        </Words>
+        <ButtonRow>
+          <ActionButton
+            grow
+            kind="outline"
+            label={t("Move")}
+            disabled={Boolean(refusal)}
+            onPress={() =>
+              open({ name: "OpenSlots", params: { moving: booking.id } })
+            }
+          />
+          <ActionButton
+            grow
+            kind="outline"
+            label={t("Cancel booking")}
+            disabled={Boolean(refusal)}
+            onPress={() => setSheet("cancel")}
+          />
+        </ButtonRow>
+      </>
+    );
 
   return (
     <SessionPane session={session} footer={footer}>

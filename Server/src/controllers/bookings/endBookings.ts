@@ -46,6 +46,10 @@ export async function endBookings(
   return ended;
 }
 
+/** A student may be at the chair an hour before the session starts. */
+export const CHECKED_IN = sql`(bookings.outcome is not null or exists (select from check_calls where check_calls.booking_id = bookings.id))`;
+
+/** A visit that has begun is no longer in the future, whatever the clock says. */
 export function endFutureBookings(
   work: Work,
   which: SQL,
@@ -53,7 +57,7 @@ export function endFutureBookings(
 ): Promise<EndedBooking[]> {
   return endBookings(
     work,
-    sql`${which} and bookings.starts_at > ${at(work.now)}`,
+    sql`${which} and bookings.starts_at > ${at(work.now)} and not ${CHECKED_IN}`,
     { cause, notice: "booking_cancelled" },
   );
 }

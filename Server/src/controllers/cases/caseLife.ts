@@ -11,9 +11,10 @@ import { eq, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { cases } from "../../models";
 import { Problem, refused, refuseIf } from "../../utils/problem";
+import { at, live } from "../../utils/sql/fragments";
 import { caseSummaryView } from "../../views/cases";
 import { loadLocked } from "../../views/view";
-import { endFutureBookings } from "../bookings/endBookings";
+import { CHECKED_IN, endFutureBookings } from "../bookings/endBookings";
 import { notify } from "../notices/storeNotices";
 import { requirePeople } from "../people/requirePeople";
 import { reshapeSchedule } from "../sessions/scheduleLock";
@@ -89,7 +90,10 @@ export async function transferCase(
   { id, body }: Pick<Input<"transferCase">, "id" | "body">,
 ): Promise<string> {
   const current = await caseToChange(write, id);
-  refuseIf(transferRefusal(current, write.now));
+  const begunEarly = await write.db.rows(
+    sql`select from bookings where case_id = ${id} and ${live()} and starts_at > ${at(write.now)} and outcome is null and ${CHECKED_IN}`,
+  );
+  refuseIf(transferRefusal(current, write.now, begunEarly.length > 0));
   await requirePeople(write, [body.studentId], "student", "studentId");
   if (body.studentId === current.studentId)
     throw refused(
