@@ -1,5 +1,6 @@
 import { expect } from "vitest";
-import { PHONE, test } from "../support/journey";
+import { PHONE, ROUTED, test } from "../support/journey";
+import { unique } from "../support/school";
 
 test("a dialog with typed text asks before it closes, by any way out", async ({
   open,
