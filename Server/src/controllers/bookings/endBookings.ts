@@ -47,7 +47,7 @@ export async function endBookings(
 }
 
 /** A student may be at the chair an hour before the session starts. */
-export const CHECKED_IN = sql`(bookings.outcome is not null or exists (select from check_calls where check_calls.booking_id = bookings.id))`;
+export const CHECKED_IN = sql`(bookings.outcome is not null or exists (select from check_calls where check_calls.session_id = bookings.session_id and check_calls.booking_id = bookings.id))`;
 
 /** A visit that has begun is no longer in the future, whatever the clock says. */
 export function endFutureBookings(
