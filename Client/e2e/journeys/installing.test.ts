@@ -59,8 +59,16 @@ test("a new release is offered without disturbing a form, and the old one stays 
   expect(await app.button("Update").count()).toBe(0);
 
   await site.publish("second");
-  await app.page.evaluate(() => dispatchEvent(new Event("online")));
-  await expect(app.text("A new version is ready.")).toBeVisible();
+  // A browser folds a check into one that is still under way, which may have seen the first release.
+  await expect
+    .poll(
+      async () => {
+        await app.page.evaluate(() => dispatchEvent(new Event("online")));
+        return app.text("A new version is ready.").isVisible();
+      },
+      { interval: 1000 },
+    )
+    .toBe(true);
   await app.page.keyboard.type("sentence");
   await expect(app.field("New password")).toHaveValue("half a sentence");
   expect(await release()).toBe("first");
