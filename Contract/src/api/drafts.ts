@@ -84,7 +84,7 @@ export const draftEndpoints = defineEndpoints({
     route: "PATCH /procedure-drafts/:id",
     summary: "Change a procedure note's draft",
     access: STUDENT,
-    body: z.object({ version, form: procedureForm }),
+    body: z.object({ version, form: procedureForm.optional() }),
     reply: procedureDraft,
   },
   deleteProcedureDraft: {
