@@ -23,7 +23,7 @@ export interface ActionButtonProps {
   spokenLabel?: string;
 }
 
-export const NEEDS_SERVER = t("You are offline. This needs a connection.");
+const NEEDS_SERVER = t("You are offline. This needs a connection.");
 
 const LOOKS = {
   main: { ground: "action", tone: "white" },

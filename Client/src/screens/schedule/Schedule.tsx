@@ -17,6 +17,7 @@ import Loaded from "../../components/states/Loaded";
 import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import { prefetchWholeList, useWholeList } from "../../services/api/reads";
+import { weekQuery } from "../../services/api/weekQuery";
 import { closureName, daysOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import EmptyWeek from "./EmptyWeek";
@@ -24,14 +25,6 @@ import PersonFilter from "./PersonFilter";
 import { ALL, useScheduleFilters } from "./useScheduleFilters";
 
 const SWIPE_DISTANCE = 60;
-
-function weekQuery(
-  monday: string,
-  clinicId?: string,
-  personId?: string,
-): { from: string; to: string; clinicId?: string; personId?: string } {
-  return { from: monday, to: shiftDay(monday, 6), clinicId, personId };
-}
 
 export default function Schedule(): ReactElement {
   const [{ role, zone }, { open }] = [useViewer(), usePanes()];

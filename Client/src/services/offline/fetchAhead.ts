@@ -10,6 +10,7 @@ import {
 import type { FetchQueryOptions } from "@tanstack/react-query";
 import { queryClient } from "../api/queryClient";
 import { oneRead, pagedList, wholeList } from "../api/reads";
+import { weekQuery } from "../api/weekQuery";
 import { serverNow } from "../clock";
 import { usePreferences } from "../preferences";
 
@@ -45,12 +46,7 @@ async function fetchWeeks({ id, role, zone }: Reader): Promise<void> {
   await fetchOne(wholeList("listClinics"));
   for (const from of [thisWeek, shiftDay(thisWeek, 7)]) {
     await fetchOne(
-      wholeList("listSessions", {
-        from,
-        to: shiftDay(from, 6),
-        clinicId,
-        personId,
-      }),
+      wholeList("listSessions", weekQuery(from, clinicId, personId)),
     );
     await fetchOne(wholeList("listClosures", { from }));
     if (role === "student") await fetchOne(wholeList("listTimeAway", { from }));
