@@ -111,6 +111,7 @@ function Shown({ booking }: { booking: Booking }): ReactElement {
             number: others.length,
           })}
           busy={pending}
+          needsServer
           onPress={() => approve(others)}
         />
       )}
