@@ -106,7 +106,7 @@ test("a chair lost to someone else keeps the choices and offers the next", async
   );
 });
 
-test("Next free slot passes over a full session", async ({
+test("Next free chair passes over a full session", async ({
   open,
   school,
   clinic,
@@ -119,8 +119,8 @@ test("Next free slot passes over a full session", async ({
   );
   const free = await school.addSession(clinic, preceptor, { day: TUESDAY });
   const app = await open(student, "schedule", { viewport: PHONE });
-  await app.tap("Next free slot");
-  await app.heading("Next free slot").waitFor();
+  await app.tap("Next free chair");
+  await app.heading("Next free chair").waitFor();
   await app.choose("Clinic", clinic.name);
   await expect(app.row(clinic.name, morningOf(TUESDAY))).toBeVisible();
   await expect(app.row(clinic.name, morningOf(MONDAY))).not.toBeVisible();
@@ -221,7 +221,7 @@ test("staff book a chair for a student, then move them to another", async ({
   expect(await school.bookingsIn(session)).toMatchObject([{ chairNumber: 9 }]);
 });
 
-test("the first on a waitlist gets a freed slot, with a notice and an e-mail", async ({
+test("the first on a waitlist gets a freed chair, with a notice and an e-mail", async ({
   open,
   school,
   clinic,

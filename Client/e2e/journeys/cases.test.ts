@@ -91,8 +91,12 @@ test("photos are uploaded, tried again after a failure, viewed and removed", asy
     app.dialog.button("Library"),
     { ...png, name: "before.png" },
     { ...png, name: "after.png" },
-    { ...png, name: "broken.png", buffer: Buffer.from("No picture") },
+    { ...png, name: "broken.png", buffer: png.buffer.subarray(0, 200) },
+    { ...png, name: "letter.png", buffer: Buffer.from("No picture") },
   );
+  await expect(
+    app.alert("letter.png was left out. It is not a JPEG or PNG."),
+  ).toBeVisible();
   await app.dialog.fill({
     "Caption of photo 1": "Before",
     "Caption of photo 2": "After",
@@ -103,7 +107,7 @@ test("photos are uploaded, tried again after a failure, viewed and removed", asy
   await app.dialog.tap("Add 3 photos");
 
   await expect(app.button("Photo 1: After")).toBeVisible();
-  await expect(app.alert(/broken.png was not added.*JPEG/)).toBeVisible();
+  await expect(app.alert(/broken.png was not added.*damaged/)).toBeVisible();
   await app.button("Discard").last().click();
   await expect(app.alert("before.png was not added.")).toBeVisible();
   await app.tap("Try again");

@@ -95,3 +95,37 @@ test("a clinic morning runs in four windows, each following the others without a
   await expect(steps.competencyBar(first, 1)).toBeVisible();
   expect(loads).toEqual([]);
 });
+
+test("after the final check, ending the visit comes first for the student and at the board", async ({
+  open,
+  school,
+  clinic,
+  student,
+  preceptor,
+  patientCase,
+}) => {
+  const session = await school.addSessionSoon(clinic, preceptor);
+  const { id } = await school.book(session, patientCase);
+  const call = await student.api("callForCheck", {
+    id,
+    body: { kind: "final" },
+  });
+  await preceptor.api("passCheck", { id: call.id });
+  const [own, board] = await Promise.all([
+    open(student, `sessions/${session.id}`),
+    open(preceptor, `sessions/${session.id}/board`),
+  ]);
+  await expect(own.button("End the visit")).toBeVisible();
+  expect(
+    await own
+      .button(/^(End the visit|Start check)$/)
+      .first()
+      .innerText(),
+  ).toBe("End the visit");
+
+  await board.row(student.fullName, "Chair 1").click();
+  await board.dialog.tap("End the visit");
+  await board.dialog.option("Seen").click();
+  await expect(own.button("Visit ended: Seen")).toBeVisible();
+  await expect(own.button("End the visit")).not.toBeVisible();
+});

@@ -132,8 +132,17 @@ test("approving is disabled offline, with the reason", async ({
   await student.api("requestBooking", {
     body: { sessionId: session.id, caseId: patientCase.id },
   });
+  const classmate = await school.addMember("student");
+  const { id } = await classmate.api("requestBooking", {
+    body: {
+      sessionId: session.id,
+      caseId: (await school.addCase(classmate)).id,
+    },
+  });
   const entry = await school.logEntry(student, patientCase);
   for (const [path, button] of [
+    [`sessions/${session.id}`, "Approve all 2 in this session"],
+    [`requests/${id}`, "Approve all 2 in this session"],
     [`sessions/${session.id}`, `Approve ${student.fullName}`],
     [`entries/${entry.id}`, "Approve"],
   ] as const) {
@@ -145,6 +154,41 @@ test("approving is disabled offline, with the reason", async ({
     await reconnect(app);
     await expect(app.button(button)).not.toBeDisabled();
   }
+});
+
+test("offline, one-tap actions and uploads to a case are disabled, with the reason", async ({
+  open,
+  school,
+  admin,
+  student,
+  patientCase,
+}) => {
+  const closed = await school.addCase(student);
+  await admin.api("closeCase", { id: closed.id, body: {} });
+  const [office, own] = await Promise.all([
+    open(admin, `cases/${closed.id}`),
+    open(student, `cases/${patientCase.id}`),
+  ]);
+  await office.button("Case actions").waitFor();
+  await office.tab("Students").click();
+  await office.button("Export CSV").waitFor();
+  await goOffline(office);
+  await expect(office.button("Export CSV")).toBeDisabled();
+  await expect(office.text(/^Needs a\sconnection$/)).toBeVisible();
+  await office.tab("Cases").click();
+  for (const [menu, action] of [
+    ["Case actions", "Reopen case"],
+    ["List actions", "Export this list"],
+  ] as const) {
+    await office.tap(menu);
+    await expect(office.dialog.row(action, NEEDS_CONNECTION)).toBeDisabled();
+    await office.dialog.tap("Close");
+  }
+
+  await expect(own.button("Add photo")).not.toBeDisabled();
+  await goOffline(own);
+  await expect(own.button("Add photo")).toBeDisabled();
+  await expect(own.text(NEEDS_CONNECTION)).toBeVisible();
 });
 
 test("a case that the user has lost leaves the device, and signing out empties the cache", async ({

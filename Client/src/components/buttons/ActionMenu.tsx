@@ -1,5 +1,6 @@
 import { type ReactElement, useRef, useState } from "react";
 import { Platform } from "react-native";
+import { useOfflineReason } from "../../services/offline/connection";
 import Row from "../cards/Row";
 import RowGroup from "../cards/RowGroup";
 import Sheet from "../dialogs/Sheet";
@@ -12,6 +13,8 @@ export interface MenuItem {
   onPress(): void;
   /** Why it cannot be chosen. */
   reason?: string;
+  /** Offline, that is its reason. */
+  needsServer?: boolean;
 }
 
 /** Less common actions, as rows large enough for a glove. */
@@ -24,7 +27,13 @@ export default function ActionMenu({
 }): ReactElement | null {
   const [open, setOpen] = useState(false);
   const chosen = useRef<MenuItem>(null);
-  const offered = items.filter((item) => !!item);
+  const offline = useOfflineReason();
+  const offered = items
+    .filter((item) => !!item)
+    .map((item) => ({
+      ...item,
+      reason: item.reason ?? (item.needsServer ? offline : undefined),
+    }));
   if (offered.length === 0) return null;
 
   const act = (): void => {

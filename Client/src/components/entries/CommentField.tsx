@@ -5,6 +5,7 @@ import { useAction } from "../../services/api/useAction";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
 import IconAction from "../buttons/IconAction";
+import ServerIconAction from "../buttons/ServerIconAction";
 import Row from "../cards/Row";
 import RowGroup from "../cards/RowGroup";
 import Sheet from "../dialogs/Sheet";
@@ -54,6 +55,7 @@ export default function CommentField<Values extends FieldValues>(
                 kind="outline"
                 icon="contentSaveOutline"
                 label={t("Save what I typed")}
+                needsServer
                 busy={save.pending}
                 onPress={() => save.run({ body: { text: typed } })}
               />
@@ -74,7 +76,7 @@ export default function CommentField<Values extends FieldValues>(
                 title={text}
                 onPress={() => pick(text)}
                 accessory={
-                  <IconAction
+                  <ServerIconAction
                     icon="trashCanOutline"
                     label={t("Remove {{name}}", { name: text })}
                     onPress={() => remove.run({ id })}

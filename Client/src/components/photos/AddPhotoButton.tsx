@@ -7,8 +7,11 @@ import PhotoPicker from "./PhotoPicker";
 
 export default function AddPhotoButton({
   onAdd,
+  needsServer,
 }: {
   onAdd(photos: PickedPhoto[]): void;
+  /** The photos are uploaded at once, rather than kept with a draft. */
+  needsServer?: boolean;
 }): ReactElement {
   const [open, setOpen] = useState(false);
   const [photos, setPhotos] = useState<PickedPhoto[]>([]);
@@ -23,6 +26,7 @@ export default function AddPhotoButton({
         kind="outline"
         icon="cameraOutline"
         label={t("Add photo")}
+        needsServer={needsServer}
         onPress={() => setOpen(true)}
       />
       {open && (
@@ -33,6 +37,7 @@ export default function AddPhotoButton({
             photos.length > 0 && (
               <ActionButton
                 label={t("addPhotos", { count: photos.length })}
+                needsServer={needsServer}
                 onPress={add}
               />
             )

@@ -23,19 +23,23 @@ export default function PhotoPicker({
   onChange(photos: PickedPhoto[]): void;
 }): ReactElement {
   const [denied, setDenied] = useState(false);
-  const [failed, setFailed] = useState(false);
+  const [refusals, setRefusals] = useState<string[]>([]);
   useEffect(() => void isPhotoAccessDenied().then(setDenied), []);
 
   function pick(source: "camera" | "library"): void {
-    setFailed(false);
+    setRefusals([]);
     pickPhotos(source).then(
       (picked) => {
         if (picked === "denied") return setDenied(true);
         // The camera worked, so it has been allowed since.
-        if (source === "camera" && picked.length > 0) setDenied(false);
-        onChange([...photos, ...picked]);
+        if (source === "camera" && picked.photos.length > 0) setDenied(false);
+        setRefusals(picked.refusals);
+        onChange([...photos, ...picked.photos]);
       },
-      () => setFailed(true),
+      () =>
+        setRefusals([
+          t("That could not be opened as a photo. Use a JPEG or PNG."),
+        ]),
     );
   }
 
@@ -52,11 +56,8 @@ export default function PhotoPicker({
           )}
         </Callout>
       )}
-      {failed && (
-        <Callout
-          kind="error"
-          text={t("That could not be opened as a photo. Use a JPEG or PNG.")}
-        />
+      {refusals.length > 0 && (
+        <Callout kind="error" text={refusals.join("\n")} />
       )}
       {photos.map((photo, index) => (
         <View key={photo.key} className="flex-row items-center gap-2">

@@ -111,7 +111,7 @@ export default function BoardView({
         <LinkRow
           icon="calendarOutline"
           title={t("Bookings")}
-          subtitle={t("{{bookedCount}} of {{capacity}} slots booked", {
+          subtitle={t("{{bookedCount}} of {{capacity}} chairs booked", {
             bookedCount: session.bookedCount,
             capacity: session.capacity,
           })}
@@ -171,6 +171,7 @@ export default function BoardView({
           booking={openChair.booking}
           toSign={openChair.toSign}
           waiting={openChair.waiting}
+          lastAnswer={openChair.lastAnswer}
           onClose={() => setOpened(undefined)}
         />
       )}

@@ -2,16 +2,16 @@ import {
   type Booking,
   type CheckCall,
   type EntrySummary,
-  outcomeRefusal,
 } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
+import EndVisitRow from "../../components/booking/EndVisitRow";
 import OutcomeSheet from "../../components/booking/OutcomeSheet";
+import ActionButton from "../../components/buttons/ActionButton";
 import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import Sheet from "../../components/dialogs/Sheet";
 import { usePanes } from "../../routes/panes";
 import type { Destination } from "../../routes/screenMap";
-import { useNow } from "../../services/clock";
 import { dots, workName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import CallCard from "./CallCard";
@@ -20,17 +20,23 @@ export default function ChairSheet({
   booking,
   toSign,
   waiting,
+  lastAnswer,
   onClose,
 }: {
   booking: Booking;
   toSign?: EntrySummary;
   waiting?: CheckCall;
+  lastAnswer?: CheckCall;
   onClose(): void;
 }): ReactElement {
-  const [{ open }, now] = [usePanes(), useNow()];
+  const { open } = usePanes();
   const [ending, setEnding] = useState(false);
   const { id, caseId, outcome } = booking;
-  const reason = outcomeRefusal(booking, now)?.detail;
+  const endsNext =
+    lastAnswer?.kind === "final" &&
+    lastAnswer.status === "passed" &&
+    !waiting &&
+    !outcome;
   const go = (to: Destination) => (): void => {
     onClose();
     open(to);
@@ -42,6 +48,16 @@ export default function ChairSheet({
         booking.studentName,
       )}
       onClose={onClose}
+      footer={
+        endsNext && (
+          <ActionButton
+            icon="checkCircleOutline"
+            label={t("End the visit")}
+            needsServer
+            onPress={() => setEnding(true)}
+          />
+        )
+      }
     >
       {waiting && (
         <CallCard
@@ -83,19 +99,9 @@ export default function ChairSheet({
             onPress={go({ name: "WalkIn", params: { id } })}
           />
         )}
-        <Row
-          icon="checkCircleOutline"
-          title={
-            outcome
-              ? t("Visit ended: {{outcome}}", {
-                  outcome: t(`outcome.${outcome}`),
-                })
-              : t("End the visit")
-          }
-          subtitle={reason}
-          disabled={Boolean(reason)}
-          onPress={() => setEnding(true)}
-        />
+        {!endsNext && (
+          <EndVisitRow booking={booking} onPress={() => setEnding(true)} />
+        )}
         {outcome && caseId ? (
           <Row
             icon="calendarSearch"

@@ -85,6 +85,7 @@ export default function CalendarFeed(): ReactElement {
                 grow
                 kind={createdAt ? "outline" : "main"}
                 label={createdAt ? t("New address") : t("Make my address")}
+                needsServer
                 busy={create.pending}
                 onPress={makeAddress}
               />
@@ -93,6 +94,7 @@ export default function CalendarFeed(): ReactElement {
                   grow
                   kind="outline"
                   label={t("Switch off")}
+                  needsServer
                   busy={revoke.pending}
                   onPress={() => revoke.run({})}
                 />

@@ -212,6 +212,7 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
               <PhotoStrip photos={detail.attachments} />
               {active && (
                 <AddPhotoButton
+                  needsServer
                   onAdd={(photos) => startUploads(photos, { caseId: id })}
                 />
               )}

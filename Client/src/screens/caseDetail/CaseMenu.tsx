@@ -68,6 +68,7 @@ export default function CaseMenu({
               ? {
                   icon: "undoVariant",
                   label: t("Reopen case"),
+                  needsServer: true,
                   onPress: () => reopen.run({ id }),
                 }
               : {

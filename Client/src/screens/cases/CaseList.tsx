@@ -100,6 +100,7 @@ export default function CaseList(): ReactElement {
           {
             icon: "download",
             label: t("Export this list"),
+            needsServer: true,
             onPress: () => downloadCsv("exportCases", { query }, "cases.csv"),
           },
           isAdmin && {

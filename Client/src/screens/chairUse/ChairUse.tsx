@@ -49,6 +49,7 @@ export default function ChairUse(): ReactElement {
           kind="outline"
           icon="download"
           label={t("Export CSV")}
+          needsServer
           onPress={download}
         />
       }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-import IconAction from "../../components/buttons/IconAction";
+import ServerIconAction from "../../components/buttons/ServerIconAction";
 import SearchBox from "../../components/forms/SearchBox";
 import Page from "../../components/layout/Page";
 import Pane from "../../components/layout/Pane";
@@ -27,7 +27,7 @@ export default function ClassProgress(): ReactElement {
       fixed
       title={t("Students")}
       actions={
-        <IconAction
+        <ServerIconAction
           icon="download"
           label={t("Export CSV")}
           onPress={() =>

@@ -55,7 +55,7 @@ export default function DaySheet(): ReactElement {
                 <Row
                   icon="accountGroupOutline"
                   title={namesOf(session.preceptors)}
-                  subtitle={t("{{bookedCount}} of {{capacity}} slots booked", {
+                  subtitle={t("{{bookedCount}} of {{capacity}} chairs booked", {
                     bookedCount: session.bookedCount,
                     capacity: session.capacity,
                   })}

@@ -74,6 +74,7 @@ function Shown({
         <UploadList ownerId={caseId} />
         {own && status !== "approved" && entry.caseAvailable && (
           <AddPhotoButton
+            needsServer
             onAdd={(photos) => startUploads(photos, { caseId, entryId: id })}
           />
         )}

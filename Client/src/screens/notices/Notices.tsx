@@ -20,6 +20,7 @@ export default function Notices(): ReactElement {
           <ActionButton
             kind="outline"
             label={t("Mark all as read")}
+            needsServer
             busy={readAll.pending}
             onPress={() => readAll.run({})}
           />

@@ -46,7 +46,7 @@ export default function OpenSlots({
 
   return (
     <Pane
-      title={moving ? t("Move to") : t("Next free slot")}
+      title={moving ? t("Move to") : t("Next free chair")}
       subtitle={
         moving
           ? t("The old chair is kept unless the move succeeds.")

@@ -62,6 +62,7 @@ export default function ProgressReport({
                 kind="outline"
                 icon="download"
                 label={t("Export the procedure log")}
+                needsServer
                 onPress={() =>
                   downloadCsv(
                     "exportProcedureLog",

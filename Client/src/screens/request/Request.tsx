@@ -96,7 +96,7 @@ function Shown({ booking }: { booking: Booking }): ReactElement {
           title={t("Open the session")}
           subtitle={
             session &&
-            t("{{bookedCount}} of {{capacity}} slots booked", {
+            t("{{bookedCount}} of {{capacity}} chairs booked", {
               bookedCount: session.bookedCount,
               capacity: session.capacity,
             })

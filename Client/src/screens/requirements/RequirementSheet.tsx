@@ -55,6 +55,7 @@ export default function RequirementSheet({
       grow
       kind="outline"
       label={t("Remove")}
+      needsServer
       onPress={() => {
         remove.run({ id: requirement.id });
         onClose();

@@ -109,7 +109,7 @@ export default function Schedule(): ReactElement {
         <ActionButton
           kind="outline"
           icon="calendarSearch"
-          label={t("Next free slot")}
+          label={t("Next free chair")}
           onPress={() => open({ name: "OpenSlots" })}
         />
       )}

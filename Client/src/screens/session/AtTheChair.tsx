@@ -7,6 +7,7 @@ import {
   type SessionDetail,
 } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
+import EndVisitRow from "../../components/booking/EndVisitRow";
 import OutcomeSheet from "../../components/booking/OutcomeSheet";
 import ActionButton from "../../components/buttons/ActionButton";
 import LinkRow from "../../components/cards/LinkRow";
@@ -46,6 +47,7 @@ export default function AtTheChair({
   const finished = calls.some(
     ({ kind, status }) => kind === "final" && status === "passed",
   );
+  const endsNext = finished && !waiting && !outcome;
   const answered = calls
     .filter(({ status }) => status === "passed" || status === "not_yet")
     .reverse()
@@ -76,6 +78,14 @@ export default function AtTheChair({
             onPress={() => withdraw.run({ id: waiting.id })}
           />
         </Callout>
+      )}
+      {endsNext && (
+        <ActionButton
+          icon="checkCircleOutline"
+          label={t("End the visit")}
+          needsServer
+          onPress={() => setEnding(true)}
+        />
       )}
       {!waiting && !callRefusal(booking, now) && (
         <Section
@@ -131,19 +141,9 @@ export default function AtTheChair({
             to={{ name: "NewEntry", params: { caseId, sessionId: session.id } }}
           />
         ) : null}
-        <Row
-          icon="checkCircleOutline"
-          title={
-            outcome
-              ? t("Visit ended: {{outcome}}", {
-                  outcome: t(`outcome.${outcome}`),
-                })
-              : t("End the visit")
-          }
-          onPress={
-            outcome === "student_absent" ? undefined : () => setEnding(true)
-          }
-        />
+        {!endsNext && (
+          <EndVisitRow booking={booking} onPress={() => setEnding(true)} />
+        )}
         {outcome && caseId ? (
           <LinkRow
             icon="calendarSearch"

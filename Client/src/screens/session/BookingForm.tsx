@@ -153,7 +153,7 @@ export default function BookingForm({
       {session.status === "scheduled" && (
         <Section
           title={t("Chair")}
-          aside={t("{{free}} of {{capacity}} slots free", {
+          aside={t("{{free}} of {{capacity}} chairs free", {
             free,
             capacity: session.capacity,
           })}

@@ -41,6 +41,7 @@ export default function SeatedRow({
           icon: "seatReclineExtra",
           label: t("Move to another chair"),
           reason,
+          needsServer: true,
           onPress: () => setSheet("chair"),
         },
         caseId !== null && {

@@ -10,7 +10,7 @@ import {
 import { type ReactElement, useState } from "react";
 import ChairMap from "../../components/booking/ChairMap";
 import ActionButton from "../../components/buttons/ActionButton";
-import IconAction from "../../components/buttons/IconAction";
+import ServerIconAction from "../../components/buttons/ServerIconAction";
 import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import ButtonRow from "../../components/layout/ButtonRow";
@@ -153,7 +153,7 @@ export default function StaffSession({
       {session.status === "scheduled" && (
         <Section
           title={t("Chairs")}
-          aside={t("{{bookedCount}} of {{capacity}} slots booked", {
+          aside={t("{{bookedCount}} of {{capacity}} chairs booked", {
             bookedCount: session.bookedCount,
             capacity: session.capacity,
           })}
@@ -176,7 +176,7 @@ export default function StaffSession({
             key={id}
             title={`${position}. ${studentName}`}
             accessory={
-              <IconAction
+              <ServerIconAction
                 icon="close"
                 label={t("Take {{studentName}} off the waitlist", {
                   studentName,

@@ -64,7 +64,11 @@ export default function SignIn(): ReactElement {
       }
     >
       {expired && (
-        <Callout text={t("You were signed out. Please sign in again.")} />
+        <Callout
+          text={t(
+            "You were signed out. Either the sign-in ran out, the password changed, or your school closed the account. If you cannot sign in, ask your administrator.",
+          )}
+        />
       )}
       {lockedOut && (
         <Callout

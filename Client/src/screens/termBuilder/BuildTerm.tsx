@@ -167,6 +167,7 @@ function Form({
               kind="outline"
               icon="contentCopy"
               label={t("Copy a term's week")}
+              needsServer
               onPress={() => setDialog("copy")}
             />
           )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import BookingRow from "../../components/booking/BookingRow";
-import IconAction from "../../components/buttons/IconAction";
+import ServerIconAction from "../../components/buttons/ServerIconAction";
 import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import ListPane from "../../components/layout/ListPane";
@@ -52,7 +52,7 @@ export default function TimeAway(): ReactElement {
                   )}
                   accessory={
                     removable && (
-                      <IconAction
+                      <ServerIconAction
                         icon="trashCanOutline"
                         label={t("Remove {{name}}", { name: reason })}
                         disabled={remove.pending}

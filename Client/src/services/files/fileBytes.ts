@@ -2,6 +2,10 @@ import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
 import { OWN_SCRATCH } from "./scratchFiles";
 
+export function readBytes(uri: string): Promise<Uint8Array> {
+  return new File(uri).bytes();
+}
+
 /** Reads a picked file, and deletes the picker's unencrypted copy. */
 export async function takeBytes(uri: string): Promise<Uint8Array> {
   const file = new File(uri);

@@ -1,6 +1,9 @@
-export async function takeBytes(uri: string): Promise<Uint8Array> {
+export async function readBytes(uri: string): Promise<Uint8Array> {
   return new Uint8Array(await (await fetch(uri)).arrayBuffer());
 }
+
+/** A browser leaves no copy to delete. */
+export const takeBytes = readBytes;
 
 export async function lendAsFile<Result>(
   bytes: Uint8Array,

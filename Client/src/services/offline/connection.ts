@@ -1,10 +1,18 @@
 import { addNetworkStateListener } from "expo-network";
 import { create } from "zustand";
+import { t } from "../../translations/i18n";
 
 const RECHECK_MS = 3000;
 
 /** Whether the server answers. What the device claims is only a reason to check. */
 export const useOffline = create(() => false);
+
+/** Why a control that needs the server cannot be used just now. */
+export function useOfflineReason(needsServer = true): string | undefined {
+  return useOffline((offline) => offline && needsServer)
+    ? t("You are offline. This needs a connection.")
+    : undefined;
+}
 
 let check: (() => void) | undefined;
 

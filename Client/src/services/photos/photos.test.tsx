@@ -1,6 +1,6 @@
 // The libraries' own JavaScript runs here. Only the native modules beneath it are stood in for.
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { UploadType } from "expo-file-system";
+import { File, UploadType } from "expo-file-system";
 import type { ImagePickerResult, PermissionResponse } from "expo-image-picker";
 import { openSettings } from "expo-linking";
 import { readFile } from "node:fs/promises";
@@ -32,6 +32,12 @@ const PICKED: ImagePickerResult = {
     },
   ],
 };
+
+beforeEach(async () => {
+  jest
+    .spyOn(File.prototype, "bytes")
+    .mockResolvedValue(await readFile(PICTURE));
+});
 
 interface NativeOptions {
   httpMethod: string;

@@ -4,9 +4,14 @@ import {
   type ImagePickerAsset,
   launchImageLibraryAsync,
 } from "expo-image-picker";
+import { readBytes } from "../files/fileBytes";
 import { pickPhotos } from "./pickPhotos";
 
 jest.mock("expo-image-picker");
+jest.mock("../files/fileBytes");
+
+const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
+const HEIC = new TextEncoder().encode("\0\0\0\x18ftypheic");
 
 const image = {
   saveAsync: jest.fn(async () => ({ uri: "file:///converted.jpg" })),
@@ -18,23 +23,28 @@ const editing = {
   release: jest.fn(),
 };
 
-async function uriAfterPicking(
+/** Where the photo is, or why it was left out. */
+async function afterPicking(
   asset: Partial<ImagePickerAsset>,
+  bytes: Uint8Array = JPEG,
 ): Promise<string | undefined> {
   jest.clearAllMocks();
+  jest.mocked(readBytes).mockResolvedValue(bytes);
   jest.spyOn(ImageManipulator, "manipulate").mockReturnValue(editing as never);
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({
     canceled: false,
     assets: [{ uri: "file:///picked", width: 3024, height: 4032, ...asset }],
   });
-  const photos = await pickPhotos("library");
-  return photos === "denied" ? undefined : photos[0]?.file.uri;
+  const picked = await pickPhotos("library");
+  return picked === "denied"
+    ? undefined
+    : (picked.photos[0]?.file.uri ?? picked.refusals[0]);
 }
 
 test.each(["image/heic", "image/heif"])(
   "%s becomes a JPEG of the same size, and its memory is freed",
   async (mimeType) => {
-    expect(await uriAfterPicking({ mimeType })).toBe("file:///converted.jpg");
+    expect(await afterPicking({ mimeType })).toBe("file:///converted.jpg");
     expect(image.saveAsync).toHaveBeenCalledWith(
       expect.objectContaining({ format: "jpeg" }),
     );
@@ -45,7 +55,7 @@ test.each(["image/heic", "image/heif"])(
 );
 
 test("a picture past the limit is shrunk along its longer side", async () => {
-  await uriAfterPicking({
+  await afterPicking({
     mimeType: "image/jpeg",
     fileSize: LIMITS.uploadBytes + 1,
     width: 6048,
@@ -54,8 +64,12 @@ test("a picture past the limit is shrunk along its longer side", async () => {
   expect(editing.resize).toHaveBeenCalledWith({ height: 4096 });
 });
 
+test("a JPEG within the limit goes as it is", async () =>
+  expect(await afterPicking({ mimeType: "image/jpeg" })).toBe(
+    "file:///picked",
+  ));
+
 test.each([
-  ["a JPEG within the limit", { mimeType: "image/jpeg" }],
   [
     "a HEIC that iOS cannot read",
     { mimeType: "image/heic", width: 0, height: 0 },
@@ -64,6 +78,17 @@ test.each([
     "a HEIC that Android cannot read",
     { mimeType: "image/heic", width: -1, height: -1 },
   ],
-])("%s goes as it is", async (_, asset) =>
-  expect(await uriAfterPicking(asset)).toBe("file:///picked"),
+  ["another kind of file that is named as a JPEG", { mimeType: "image/jpeg" }],
+])("%s is left out", async (_, asset) =>
+  expect(await afterPicking(asset, HEIC)).toBe(
+    "photo.jpg was left out. It is not a JPEG or PNG.",
+  ),
 );
+
+test("a picture past the limit that cannot be shrunk is left out", async () => {
+  const bytes = new Uint8Array(LIMITS.uploadBytes + 1);
+  bytes.set(JPEG);
+  expect(await afterPicking({ fileSize: bytes.length, width: 0 }, bytes)).toBe(
+    "photo.jpg was left out. It is larger than 10 MB.",
+  );
+});

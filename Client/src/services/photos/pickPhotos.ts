@@ -7,9 +7,13 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { t } from "../../translations/i18n";
+import { readBytes } from "../files/fileBytes";
 import type { PickedFile } from "../files/pickedFile";
 
 const SHRUNK_SIDE = 4096;
+const JPEG_START = [0xff, 0xd8, 0xff];
+const PNG_START = [0x89, 0x50, 0x4e, 0x47];
 
 export interface PickedPhoto {
   /** Also its idempotency key. */
@@ -18,7 +22,7 @@ export interface PickedPhoto {
   caption: string;
 }
 
-/** Converts HEIC and shrinks a picture past the limit. What the device cannot decode goes as it is, and the server names the format. */
+/** Converts HEIC and shrinks a picture past the limit. What the device cannot decode stays as it is. */
 async function fitToUpload({
   uri,
   fileName,
@@ -48,10 +52,22 @@ async function fitToUpload({
   return { uri: saved.uri, name };
 }
 
+/** By the bytes, since a name can lie, and a draft's photo may not meet the server for hours. */
+async function refusalOf({ uri, name }: PickedFile): Promise<string | null> {
+  const bytes = await readBytes(uri);
+  const startsWith = (start: number[]): boolean =>
+    start.every((byte, index) => bytes[index] === byte);
+  if (![JPEG_START, PNG_START].some(startsWith))
+    return t("{{name}} was left out. It is not a JPEG or PNG.", { name });
+  return bytes.length > LIMITS.uploadBytes
+    ? t("{{name}} was left out. It is larger than 10 MB.", { name })
+    : null;
+}
+
 /** The system's own library picker needs no permission; the camera does. */
 export async function pickPhotos(
   source: "camera" | "library",
-): Promise<PickedPhoto[] | "denied"> {
+): Promise<{ photos: PickedPhoto[]; refusals: string[] } | "denied"> {
   if (source === "camera" && !(await requestCameraPermissionsAsync()).granted)
     return "denied";
   const options = { mediaTypes: "images", quality: 1 } as const;
@@ -62,19 +78,13 @@ export async function pickPhotos(
         allowsMultipleSelection: true,
         selectionLimit: 20,
       }));
-  // A name can lie, and the server goes by the bytes. This only spares the wait where the type is plainly wrong.
-  if (
-    assets?.some(
-      ({ mimeType }) => mimeType && !/jpe?g|png|hei[cf]/i.test(mimeType),
-    )
-  )
-    throw new Error("Not a JPEG or PNG.");
   const photos: PickedPhoto[] = [];
-  for (const asset of assets ?? [])
-    photos.push({
-      key: randomUUID(),
-      file: await fitToUpload(asset),
-      caption: "",
-    });
-  return photos;
+  const refusals: string[] = [];
+  for (const asset of assets ?? []) {
+    const file = await fitToUpload(asset);
+    const refusal = await refusalOf(file);
+    if (refusal) refusals.push(refusal);
+    else photos.push({ key: randomUUID(), file, caption: "" });
+  }
+  return { photos, refusals };
 }
