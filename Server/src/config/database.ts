@@ -13,8 +13,8 @@ export type Db = PgRemoteDatabase & {
   /** In a transaction: what to do once it has committed. */
   afterCommit: (() => void)[];
   rows<Row>(statement: SQL): Promise<Row[]>;
-  /** For a statement whose rows nobody reads. It runs before the next one, which fails with its error if it fails. */
-  ahead(statement: SQL): Promise<void>;
+  /** For a statement whose rows nobody waits for. It runs before the next one, which fails with its error if it fails. */
+  ahead<Row>(statement: SQL, onRows?: (rows: Row[]) => void): Promise<void>;
 };
 
 function render(statement: SQL): Rendered {
@@ -40,10 +40,15 @@ export function dbOn(connection: Connection): Db {
       const query = render(statement);
       return connection.query(query.sql, query.params) as Promise<Row[]>;
     },
-    async ahead(statement: SQL): Promise<void> {
+    async ahead<Row>(
+      statement: SQL,
+      onRows?: (rows: Row[]) => void,
+    ): Promise<void> {
       const query = render(statement);
-      if (connection.sendAhead) connection.sendAhead(query.sql, query.params);
-      else await connection.query(query.sql, query.params);
+      const take = (rows: unknown[]): void => onRows?.(rows as Row[]);
+      if (connection.sendAhead)
+        connection.sendAhead(query.sql, query.params, take);
+      else take(await connection.query(query.sql, query.params));
     },
   });
 }

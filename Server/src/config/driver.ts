@@ -4,7 +4,11 @@ import { OperatorError } from "../utils/operatorError";
 export interface Connection {
   query(text: string, values: unknown[], rowMode?: "array"): Promise<unknown[]>;
   /** Where round trips cost: holds a statement back, to run just before the next query or the commit. */
-  sendAhead?(text: string, values: unknown[]): void;
+  sendAhead?(
+    text: string,
+    values: unknown[],
+    onRows?: (rows: unknown[]) => void,
+  ): void;
 }
 
 export interface Driver extends Connection {

@@ -25,16 +25,18 @@ function connectionOn(client: pg.Pool | pg.PoolClient): Connection {
 function pipelineOn(client: pg.PoolClient): Required<Connection> {
   const { query } = connectionOn(client);
   const { stream } = client.connection;
-  const waiting: [text: string, values: unknown[]][] = [];
+  const waiting: (() => Promise<void>)[] = [];
   return {
-    sendAhead: (text, values) => void waiting.push([text, values]),
+    sendAhead: (text, values, onRows) =>
+      void waiting.push(() => query(text, values).then(onRows)),
     async query(text, values, rowMode) {
       stream.cork();
-      const earlier = waiting.splice(0).map((statement) => query(...statement));
+      const earlier = waiting.splice(0).map((send) => send());
       const rows = query(text, values, rowMode);
       stream.uncork();
-      // Replies come in order, so the error is that of the first statement to fail.
-      await Promise.all([...earlier, rows]);
+      // The error is that of the first statement to fail. Those after it only say that one did.
+      for (const reply of await Promise.allSettled([...earlier, rows]))
+        if (reply.status === "rejected") throw reply.reason;
       return rows;
     },
   };

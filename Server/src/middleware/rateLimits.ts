@@ -3,7 +3,7 @@ import rateLimit from "@fastify/rate-limit";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { Services } from "../config/services";
 import { Problem } from "../utils/problem";
-import { authenticate, type Caller, tokenHashOf } from "./authenticate";
+import { authenticator, type Caller, tokenHashOf } from "./authenticate";
 
 /** A whole school sits behind one address. */
 const SIGN_INS_PER_ADDRESS = 5;
@@ -53,6 +53,7 @@ export async function rateLimits(
     };
   }
 
+  const authenticate = authenticator(services);
   const admitStranger = limiter(SIGN_INS_PER_ADDRESS);
   const admitSignIn = limiter(1, {
     keyGenerator: ({ headers }) => tokenHashOf(headers.authorization),
@@ -63,9 +64,8 @@ export async function rateLimits(
       await admitSignIn(request, reply);
       try {
         return await authenticate(
-          services,
           access,
-          request.headers.authorization,
+          tokenHashOf(request.headers.authorization),
         );
       } catch (error) {
         // Otherwise each made-up token would bring a share of its own.

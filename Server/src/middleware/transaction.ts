@@ -65,6 +65,17 @@ export async function perform<S extends Setting, T>(
   return { outcome, work };
 }
 
+function topicsOf({ actor, notices }: Work, changed: string[]): string[] {
+  // A draft is saved at every pause in the typing, and no other screen shows it.
+  const onlyDrafts =
+    changed.length > 0 && changed.every((topic) => topic.startsWith("drafts:"));
+  return [
+    ...changed,
+    ...notices.map(({ userId }) => `user:${userId}`),
+    ...(actor && !onlyDrafts ? [`user:${actor.id}`] : []),
+  ];
+}
+
 /** Also queues the write's mail, and announces its changes once it has committed. */
 export async function performAndTell<S extends Setting, T>(
   services: Services,
@@ -75,19 +86,16 @@ export async function performAndTell<S extends Setting, T>(
   const { outcome, work } = await perform(db, setting, act);
   await queueMail(services, db, work.mail);
   // The audit triggers list what changed, so no controller has to.
-  const [noted] = await db.rows<{ topics: string | null }>(
+  await db.ahead<{ topics: string | null }>(
     // With a value, the statement is prepared once.
     sql`select current_setting(${"chairtime.topics"}, true) as topics`,
+    ([noted]) =>
+      db.afterCommit.push(() =>
+        services.live.publish(
+          work.school.id,
+          topicsOf(work, noted?.topics?.match(/\S+/g) ?? []),
+        ),
+      ),
   );
-  const changed: string[] = noted?.topics?.match(/\S+/g) ?? [];
-  // A draft is saved at every pause in the typing, and no other screen shows it.
-  const onlyDrafts =
-    changed.length > 0 && changed.every((topic) => topic.startsWith("drafts:"));
-  const topics = [
-    ...changed,
-    ...work.notices.map(({ userId }) => `user:${userId}`),
-    ...(work.actor && !onlyDrafts ? [`user:${work.actor.id}`] : []),
-  ];
-  db.afterCommit.push(() => services.live.publish(work.school.id, topics));
   return outcome;
 }

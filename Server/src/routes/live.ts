@@ -10,7 +10,11 @@ import websocket, { type WebSocket } from "@fastify/websocket";
 import type { FastifyInstance } from "fastify";
 import type { Services } from "../config/services";
 import type { Actor } from "../context";
-import { authenticate, stillSignedIn } from "../middleware/authenticate";
+import {
+  authenticator,
+  findCallers,
+  tokenHashOf,
+} from "../middleware/authenticate";
 import { rateLimits } from "../middleware/rateLimits";
 import { addressees, idsOf } from "../utils/live/audience";
 import { type Announcement, LIVE_CHANNEL } from "../utils/live/publisher";
@@ -39,17 +43,18 @@ export async function registerLive(
   services: Services,
 ): Promise<void> {
   const listeners = new Set<Listener>();
+  const authenticate = authenticator(services);
   const report = (error: unknown): void =>
     services.log.warn(loggable(error), "live updates");
 
   async function dropSignedOut(checked: Listener[]): Promise<void> {
     if (checked.length === 0) return;
-    const valid = await stillSignedIn(
+    const valid = await findCallers(
       services,
       checked.map(({ tokenHash }) => tokenHash),
     );
     for (const listener of checked) {
-      const role = valid.get(listener.tokenHash);
+      const role = valid.get(listener.tokenHash)?.actor?.role;
       if (role) listener.actor.role = role;
       else if (listeners.delete(listener))
         listener.socket.close(LIVE_SIGNED_OUT);
@@ -78,9 +83,8 @@ export async function registerLive(
 
   async function admit(socket: WebSocket, token: string): Promise<void> {
     const { tokenHash, actor, school } = await authenticate(
-      services,
       ROLES,
-      token,
+      tokenHashOf(token),
     );
     if (!actor || !school || socket.readyState !== socket.OPEN) return;
     if (
@@ -91,7 +95,7 @@ export async function registerLive(
     const listener = {
       socket,
       tokenHash,
-      actor,
+      actor: { ...actor },
       schoolId: school.id,
       answeredPing: true,
     };

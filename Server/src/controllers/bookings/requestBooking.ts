@@ -23,7 +23,7 @@ import {
   requireOpenSteps,
   seat,
   type SeatFacts,
-  seatFacts,
+  seatFactColumns,
   type Wish,
 } from "./seat";
 
@@ -46,30 +46,30 @@ export async function vetWish(
 ): Promise<SeatFacts & { wish: Wish }> {
   const { actor } = write;
   await lockChairs(write, asked.sessionId);
-  const patientCase = found(
-    await write.db.rows<{
-      studentId: string;
-      status: CaseStatus;
-      active: boolean;
-    }>(sql`
-      select cases.student_id as "studentId", cases.status, users.active and users.role = 'student' as active
-      from cases join users on users.id = cases.student_id
-      where cases.id = ${asked.caseId} and ${caseAllowed}
-      for no key update of users`),
+  const askedCase = sql`cases join users on users.id = cases.student_id where cases.id = ${asked.caseId} and ${caseAllowed}`;
+  await write.db.ahead(
+    sql`select from ${askedCase} for no key update of users`,
   );
-  const wish = { ...asked, studentId: patientCase.studentId };
-  const facts = await seatFacts(write, wish);
+  // A statement of its own, so that it sees what the last holder of those locks committed.
+  const { studentId, status, active, ...facts } = found(
+    await write.db.rows<
+      SeatFacts & { studentId: string; status: CaseStatus; active: boolean }
+    >(sql`
+      select cases.student_id as "studentId", cases.status, users.active and users.role = 'student' as active,
+        ${seatFactColumns(write, sql`cases.student_id`, asked.caseId)}
+      from sessions, ${askedCase} and sessions.id = ${asked.sessionId} and ${sessionPolicy.allows(write)}`),
+  );
 
   if (actor.role === "preceptor" && !facts.room.preceptorIds.includes(actor.id))
     throw forbidden();
-  if (!patientCase.active)
+  if (!active)
     throw refused(
       "student_inactive",
       "This case's student is no longer active. Transfer the case first.",
       "caseId",
     );
   refuseIf(
-    caseBookingRefusal(patientCase) ??
+    caseBookingRefusal({ status }) ??
       seatRefusal(facts.room, facts.standing, { ...write, role: actor.role }),
   );
   if (facts.caseBusy)
@@ -78,7 +78,7 @@ export async function vetWish(
       "This case has another booking at this time.",
       "caseId",
     );
-  return { ...facts, wish };
+  return { ...facts, wish: { ...asked, studentId } };
 }
 
 export async function takeChair(

@@ -69,16 +69,25 @@ export function openStepIdsOf(caseId: string): SQL {
   return sql`array(select id from plan_steps where case_id = ${caseId} and ${sql.raw(OPEN_STEP)})`;
 }
 
+/** The columns of `SeatFacts`, for the row named `sessions`. */
+export function seatFactColumns(
+  { school }: Work,
+  studentId: SQL,
+  caseId: string,
+): SQL {
+  return sql`${roomJson} as room, ${standingJson(studentId, school.timezone)} as standing,
+    exists (select from bookings held where held.case_id = ${caseId} and held.student_id <> ${studentId} and ${live("held")} and ${overlapping("held", "sessions")}) as "caseBusy",
+    to_json(${openStepIdsOf(caseId)}) as "openStepIds"`;
+}
+
 export async function seatFacts(
-  { db, school }: Work,
+  work: Work,
   { sessionId, studentId, caseId }: Wish,
 ): Promise<SeatFacts> {
   return found(
-    await db.rows<SeatFacts>(sql`
-      select ${roomJson} as room, ${standingJson(uuid(studentId), school.timezone)} as standing,
-        exists (select from bookings held where held.case_id = ${caseId} and held.student_id <> ${studentId} and ${live("held")} and ${overlapping("held", "sessions")}) as "caseBusy",
-        to_json(${openStepIdsOf(caseId)}) as "openStepIds"
-      from sessions where sessions.id = ${sessionId} and sessions.school_id = ${school.id}`),
+    await work.db.rows<SeatFacts>(sql`
+      select ${seatFactColumns(work, uuid(studentId), caseId)}
+      from sessions where sessions.id = ${sessionId} and sessions.school_id = ${work.school.id}`),
   );
 }
 

@@ -12,13 +12,22 @@ import {
   type Term,
   timingRefusal,
 } from "@chairtime/contract";
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
 import { found, notAvailable } from "../../utils/problem";
-import { at, endsAfter, type Fragment, uuids } from "../../utils/sql/fragments";
+import {
+  allOf,
+  at,
+  clinicNameOf,
+  endsAfter,
+  type Fragment,
+  mayEndAfter,
+  uuids,
+} from "../../utils/sql/fragments";
+import { jsonArray, jsonObject } from "../../utils/sql/json";
 import { closureView } from "../../views/planning";
 import { clinicView, termView } from "../../views/school";
-import { sessionView } from "../../views/sessions";
+import { PRECEPTOR_IDS, sessionView } from "../../views/sessions";
 import { nestedList, visibleRows } from "../../views/view";
 import type { ImpactReport } from "./impactReport";
 import { SpanIndex } from "./spanIndex";
@@ -38,12 +47,15 @@ export type Placement = Pick<
 >;
 
 type Named = Placement & { clinicName: string };
+type Neighbor = Omit<Named, "termId" | "seriesId" | "cohortYears">;
 
 interface Surroundings {
   clinics: Clinic[];
   terms: Term[];
   closures: Closure[];
   names: Record<string, string>;
+  /** The sessions of those days that share a clinic or a preceptor with any of them. */
+  stored: Neighbor[];
 }
 
 export async function findSessions(
@@ -56,26 +68,49 @@ export async function findSessions(
   return rows.map((row) => row.session);
 }
 
+const neighborJson = jsonObject<Neighbor>({
+  id: "sessions.id",
+  clinicId: "sessions.clinic_id",
+  clinicName: clinicNameOf("sessions.clinic_id"),
+  start: "sessions.starts_at",
+  end: "sessions.ends_at",
+  capacity: "sessions.capacity",
+  preceptorIds: PRECEPTOR_IDS,
+});
+
 async function surroundingsOf(
   viewer: Viewer,
   placements: Placement[],
-  firstDay: string,
 ): Promise<Surroundings> {
-  const idsOf = (
-    pick: (placement: Placement) => string | string[],
-  ): ReturnType<typeof uuids> => uuids([...new Set(placements.flatMap(pick))]);
+  const first = new Date(
+    Math.min(...placements.map(({ start }) => millis(start))),
+  );
+  const last = new Date(Math.max(...placements.map(({ end }) => millis(end))));
+  const idsOf = (pick: (placement: Placement) => string | string[]): SQL =>
+    uuids([...new Set(placements.flatMap(pick))]);
+  const clinicIds = idsOf((each) => each.clinicId);
+  const preceptorIds = idsOf((each) => each.preceptorIds);
+  const neighboring = allOf(
+    "sessions.status = 'scheduled'",
+    endsAfter("sessions", first),
+    sql`sessions.starts_at < ${at(last)}`,
+    sql`sessions.clinic_id = any(${clinicIds}) or sessions.id in (
+      select session_id from session_preceptors cover
+      where preceptor_id = any(${preceptorIds}) and ${mayEndAfter("cover", first)} and cover.starts_at < ${at(last)})`,
+  );
   return found(
     await viewer.db.rows<Surroundings>(sql`select
-      ${nestedList(viewer, clinicView, sql`clinics.id = any(${idsOf((each) => each.clinicId)})`, "clinics.name")} as clinics,
+      ${nestedList(viewer, clinicView, sql`clinics.id = any(${clinicIds})`, "clinics.name")} as clinics,
       ${nestedList(viewer, termView, sql`terms.id = any(${idsOf((each) => each.termId)})`, "terms.name")} as terms,
-      ${nestedList(viewer, closureView, sql`closures.last_date >= ${firstDay}`, "closures.first_date")} as closures,
-      (select json_object_agg(id, full_name) from users where school_id = ${viewer.school.id} and id = any(${idsOf((each) => each.preceptorIds)})) as names`),
+      ${nestedList(viewer, closureView, sql`closures.last_date >= ${schoolDay(first, viewer.school.timezone)}`, "closures.first_date")} as closures,
+      (select json_object_agg(id, full_name) from users where school_id = ${viewer.school.id} and id = any(${preceptorIds})) as names,
+      ${jsonArray(neighborJson, sql`${visibleRows(viewer, sessionView, neighboring)} order by sessions.starts_at, sessions.id`)} as stored`),
   );
 }
 
 function crowdingRefusal(
   placement: Placement,
-  beside: Placement[],
+  beside: Neighbor[],
   clinic: Clinic,
 ): Refusal | null {
   const left = clinic.chairCount - peakChairs(placement, beside);
@@ -99,26 +134,17 @@ export async function placeSessions<P extends Placement>(
 ): Promise<(P & Named)[]> {
   if (placements.length === 0) return [];
   const { timezone, chairsPerPreceptor } = viewer.school;
-  const first = new Date(
-    Math.min(...placements.map(({ start }) => millis(start))),
-  );
-  const last = new Date(Math.max(...placements.map(({ end }) => millis(end))));
-  const { clinics, terms, closures, names } = await surroundingsOf(
+  const { clinics, terms, closures, names, stored } = await surroundingsOf(
     viewer,
     placements,
-    schoolDay(first, timezone),
   );
 
-  const index = new SpanIndex<Named>();
-  const file = (session: Named): void =>
+  const index = new SpanIndex<Neighbor>();
+  const file = (session: Neighbor): void =>
     [session.clinicId, ...session.preceptorIds].forEach((owner) =>
       index.add(owner, session),
     );
   const changing = new Set(placements.map(({ id }) => id));
-  const stored = await findSessions(
-    viewer,
-    sql`sessions.status = 'scheduled' and ${endsAfter("sessions", first)} and sessions.starts_at < ${at(last)}`,
-  );
   stored.filter(({ id }) => !changing.has(id)).forEach(file);
   // A closure spares a session that is under way, which can then still be changed where it stands.
   const spared = ({ id, clinicId, start }: Placement): boolean =>

@@ -1,4 +1,4 @@
-import { LIMITS, schoolSpan } from "@chairtime/contract";
+import { LIMITS, schoolInstant, shiftDay } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 
 /** A plain string here is SQL written in this codebase, never a user's text. */
@@ -70,8 +70,8 @@ export function startsOnDays(
 ): SQL {
   const start = sql.raw(`${table}.starts_at`);
   return allOf(
-    from && sql`${start} >= ${at(schoolSpan(from, from, zone).start)}`,
-    to && sql`${start} < ${at(schoolSpan(to, to, zone).end)}`,
+    from && sql`${start} >= ${at(schoolInstant(from, "00:00", zone))}`,
+    to && sql`${start} < ${at(schoolInstant(shiftDay(to, 1), "00:00", zone))}`,
   );
 }
 
