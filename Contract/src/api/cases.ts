@@ -253,20 +253,35 @@ export const caseEndpoints = defineEndpoints({
   },
   transferCases: {
     route: "POST /case-transfers",
-    summary: "Hand over many cases, all or nothing",
+    summary:
+      "Hand over many cases and confirm finished ones as completed, all or nothing",
     access: ADMIN,
-    body: z.object({
-      transfers: z
-        .array(transfer.extend({ caseId: id }))
-        .min(1)
-        .max(LIMITS.pageSize)
-        .refine(
-          (transfers) =>
-            new Set(transfers.map(({ caseId }) => caseId)).size ===
-            transfers.length,
-          "List each case once.",
-        ),
-    }),
+    body: z
+      .object({
+        transfers: z
+          .array(transfer.extend({ caseId: id }))
+          .max(LIMITS.pageSize),
+        completeIds: z.array(id).max(LIMITS.pageSize).default([]),
+      })
+      .superRefine(({ transfers, completeIds }, context) => {
+        const ids = [...transfers.map(({ caseId }) => caseId), ...completeIds];
+        const refuse = (message: string): void =>
+          context.addIssue({ code: "custom", path: ["transfers"], message });
+        if (ids.length === 0) refuse("Choose a case to hand over or complete.");
+        if (new Set(ids).size < ids.length) refuse("List each case once.");
+      }),
+    reply: z.object({ caseCount: z.int() }),
+  },
+  reassignCases: {
+    route: "POST /case-reassignments",
+    summary: "Give all of a preceptor's active cases to another preceptor",
+    access: ADMIN,
+    body: z
+      .object({ fromId: id, toId: idOf("Choose a preceptor.") })
+      .refine(({ fromId, toId }) => fromId !== toId, {
+        path: ["toId"],
+        error: "Choose someone else.",
+      }),
     reply: z.object({ caseCount: z.int() }),
   },
   acceptCase: {

@@ -4,6 +4,7 @@ import {
   overlaps,
   peakChairs,
   staffingWarning,
+  suggestedCapacity,
   timingRefusal,
 } from "./session";
 
@@ -73,4 +74,11 @@ test("staffing warns only past the school's limit", () => {
     staffingWarning(99, 1, null),
     staffingWarning(17, 2, 8),
   ]).toEqual([null, null, "9 chairs per preceptor; the school's limit is 8."]);
+});
+
+test("the suggested capacity keeps to the free chairs and to the limit per preceptor", () => {
+  expect([0, 1, 2, 3].map((count) => suggestedCapacity(20, count, 8))).toEqual([
+    8, 8, 16, 20,
+  ]);
+  expect(suggestedCapacity(20, 1, null)).toBe(20);
 });

@@ -111,6 +111,18 @@ export function sessionChangeRefusal(
     : null;
 }
 
+/** The most that fits the free chairs and gives no staffing warning. A session will have at least one preceptor. */
+export function suggestedCapacity(
+  freeChairs: number,
+  preceptorCount: number,
+  chairsPerPreceptor: number | null,
+): number {
+  return Math.min(
+    freeChairs,
+    Math.max(1, preceptorCount) * (chairsPerPreceptor ?? Infinity),
+  );
+}
+
 export function staffingWarning(
   capacity: number,
   preceptorCount: number,

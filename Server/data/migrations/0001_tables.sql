@@ -342,6 +342,7 @@ CREATE TABLE "notices" (
 	"kind" text NOT NULL,
 	"actor_id" uuid,
 	"session_id" uuid,
+	"last_session_id" uuid,
 	"case_id" uuid,
 	"subject_id" uuid,
 	"count" integer DEFAULT 1 NOT NULL,

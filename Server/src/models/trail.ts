@@ -23,8 +23,10 @@ export const notices = pgTable(
     kind: text().notNull(),
     actorId: uuid(),
     sessionId: uuid(),
+    /** Where it stands for several sessions, the last of them. */
+    lastSessionId: uuid(),
     caseId: uuid(),
-    /** The booking or entry that it is about. */
+    /** The booking, entry, closure or person that it is about. */
     subjectId: uuid(),
     count: integer().notNull().default(1),
     read: boolean().notNull().default(false),

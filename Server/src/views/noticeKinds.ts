@@ -1,6 +1,7 @@
 /**
- * Every notice. `text` may name {actor}, {session} and {case}; `many` stands in, with {count},
- * when one action brings a person several of a kind. None may carry a complaint or a note.
+ * Every notice. `text` may name {actor}, {session} and {case}, and its subject as {closed} or {colleague}.
+ * `many` stands in, with {count} and {lastDay}, when one action brings a person several of a kind.
+ * None may carry a complaint or a note.
  */
 export const NOTICE_KINDS = {
   booking_requested: {
@@ -80,9 +81,21 @@ export const NOTICE_KINDS = {
   },
   session_cancelled: {
     text: "Session cancelled: {session}",
-    many: "{count} of your sessions were cancelled, the first being {session}",
+    many: "{count} of your sessions were cancelled: from {session} until {lastDay}",
     opens: "session",
     mailSubject: "A session was cancelled",
+  },
+  closed_for_student: {
+    text: "{closed}, so your session is cancelled: {session}. Tell any patient who was coming, and book again in Schedule",
+    many: "{closed}, so {count} of your sessions are cancelled: from {session} until {lastDay}. Tell any patients who were coming, and book again in Schedule",
+    opens: "session",
+    mailSubject: "The clinic is closed",
+  },
+  closed_for_preceptor: {
+    text: "{closed}, so your session is cancelled: {session}. Its students have been told, and you need do nothing",
+    many: "{closed}, so {count} of your sessions are cancelled: from {session} until {lastDay}. Their students have been told, and you need do nothing",
+    opens: "session",
+    mailSubject: "The clinic is closed",
   },
   session_reopened: {
     text: "Session reopened: {session}",
@@ -98,23 +111,33 @@ export const NOTICE_KINDS = {
   },
   session_restaffed: {
     text: "Your session has a change of preceptor: {session}",
-    many: "{count} of your sessions have a change of preceptor",
+    many: "{count} of your sessions have a change of preceptor: from {session} until {lastDay}",
     opens: "session",
     mailSubject: "A change of preceptor",
   },
   session_assigned: {
-    text: "{actor} gave you a session: {session}",
-    many: "{actor} gave you {count} sessions, the first being {session}",
+    text: "{actor} gave you a session to supervise: {session}. If you cannot come, open it and hand it to a colleague",
+    many: "{actor} gave you {count} sessions to supervise: from {session} until {lastDay}. Schedule shows them, and Queue their chair requests",
+    opens: "session",
+  },
+  session_covered: {
+    text: "{actor} has you covering for {colleague}: {session}. Its chair requests now wait in your Queue",
+    many: "{actor} has you covering {count} sessions for {colleague}: from {session} until {lastDay}. Schedule shows them, and Queue their chair requests",
     opens: "session",
   },
   session_unassigned: {
     text: "{actor} took you off a session: {session}",
-    many: "{actor} took you off {count} sessions",
+    many: "{actor} took you off {count} sessions: from {session} until {lastDay}",
     opens: "session",
   },
   case_assigned: {
     text: "{actor} assigned case {case} to you",
     many: "{actor} assigned {count} cases to you",
+    opens: "case",
+  },
+  case_reassigned: {
+    text: "{actor} made you the preceptor of case {case}, in place of {colleague}",
+    many: "{actor} made you the preceptor of {count} cases, in place of {colleague}: Cases lists them, and Queue what awaits your signature",
     opens: "case",
   },
   case_handed_over: {

@@ -7,7 +7,15 @@ import { jsonObject } from "../utils/sql/json";
 import { caseCodeOf } from "./bookings";
 import type { View } from "./view";
 
-const PLACEHOLDERS = ["actor", "session", "case", "count"];
+const PLACEHOLDERS = [
+  "actor",
+  "session",
+  "case",
+  "count",
+  "lastDay",
+  "closed",
+  "colleague",
+];
 
 const LINKS: Record<NoticeWording["opens"], string> = {
   session: "'/sessions/' || notices.session_id",
@@ -20,6 +28,11 @@ const LINKS: Record<NoticeWording["opens"], string> = {
   profile: "'/profile'",
   entry: "'/entries/' || notices.subject_id",
 };
+
+/** A closure that was since removed has no name left. */
+const CLOSED = sql.raw(
+  "coalesce((select 'Closed for ' || name from closures where id = notices.subject_id), 'Closed')",
+);
 
 function byKind(choose: (wording: NoticeWording) => string): string {
   const branches = Object.entries<NoticeWording>(NOTICE_KINDS).map(
@@ -42,10 +55,12 @@ export function noticeJson(zone: SQL): SQL {
   const session = sql`(
     select ${sql.raw(clinicNameOf("about.clinic_id"))} || to_char(about.starts_at at time zone ${zone}, ', Dy, Mon FMDD, FMHH12:MI AM')
     from sessions about where about.id = notices.session_id)`;
+  const lastDay = sql`(
+    select to_char(starts_at at time zone ${zone}, 'Dy, Mon FMDD') from sessions where id = notices.last_session_id)`;
   return jsonObject<Notice>({
     id: "notices.id",
     userId: "notices.user_id",
-    text: sql`format(${PATTERN}, ${sql.raw(nameOf("notices.actor_id"))}, ${session}, ${sql.raw(caseCodeOf("notices.case_id"))}, notices.count)`,
+    text: sql`format(${PATTERN}, ${sql.raw(nameOf("notices.actor_id"))}, ${session}, ${sql.raw(caseCodeOf("notices.case_id"))}, notices.count, ${lastDay}, ${CLOSED}, ${sql.raw(nameOf("notices.subject_id"))})`,
     link: LINK,
     read: "notices.read",
     createdAt: "notices.created_at",

@@ -109,6 +109,7 @@ const EXPECTED = `
   getTimeline          ok  404 ok  404 ok  404 404 404 401
   openWalkIn           403 403 ok  404 ok  403 404 404 401
   transferCases        403 403 403 403 ok  403 403 404 401
+  reassignCases        403 403 403 403 ok  403 403 404 401
   suggestStudents      403 403 403 403 ok  403 403 ok  401
   addProgressNote      ok  404 403 403 403 404 403 403 401
   listProcedures       ok  ok  ok  ok  ok  ok  ok  ok  401

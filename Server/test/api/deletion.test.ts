@@ -152,7 +152,7 @@ test("academic records stay under a pseudonym, and the portfolio, drafts and sig
   await ana.submitPortfolioEntry({ id });
 
   const { userName: studentName } = await erase(admin, ana);
-  expect(studentName).toMatch(/^Former student \w{6}$/);
+  expect(studentName).toBe("Former student 1");
   const user = await admin.getUser({ id: ana.id });
   expect(user).toMatchObject({
     fullName: studentName,
@@ -306,4 +306,16 @@ test("an administrator completes their own deletion only if another remains", as
   expect(
     await admin.completeDeletion({ id }, { "idempotency-key": "tap" }),
   ).toMatchObject({ status: "completed" });
+});
+
+test("each deleted student of a school gets the next number", async ({
+  admin,
+  ana,
+  ben,
+}) => {
+  for (const student of [ana, ben])
+    await admin.completeDeletion({ id: (await student.requestDeletion()).id });
+  expect((await admin.getUser({ id: ben.id })).fullName).toBe(
+    "Former student 2",
+  );
 });

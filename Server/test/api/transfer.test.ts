@@ -151,3 +151,63 @@ test("a visit that began before its session is neither handed over nor cancelled
   await admin.closeCase({ id: ana.case.id, reason: "Moved away" });
   expect((await admin.getBooking({ id })).status).not.toBe("cancelled");
 });
+
+test("a handover confirms the finished cases with it, or does nothing", async ({
+  school,
+  admin,
+  preceptor,
+  ana,
+  ben,
+}) => {
+  const other = await school.addCase(ana);
+  const handover = {
+    transfers: [{ caseId: other.id, studentId: ben.id }],
+    completeIds: [ana.case.id],
+  };
+  await expect(admin.transferCases(handover)).toBeRefused(
+    "nothing_done",
+    "completeIds.0",
+  );
+  expect(idsOf(await ana.listCases())).toHaveLength(2);
+
+  await admin.editCase({ ...ref(ana.case), preceptorId: preceptor.id });
+  for (const { id } of ana.case.planSteps)
+    await preceptor.approveEntry(ref(await ana.log({ planStepId: id })));
+  expect(await admin.transferCases(handover)).toEqual({ caseCount: 2 });
+  expect((await ana.listCases()).items).toMatchObject([
+    { id: ana.case.id, status: "completed" },
+  ]);
+});
+
+test("a leaving preceptor's active cases go to a colleague at once, with the entries that wait", async ({
+  school,
+  admin,
+  preceptor,
+  otherPreceptor,
+  ana,
+}) => {
+  const closed = await school.addCase(ana);
+  for (const each of [ana.case, closed, await school.addCase(ana)])
+    await admin.editCase({ ...ref(each), preceptorId: preceptor.id });
+  const entry = await ana.log();
+  await admin.closeCase({ id: closed.id });
+  await admin.deactivateUser({ id: preceptor.id });
+  const fromId = preceptor.id;
+  await expect(admin.reassignCases({ fromId, toId: ana.id })).toBeRefused(
+    "wrong_person",
+    "toId",
+  );
+
+  const move = { fromId, toId: otherPreceptor.id };
+  expect(await admin.reassignCases(move)).toEqual({ caseCount: 2 });
+  expect(await otherPreceptor.notices()).toEqual([
+    expect.stringContaining("made you the preceptor of 2 cases"),
+  ]);
+  expect(await otherPreceptor.approveEntry(ref(entry))).toMatchObject({
+    status: "approved",
+  });
+  expect(await admin.getCase({ id: closed.id })).toMatchObject({
+    preceptorId: fromId,
+  });
+  await expect(admin.reassignCases(move)).toBeRefused("no_cases", "fromId");
+});

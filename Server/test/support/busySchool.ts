@@ -296,6 +296,7 @@ export async function addBusySchool(server) {
     transferCases: {
       transfers: [{ caseId: idle.id, studentId: classmate.id, note: "Note" }],
     },
+    reassignCases: { fromId: swap.fromId, toId: swap.toId },
     suggestStudents: { plans: [["Restorative"]] },
     addProgressNote: { ...id(of), ...work, planStepId: of.planSteps[2].id },
     listProcedures: { q: "D2" },

@@ -10,7 +10,7 @@ import {
 import { eq, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { cases } from "../../models";
-import { Problem, refused, refuseIf } from "../../utils/problem";
+import { refused, refuseIf } from "../../utils/problem";
 import { at, live } from "../../utils/sql/fragments";
 import { caseSummaryView } from "../../views/cases";
 import { loadLocked } from "../../views/view";
@@ -58,7 +58,7 @@ async function resumeCase(
 
 export async function completeCase(
   write: Write,
-  { id }: Input<"completeCase">,
+  { id }: Pick<Input<"completeCase">, "id">,
 ): Promise<string> {
   const current = await caseToChange(write, id);
   refuseIf(completionRefusal(current));
@@ -128,24 +128,6 @@ export async function transferCase(
   notify(write, [body.studentId], { kind: "case_handed_over", caseId: id });
   notify(write, [current.studentId], { kind: "case_handed_on", caseId: id });
   return id;
-}
-
-export async function transferCases(
-  write: Write,
-  { body: { transfers } }: Input<"transferCases">,
-): Promise<{ caseCount: number }> {
-  for (const [index, { caseId, ...body }] of transfers.entries()) {
-    await transferCase(write, { id: caseId, body }).catch((error: unknown) => {
-      throw error instanceof Problem && error.body.status === 422
-        ? refused(
-            error.body.code,
-            error.message,
-            `transfers.${index}.studentId`,
-          )
-        : error;
-    });
-  }
-  return { caseCount: transfers.length };
 }
 
 export async function acceptCase(

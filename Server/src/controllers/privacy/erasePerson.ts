@@ -44,9 +44,11 @@ export async function erasePerson(
   await db.rows(
     sql`update deletion_requests set reason = null where user_id = ${userId}`,
   );
-  await db.rows(
-    sql`update users set full_name = 'Former ' || role || ' ' || upper(left(id::text, 6)), phone = null, cohort_year = null, account_id = null where id = ${userId}`,
-  );
+  // The schedule lock, which deactivation took, keeps two deletions from counting to one number.
+  await db.rows(sql`
+    update users set phone = null, cohort_year = null, account_id = null, full_name = 'Former ' || role || ' ' ||
+      (select count(*) + 1 from users erased where erased.school_id = users.school_id and erased.role = users.role and erased.account_id is null)
+    where id = ${userId}`);
   write.notices.splice(
     0,
     Infinity,

@@ -2,8 +2,10 @@ import type { Session } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Work } from "../../context";
 import { live, uuids } from "../../utils/sql/fragments";
-import type { NoticeKind } from "../../views/noticeKinds";
+import type { NoticeDraft, NoticeKind } from "../../views/noticeKinds";
 import { notify } from "../notices/storeNotices";
+
+type News = Pick<NoticeDraft, "kind" | "subjectId">;
 
 /** Tells the students who are booked into these sessions. */
 export async function tellBooked(
@@ -19,22 +21,25 @@ export async function tellBooked(
     notify(work, [studentId], { kind, sessionId });
 }
 
-/** Also tells their preceptors, and the students who wait for a slot. */
+/** Also tells their preceptors, and the students who wait for a chair. */
 export async function tellEveryone(
   work: Work,
   sessions: readonly Pick<Session, "id" | "preceptorIds">[],
-  kind: NoticeKind,
+  forStudents: News,
+  forPreceptors = forStudents,
 ): Promise<void> {
   if (sessions.length === 0) return;
-  await tellBooked(work, sessions, kind);
-  const waiting = await work.db.rows<{
+  const ids = uuids(sessions.map(({ id }) => id));
+  const students = await work.db.rows<{
     sessionId: string;
     studentId: string;
   }>(sql`
-    select session_id as "sessionId", student_id as "studentId" from waitlist_places
-    where session_id = any(${uuids(sessions.map(({ id }) => id))}) and lapsed_at is null`);
-  for (const { sessionId, studentId } of waiting)
-    notify(work, [studentId], { kind, sessionId });
+    select session_id as "sessionId", student_id as "studentId" from (
+      select session_id, student_id from bookings where session_id = any(${ids}) and ${live()}
+      union select session_id, student_id from waitlist_places where session_id = any(${ids}) and lapsed_at is null
+    ) told join sessions on sessions.id = session_id order by sessions.starts_at`);
+  for (const { sessionId, studentId } of students)
+    notify(work, [studentId], { ...forStudents, sessionId });
   for (const { id, preceptorIds } of sessions)
-    notify(work, preceptorIds, { kind, sessionId: id });
+    notify(work, preceptorIds, { ...forPreceptors, sessionId: id });
 }

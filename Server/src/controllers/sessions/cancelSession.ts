@@ -16,7 +16,14 @@ export async function cancelSessions(
   closureId?: string,
 ): Promise<void> {
   const ids = uuids(sessions.map(({ id }) => id));
-  await tellEveryone(write, sessions, "session_cancelled");
+  if (closureId)
+    await tellEveryone(
+      write,
+      sessions,
+      { kind: "closed_for_student", subjectId: closureId },
+      { kind: "closed_for_preceptor", subjectId: closureId },
+    );
+  else await tellEveryone(write, sessions, { kind: "session_cancelled" });
   await endBookings(write, sql`bookings.session_id = any(${ids})`, {
     cause: "session_cancelled",
   });

@@ -147,7 +147,7 @@ export async function saveRevision(
     update waitlist_places set lapsed_at = null, told_at = null
     where session_id = any(${uuids(putOff.map(({ id }) => id))}) and lapsed_at is not null`);
   await staffSessions(write, revised);
-  await tellEveryone(write, moved, "session_moved");
+  await tellEveryone(write, moved, { kind: "session_moved" });
   await tellBooked(write, restaffed, "session_restaffed");
 }
 

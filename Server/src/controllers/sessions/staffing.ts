@@ -38,9 +38,23 @@ export async function staffSessions(
       on conflict do nothing returning session_id, preceptor_id, true as gained)
     select session_id as "sessionId", preceptor_id as "preceptorId", gained
     from (table lost union all table gained) change join sessions on sessions.id = session_id order by sessions.starts_at`);
+  // Notices of a kind fold into one, which can name only one colleague.
+  const lost = changes.filter(({ gained }) => !gained);
+  const [replaced, ...others] = new Set(
+    lost.map(({ preceptorId }) => preceptorId),
+  );
+  const covered = new Set(
+    others.length > 0 ? [] : lost.map(({ sessionId }) => sessionId),
+  );
   for (const { sessionId, preceptorId, gained } of changes)
-    notify(work, [preceptorId], {
-      kind: gained ? "session_assigned" : "session_unassigned",
-      sessionId,
-    });
+    notify(
+      work,
+      [preceptorId],
+      gained && covered.has(sessionId)
+        ? { kind: "session_covered", sessionId, subjectId: replaced }
+        : {
+            kind: gained ? "session_assigned" : "session_unassigned",
+            sessionId,
+          },
+    );
 }

@@ -4,7 +4,6 @@ import {
   completeCase,
   reopenCase,
   transferCase,
-  transferCases,
 } from "../../controllers/cases/caseLife";
 import {
   createCase,
@@ -16,6 +15,10 @@ import {
   listCases,
   listDisciplines,
 } from "../../controllers/cases/findCases";
+import {
+  reassignCases,
+  transferCases,
+} from "../../controllers/cases/handOverCases";
 import { suggestStudents } from "../../controllers/cases/suggestStudents";
 import { addProgressNote } from "../../controllers/entries/logEntry";
 import {
@@ -47,6 +50,7 @@ export const caseHandlers = {
   getTimeline: readById(timelineView),
   openWalkIn: write(openWalkIn, caseView),
   transferCases: writePlain(transferCases),
+  reassignCases: writePlain(reassignCases),
   suggestStudents: read(suggestStudents),
   addProgressNote: write(addProgressNote, caseView),
 
