@@ -29,6 +29,12 @@
         height: 100%;
         flex: 1;
       }
+      /* Paper's ripple then becomes a plain shade while a button is held. */
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition-duration: 0s !important;
+        }
+      }
     </style>
   </head>
   <body>

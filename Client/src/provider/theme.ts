@@ -14,6 +14,8 @@ export type Scheme = keyof typeof palette;
 export type Colors = typeof palette.light;
 export type ColorName = keyof Colors;
 
+export const TAB_BAR_HEIGHT = 60;
+export const PRESSED_SHADE = "rgba(0, 0, 0, 0.2)";
 export const SHADOW = { boxShadow: "0 1px 3px rgba(11, 11, 16, 0.2)" };
 
 const family = (name: string): string =>
@@ -40,7 +42,8 @@ export function useColors(): Colors {
   return palette[useScheme()];
 }
 
-export function paperTheme(scheme: Scheme): MD3Theme {
+/** `still` is for reduced motion. */
+export function paperTheme(scheme: Scheme, still: boolean): MD3Theme {
   const [base, colors] = [
     scheme === "dark" ? MD3DarkTheme : MD3LightTheme,
     palette[scheme],
@@ -48,9 +51,23 @@ export function paperTheme(scheme: Scheme): MD3Theme {
   return {
     ...base,
     roundness: 2,
-    fonts: configureFonts({
-      config: { fontFamily: FONTS.body, fontWeight: "normal" },
-    }),
+    animation: { scale: still ? 0 : 1 },
+    fonts: {
+      ...configureFonts({
+        config: {
+          fontFamily: FONTS.body,
+          fontWeight: "normal",
+          letterSpacing: 0,
+        },
+      }),
+      labelLarge: {
+        fontFamily: FONTS.strong,
+        fontWeight: "normal",
+        fontSize: 15,
+        lineHeight: 20,
+        letterSpacing: 0,
+      },
+    },
     colors: {
       ...base.colors,
       primary: colors.action,
@@ -65,6 +82,7 @@ export function paperTheme(scheme: Scheme): MD3Theme {
       surfaceDisabled: colors.line,
       onSurfaceDisabled: colors.muted,
       outline: colors.outline,
+      outlineVariant: colors.page,
       error: colors.accent,
       elevation: {
         ...base.colors.elevation,

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, useWindowDimensions, View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
-import { useColors } from "../../provider/theme";
+import { useWindowDimensions, View } from "react-native";
+import { Button } from "react-native-paper";
+import { PRESSED_SHADE, useColors } from "../../provider/theme";
 import { useOffline } from "../../services/offline/connection";
 import { t } from "../../translations/i18n";
 import Icon, { type IconName } from "../icons/Icon";
+import Spinner from "../states/Spinner";
 import Words from "../text/Words";
 
 export interface ActionButtonProps {
@@ -26,16 +27,15 @@ export interface ActionButtonProps {
 const NEEDS_SERVER = t("You are offline. This needs a connection.");
 
 const LOOKS = {
-  main: { ground: "action", tone: "white" },
-  approve: { ground: "approve", tone: "white" },
-  outline: { ground: undefined, tone: "ink" },
-  link: { ground: undefined, tone: "accent" },
+  main: { mode: "contained", ground: "action" },
+  approve: { mode: "contained", ground: "approve" },
+  outline: { mode: "outlined", tone: "ink" },
+  link: { mode: "text", tone: "accent" },
 } as const;
 
+const ICON_SIZE = 20;
 const LEAST_WIDTH = 120;
-const PRESSED_SHADE = "rgba(0, 0, 0, 0.2)";
 
-/** Built on Paper's ripple, since its Button cuts a label that needs two lines. */
 export default function ActionButton({
   label,
   onPress,
@@ -52,9 +52,13 @@ export default function ActionButton({
   const offline = useOffline((state) => state && needsServer);
   const reason = ownReason ?? (offline ? NEEDS_SERVER : undefined);
   const idle = Boolean(disabled || reason || busy);
-  const { ground } = LOOKS[kind];
-  const tone = idle ? "muted" : LOOKS[kind].tone;
-  const color = tone === "white" ? "#FFFFFF" : colors[tone];
+  const look = LOOKS[kind];
+  const mark = ({ color }: { color: string }): ReactElement =>
+    icon && !busy ? (
+      <Icon name={icon} size={ICON_SIZE} color={color} />
+    ) : (
+      <Spinner size={ICON_SIZE} color={color} />
+    );
   return (
     <View
       className={`max-w-full gap-2 ${grow ? "shrink grow" : ""}`}
@@ -65,33 +69,25 @@ export default function ActionButton({
           {reason}
         </Words>
       ) : null}
-      <TouchableRipple
-        borderless
-        role="button"
-        aria-label={spokenLabel ?? label}
-        onPress={onPress}
-        disabled={idle}
+      <Button
+        compact
+        mode={look.mode}
+        buttonColor={"ground" in look ? colors[look.ground] : undefined}
+        textColor={"tone" in look ? colors[look.tone] : undefined}
         rippleColor={PRESSED_SHADE}
-        style={{
-          borderRadius: 10,
-          borderWidth: kind === "outline" ? 1 : 0,
-          borderColor: idle ? colors.line : colors.outline,
-          backgroundColor: ground && colors[idle ? "line" : ground],
+        icon={icon || busy ? mark : undefined}
+        accessibilityLabel={spokenLabel ?? label}
+        disabled={idle}
+        onPress={onPress}
+        style={idle && "tone" in look && { opacity: 0.6 }}
+        contentStyle={{
+          minHeight: kind === "outline" ? 46 : 48,
+          paddingHorizontal: grow ? 0 : 8,
         }}
+        labelStyle={{ flexShrink: 1 }}
       >
-        <View
-          className={`flex-row items-center justify-center gap-2 py-2 ${kind === "outline" ? "min-h-[46px]" : "min-h-12"} ${grow ? "px-2" : "px-4"} ${idle && !ground ? "opacity-60" : ""}`}
-        >
-          {busy ? (
-            <ActivityIndicator aria-hidden color={color} />
-          ) : (
-            icon && <Icon name={icon} size={20} color={color} />
-          )}
-          <Words size="button" tone={tone} className="shrink text-center">
-            {label}
-          </Words>
-        </View>
-      </TouchableRipple>
+        {label}
+      </Button>
     </View>
   );
 }

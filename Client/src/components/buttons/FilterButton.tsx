@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { useColors } from "../../provider/theme";
 import Icon, { type IconName } from "../icons/Icon";
 import Words from "../text/Words";
 
@@ -15,19 +17,28 @@ export default function FilterButton({
   onPress(): void;
 }): ReactElement {
   return (
-    <Pressable
+    <TouchableRipple
+      borderless
       role="button"
       aria-label={value ? `${name}: ${value}` : name}
       onPress={onPress}
-      className="min-h-12 max-w-[230px] shrink flex-row items-center gap-1.5 rounded-medium bg-card px-3 active:opacity-70"
+      style={{
+        maxWidth: 230,
+        flexShrink: 1,
+        justifyContent: "center",
+        borderRadius: 10,
+        backgroundColor: useColors().card,
+      }}
     >
-      {icon && <Icon name={icon} />}
-      {value ? (
-        <Words numberOfLines={1} className="shrink">
-          {value}
-        </Words>
-      ) : null}
-      {!icon && <Icon name="menuDown" />}
-    </Pressable>
+      <View className="min-h-12 flex-row items-center gap-1.5 px-3">
+        {icon && <Icon name={icon} />}
+        {value ? (
+          <Words numberOfLines={1} className="shrink">
+            {value}
+          </Words>
+        ) : null}
+        {!icon && <Icon name="menuDown" />}
+      </View>
+    </TouchableRipple>
   );
 }

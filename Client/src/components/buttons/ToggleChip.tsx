@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
-import { useColors } from "../../provider/theme";
+import { Chip } from "react-native-paper";
+import { FONTS, useColors } from "../../provider/theme";
 import Icon from "../icons/Icon";
-import Words from "../text/Words";
 
 export default function ToggleChip({
   label,
@@ -15,18 +14,35 @@ export default function ToggleChip({
   role?: "checkbox" | "radio";
   onPress(): void;
 }): ReactElement {
-  const { onChip } = useColors();
+  const { card, idle, ink, onChip } = useColors();
   return (
-    <Pressable
-      role={role}
-      aria-checked={on}
+    <Chip
+      compact
+      accessibilityRole={role}
+      selected={on}
+      selectedColor={on ? onChip : ink}
+      icon={
+        on
+          ? ({ size }) => <Icon name="check" size={size} color={onChip} />
+          : undefined
+      }
       onPress={onPress}
-      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-medium px-3 py-1 active:opacity-70 ${on ? "bg-idle" : "bg-card"}`}
+      style={{
+        maxWidth: "100%",
+        borderWidth: 0,
+        borderRadius: 10,
+        backgroundColor: on ? idle : card,
+      }}
+      // Paper sizes a chip by its label, so the label makes up the 48 points.
+      textStyle={{
+        flexShrink: 1,
+        minWidth: on ? 0 : 24,
+        marginVertical: 14,
+        textAlign: "center",
+        fontFamily: FONTS.body,
+      }}
     >
-      {on && <Icon name="check" size={18} color={onChip} />}
-      <Words tone={on ? "onChip" : "ink"} className="shrink">
-        {label}
-      </Words>
-    </Pressable>
+      {label}
+    </Chip>
   );
 }

@@ -1,11 +1,12 @@
 import { shiftDay } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+import { Button } from "react-native-paper";
+import { FONTS, useColors } from "../../provider/theme";
 import { t } from "../../translations/i18n";
 import FilterButton from "../buttons/FilterButton";
 import IconAction from "../buttons/IconAction";
 import CalendarSheet from "../dialogs/CalendarSheet";
-import Words from "../text/Words";
 
 interface Props {
   label: string;
@@ -24,6 +25,7 @@ export default function DateStepper({
   onChange,
 }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
+  const { ink } = useColors();
   const days = step === "week" ? 7 : 1;
   return (
     <View className="max-w-full grow flex-row items-center justify-between">
@@ -39,13 +41,15 @@ export default function DateStepper({
           label={step === "week" ? t("Previous week") : t("Previous day")}
           onPress={() => onChange(shiftDay(date, -days))}
         />
-        <Pressable
-          role="button"
+        <Button
+          compact
+          textColor={ink}
           onPress={() => onChange(today)}
-          className="min-h-12 min-w-12 items-center justify-center active:opacity-50"
+          contentStyle={{ minHeight: 48, minWidth: 48 }}
+          labelStyle={{ marginHorizontal: 0, fontFamily: FONTS.heavy }}
         >
-          <Words size="strong">{t("Today")}</Words>
-        </Pressable>
+          {t("Today")}
+        </Button>
         <IconAction
           icon="chevronRight"
           label={step === "week" ? t("Next week") : t("Next day")}

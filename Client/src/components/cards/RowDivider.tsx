@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Divider } from "react-native-paper";
 
 export default function RowDivider(): ReactElement {
   return (
     <View className="bg-card px-3.5">
-      <View className="h-px bg-page" />
+      <Divider bold />
     </View>
   );
 }

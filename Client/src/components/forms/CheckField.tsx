@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 import Icon from "../icons/Icon";
 import Words from "../text/Words";
 import type { FieldProps } from "./FieldFrame";
 
+/** Paper's Checkbox.Item nests one checkbox in another, and tells a browser's screen reader of neither's state. */
 export default function CheckField<Values extends FieldValues>({
   control,
   name,
@@ -13,29 +15,32 @@ export default function CheckField<Values extends FieldValues>({
 }: FieldProps<Values, boolean>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
-    <Pressable
+    <TouchableRipple
+      borderless
       role="checkbox"
       aria-checked={field.value}
       onPress={() => field.onChange(!field.value)}
-      className="min-h-12 flex-row items-center gap-3 active:opacity-60"
+      style={{ borderRadius: 10 }}
     >
-      <Icon
-        name={field.value ? "checkboxMarked" : "checkboxBlankOutline"}
-        size={26}
-      />
-      <View className="flex-1">
-        <Words>{label}</Words>
-        {hint ? (
-          <Words size="tiny" tone="muted">
-            {hint}
-          </Words>
-        ) : null}
-        {fieldState.error && (
-          <Words role="alert" size="small" tone="accent">
-            {fieldState.error.message}
-          </Words>
-        )}
+      <View className="min-h-12 flex-row items-center gap-3">
+        <Icon
+          name={field.value ? "checkboxMarked" : "checkboxBlankOutline"}
+          size={26}
+        />
+        <View className="flex-1">
+          <Words>{label}</Words>
+          {hint ? (
+            <Words size="tiny" tone="muted">
+              {hint}
+            </Words>
+          ) : null}
+          {fieldState.error && (
+            <Words role="alert" size="small" tone="accent">
+              {fieldState.error.message}
+            </Words>
+          )}
+        </View>
       </View>
-    </Pressable>
+    </TouchableRipple>
   );
 }

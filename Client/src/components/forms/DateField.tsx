@@ -1,7 +1,6 @@
 import { fields, schoolDay } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { View } from "react-native";
 import { useViewer } from "../../provider/viewer";
 import { serverNow } from "../../services/clock";
 import { readTypedDay, showDay } from "../../services/typedTime";
@@ -27,13 +26,11 @@ export default function DateField<Values extends FieldValues>(
         keyboardType="numbers-and-punctuation"
         tidy={(typed) => (day ? showDay(day) : typed)}
         after={
-          <View className="-my-0.5">
-            <IconAction
-              icon="calendarOutline"
-              label={t("Open the calendar")}
-              onPress={() => setPicking(true)}
-            />
-          </View>
+          <IconAction
+            icon="calendarOutline"
+            label={t("Open the calendar")}
+            onPress={() => setPicking(true)}
+          />
         }
       />
       {picking && (

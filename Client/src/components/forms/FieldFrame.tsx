@@ -6,7 +6,8 @@ import {
   useRef,
 } from "react";
 import type { Control, FieldPathByValue, FieldValues } from "react-hook-form";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { HelperText } from "react-native-paper";
 import { useColors } from "../../provider/theme";
 import { useSpoken } from "../../services/useSpoken";
 import Icon from "../icons/Icon";
@@ -19,6 +20,13 @@ export interface FieldProps<Values extends FieldValues, Value> {
   label: string;
   hint?: string;
 }
+
+// Paper would otherwise stop the text growing at 150%.
+const HELP = { padding: "none", maxFontSizeMultiplier: 0 } as const;
+const STYLES = StyleSheet.create({
+  error: { flex: 1, paddingVertical: 0, fontSize: 14, lineHeight: 19 },
+  hint: { paddingVertical: 0, fontSize: 12.5, lineHeight: 17 },
+});
 
 /** The label above a field, and its error or hint below. */
 export default function FieldFrame({
@@ -46,15 +54,15 @@ export default function FieldFrame({
       {error ? (
         <View role="alert" className="flex-row gap-1.5">
           <Icon name="alertCircleOutline" size={18} color={accent} />
-          <Words size="small" tone="accent" className="flex-1">
+          <HelperText {...HELP} type="error" style={STYLES.error}>
             {error}
-          </Words>
+          </HelperText>
         </View>
       ) : null}
       {hint ? (
-        <Words size="tiny" tone="muted">
+        <HelperText {...HELP} type="info" style={STYLES.hint}>
           {hint}
-        </Words>
+        </HelperText>
       ) : null}
     </View>
   );

@@ -1,10 +1,18 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import {
+  TextInput as NativeInput,
+  type TextInputProps,
+  View,
+} from "react-native";
+import { TextInput } from "react-native-paper";
 import { useColors } from "../../provider/theme";
 import { noteActivity } from "../../services/lock/lock";
 
-export interface InputBoxProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+export interface InputBoxProps extends Omit<
+  TextInputProps,
+  "selectionColor" | "cursorColor"
+> {
+  ref?: Ref<NativeInput>;
   invalid?: boolean;
   before?: ReactNode;
   after?: ReactNode;
@@ -19,30 +27,41 @@ export default function InputBox({
   invalid,
   before,
   after,
-  onBlur,
   ...input
 }: InputBoxProps): ReactElement {
-  const [focused, setFocused] = useState(false);
-  const { mutedOnCard } = useColors();
+  const { accent, card, mutedOnCard } = useColors();
   return (
-    <View
-      className={`min-h-12 flex-row items-center rounded-medium border-2 bg-card ${focused || invalid ? "border-accent" : "border-card"} ${input.readOnly ? "opacity-70" : ""}`}
-    >
-      {before}
-      <TextInput
-        aria-invalid={invalid}
-        placeholderTextColor={mutedOnCard}
-        textAlignVertical={input.multiline ? "top" : "center"}
-        className={`min-w-0 flex-1 px-2.5 py-2.5 font-body text-[16px] text-ink web:outline-none ${PLACEHOLDER} ${input.multiline ? "min-h-[88px]" : ""}`}
-        onChange={noteActivity}
-        onFocus={() => setFocused(true)}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        {...input}
-      />
-      {after}
-    </View>
+    <TextInput
+      dense
+      mode="outlined"
+      error={invalid}
+      aria-invalid={invalid}
+      outlineColor={card}
+      activeOutlineColor={accent}
+      placeholderTextColor={mutedOnCard}
+      maxFontSizeMultiplier={0}
+      onChange={noteActivity}
+      style={{ backgroundColor: card, opacity: input.readOnly ? 0.7 : 1 }}
+      outlineStyle={{ borderRadius: 10 }}
+      // Paper's fixed height would cut large text.
+      contentStyle={{
+        flex: 1,
+        height: "auto",
+        minHeight: input.multiline ? 92 : 48,
+        minWidth: 0,
+        paddingHorizontal: 12,
+        paddingTop: 12,
+        paddingBottom: 12,
+      }}
+      // Paper's own `left` and `right` are too small for a glove.
+      render={(field) => (
+        <View className="flex-row items-center">
+          {before}
+          <NativeInput {...field} className={PLACEHOLDER} />
+          {after}
+        </View>
+      )}
+      {...input}
+    />
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { useColors } from "../../provider/theme";
 import { t } from "../../translations/i18n";
 import Icon from "../icons/Icon";
 import Words from "../text/Words";
@@ -19,16 +21,21 @@ export default function PickerBox({
   onPress(): void;
 }): ReactElement {
   return (
-    <Pressable
+    <TouchableRipple
+      borderless
       role="button"
       aria-label={`${label}: ${value || empty}`}
       onPress={onPress}
-      className={`min-h-12 flex-row items-center gap-2 rounded-medium border-2 bg-card px-2.5 py-2 active:opacity-70 ${invalid ? "border-accent" : "border-card"}`}
+      style={{ borderRadius: 10, backgroundColor: useColors().card }}
     >
-      <Words tone={value ? "ink" : "mutedOnCard"} className="flex-1">
-        {value || empty}
-      </Words>
-      <Icon name="menuDown" />
-    </Pressable>
+      <View
+        className={`min-h-12 flex-row items-center gap-2 rounded-medium border-2 px-2.5 py-2 ${invalid ? "border-accent" : "border-transparent"}`}
+      >
+        <Words tone={value ? "ink" : "mutedOnCard"} className="flex-1">
+          {value || empty}
+        </Words>
+        <Icon name="menuDown" />
+      </View>
+    </TouchableRipple>
   );
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Icon from "../icons/Icon";
 import InputBox from "./InputBox";
 
+/** Paper's Searchbar would add two buttons that do nothing while it is empty, one of them invisible. */
 export default function SearchBox({
   label,
   value,
@@ -23,7 +24,7 @@ export default function SearchBox({
       autoCapitalize="none"
       autoCorrect={false}
       before={
-        <View className="pl-2.5">
+        <View className="pl-3">
           <Icon name="magnify" />
         </View>
       }

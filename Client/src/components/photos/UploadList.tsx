@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { ProgressBar } from "react-native-paper";
+import { useColors } from "../../provider/theme";
 import {
   discardUpload,
   retryUpload,
@@ -20,6 +22,7 @@ export default function UploadList({
   const uploads = useUploads((state) => state.uploads).filter(
     (upload) => !ownerId || upload.caseId === ownerId,
   );
+  const { underWay } = useColors();
   return (
     <>
       {uploads.map(({ key, file: { name }, share, failure, hopeless }) =>
@@ -48,6 +51,7 @@ export default function UploadList({
         ) : (
           <View
             key={key}
+            accessible
             role="progressbar"
             aria-label={t("Uploading {{name}}", { name })}
             aria-valuenow={Math.round(100 * share)}
@@ -56,10 +60,12 @@ export default function UploadList({
             <Words size="small" tone="muted" numberOfLines={1}>
               {t("Uploading {{name}}", { name })}
             </Words>
-            <View className="h-2 overflow-hidden rounded-full bg-line">
-              <View
-                className="h-2 bg-underWay"
-                style={{ width: `${100 * share}%` }}
+            {/* Paper's own bar gives a browser no value to read out. */}
+            <View aria-hidden className="h-2">
+              <ProgressBar
+                progress={share}
+                color={underWay}
+                style={{ height: 8, borderRadius: 4 }}
               />
             </View>
           </View>

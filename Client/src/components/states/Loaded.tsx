@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 import { useColors } from "../../provider/theme";
 import type { Reading } from "../../services/api/reads";
 import { useOffline } from "../../services/offline/connection";
 import { t } from "../../translations/i18n";
 import NotAvailable from "./NotAvailable";
 import Placeholder from "./Placeholder";
+import Spinner from "./Spinner";
 
 interface Props<Data> {
   reading: Reading<Data>;
@@ -42,8 +43,13 @@ export default function Loaded<Data>({
       />,
     );
   return frame(
-    <View className="grow items-center justify-center p-8">
-      <ActivityIndicator color={accent} aria-label={t("Loading")} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("Loading")}
+      className="grow items-center justify-center p-8"
+    >
+      <Spinner size={24} color={accent} />
     </View>,
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { View } from "react-native";
 import { t } from "../../translations/i18n";
 import IconAction from "../buttons/IconAction";
 import OptionSheet from "../dialogs/OptionSheet";
@@ -30,13 +29,11 @@ export default function ListedField<Values extends FieldValues>({
         tidy={() => known ?? typed}
         after={
           listed.length > 0 && (
-            <View className="-my-0.5">
-              <IconAction
-                icon="menuDown"
-                label={t("Choose from the list")}
-                onPress={() => setOpen(true)}
-              />
-            </View>
+            <IconAction
+              icon="menuDown"
+              label={t("Choose from the list")}
+              onPress={() => setOpen(true)}
+            />
           )
         }
       />

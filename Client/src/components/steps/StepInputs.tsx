@@ -11,7 +11,6 @@ import {
   type UseFormReturn,
   useWatch,
 } from "react-hook-form";
-import { View } from "react-native";
 import { readOnce, useRead } from "../../services/api/reads";
 import { useDebounced } from "../../services/useDebounced";
 import { t } from "../../translations/i18n";
@@ -113,13 +112,11 @@ export default function StepInputs<Values extends FieldValues>({
           autoCorrect={false}
           tidy={(text) => siteSchema.safeParse(text).data ?? text}
           after={
-            <View className="-my-0.5">
-              <IconAction
-                icon="toothOutline"
-                label={t("Pick on the tooth chart")}
-                onPress={() => setPicking(true)}
-              />
-            </View>
+            <IconAction
+              icon="toothOutline"
+              label={t("Pick on the tooth chart")}
+              onPress={() => setPicking(true)}
+            />
           }
         />
       </Columns>
