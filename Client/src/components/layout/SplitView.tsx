@@ -1,8 +1,16 @@
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
+import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
+import { KeyboardAvoidingView, useWindowDimensions } from "react-native";
+import Animated, {
+  FadeIn,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { SHADOW } from "../../provider/theme";
+
+const SLIDE = 24;
 
 interface Props {
   split: boolean;
@@ -28,6 +36,16 @@ export default function SplitView({
   const hidden = roomy === "list" && !detailOpen;
   const detail =
     roomy === "list" && !covered ? { width: narrowSide + 20 } : { flex: 1 };
+  const [shift, still] = [useSharedValue(0), useReducedMotion()];
+  const slides = split && roomy === "list" && !still;
+  // The pane waits a little to the side while it is hidden, and slides in from there.
+  useLayoutEffect(() => {
+    if (!slides) shift.set(0);
+    else shift.set(detailOpen ? withTiming(0, { duration: 120 }) : SLIDE);
+  }, [shift, slides, detailOpen]);
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: shift.get() }],
+  }));
   return (
     <SafeAreaView edges={["top", "left", "right"]} style={{ flex: 1 }}>
       <KeyboardAvoidingView
@@ -45,8 +63,9 @@ export default function SplitView({
             {list}
           </Animated.View>
         )}
-        <View
-          style={
+        <Animated.View
+          style={[
+            slide,
             split
               ? [
                   detail,
@@ -59,11 +78,11 @@ export default function SplitView({
                     overflow: "hidden",
                   },
                 ]
-              : { flex: 1 }
-          }
+              : { flex: 1 },
+          ]}
         >
           {children}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
