@@ -1,4 +1,5 @@
 // Stands in for the native modules whose answers matter, and leaves the rest to jest-expo.
+import { Platform, ReactNativeVersion } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -51,5 +52,14 @@ jest.mock("expo-linking", () => {
 Object.assign(globalThis, {
   WebSocket: class {
     close(): void {}
+  },
+});
+
+// The preset claims version 1000.0.0, which React Navigation takes for one old enough to need InteractionManager.
+Object.assign(Platform.constants, {
+  reactNativeVersion: {
+    major: ReactNativeVersion.major,
+    minor: ReactNativeVersion.minor,
+    patch: ReactNativeVersion.patch,
   },
 });
