@@ -1,10 +1,12 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import Lockable, { LockScreenContext } from "./components/lock/Lockable";
 import Announcer from "./components/states/Announcer";
+import AppCrashed from "./components/states/AppCrashed";
 import ReleaseOffer from "./components/states/ReleaseOffer";
 import LookProvider from "./provider/LookProvider";
 import Entrance from "./routes/Entrance";
@@ -29,20 +31,22 @@ export default function App(): ReactElement {
   useEffect(() => letSpaceToggle(), []);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <LookProvider>
-            <LockScreenContext value={<LockScreen />}>
-              <Lockable>
-                <Entrance />
-                <Announcer />
-              </Lockable>
-            </LockScreenContext>
-            <ReleaseOffer />
-          </LookProvider>
-        </QueryClientProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ErrorBoundary FallbackComponent={AppCrashed}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <QueryClientProvider client={queryClient}>
+            <LookProvider>
+              <LockScreenContext value={<LockScreen />}>
+                <Lockable>
+                  <Entrance />
+                  <Announcer edge="bottom" />
+                </Lockable>
+              </LockScreenContext>
+              <ReleaseOffer />
+            </LookProvider>
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ErrorBoundary>
   );
 }

@@ -10,6 +10,7 @@ import Words from "../components/text/Words";
 import {
   FONTS,
   navigationTheme,
+  TAB_BAR_HEIGHT,
   useColors,
   useScheme,
 } from "../provider/theme";
@@ -150,7 +151,7 @@ export default function RoleTabs(): ReactElement {
             display: "none",
           },
           tabBarStyle: {
-            height: 60 + bottom,
+            height: TAB_BAR_HEIGHT + bottom,
             paddingTop: 2,
             paddingHorizontal: Math.max(
               0,

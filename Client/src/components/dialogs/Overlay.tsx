@@ -4,6 +4,7 @@ import ColorScope from "../../provider/ColorScope";
 import { useLocked } from "../../services/lock/lock";
 import { t } from "../../translations/i18n";
 import Lockable from "../lock/Lockable";
+import Announcer from "../states/Announcer";
 
 interface Props {
   label: string;
@@ -36,7 +37,10 @@ export default function Overlay({
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
     >
       <ColorScope>
-        <Lockable>{children}</Lockable>
+        <Lockable>
+          {children}
+          <Announcer edge="top" />
+        </Lockable>
       </ColorScope>
     </Modal>
   );

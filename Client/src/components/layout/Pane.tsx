@@ -5,6 +5,7 @@ import { wrapWell } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import IconAction from "../buttons/IconAction";
 import Words from "../text/Words";
+import BottomBar from "./BottomBar";
 import FormScroll from "./FormScroll";
 
 interface Props {
@@ -75,9 +76,7 @@ export default function Pane({
           {children}
         </FormScroll>
       )}
-      {footer ? (
-        <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
-      ) : null}
+      {footer ? <BottomBar>{footer}</BottomBar> : null}
     </View>
   );
 }

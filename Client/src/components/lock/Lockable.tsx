@@ -12,6 +12,13 @@ import { noteActivity, useLock, useLocked } from "../../services/lock/lock";
 
 export const LockScreenContext = createContext<ReactNode>(null);
 
+const OnTopContext = createContext(true);
+
+/** Whether no dialog lies over the caller's layer. */
+export function useOnTop(): boolean {
+  return useContext(OnTopContext);
+}
+
 let layersMade = 0;
 const useLayers = create<{ open: number[] }>(() => ({ open: [] }));
 
@@ -54,7 +61,7 @@ export default function Lockable({
         aria-hidden={locked}
         style={[{ flex: 1 }, locked && hidden]}
       >
-        {children}
+        <OnTopContext value={isTop}>{children}</OnTopContext>
       </View>
       {(locked || away) && (
         <View testID="cover" className="absolute inset-0 bg-page">

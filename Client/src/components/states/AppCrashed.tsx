@@ -1,0 +1,49 @@
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
+import type { FallbackProps } from "react-error-boundary";
+import { ScrollView, View } from "react-native";
+import ColorScope from "../../provider/ColorScope";
+import { useSignIn } from "../../services/signIn";
+import { signOut } from "../../services/signOut";
+import { useSpoken } from "../../services/useSpoken";
+import { t } from "../../translations/i18n";
+import ActionButton from "../buttons/ActionButton";
+import Placeholder from "./Placeholder";
+
+const TITLE = t("Something went wrong");
+
+/** Stands in for the whole app, and so needs no provider. Signing out is the way past a fault in what the device has stored. */
+export default function AppCrashed({
+  resetErrorBoundary,
+}: FallbackProps): ReactElement {
+  const signedIn = useSignIn(({ token }) => Boolean(token));
+  useEffect(() => hideSplashScreen(), []);
+  useSpoken(TITLE);
+  return (
+    <ColorScope>
+      <ScrollView
+        className="bg-page"
+        contentContainerClassName="grow items-center justify-center"
+      >
+        <View role="alert" className="max-w-full">
+          <Placeholder
+            icon="alertCircleOutline"
+            title={TITLE}
+            text={t("What you saved is safe.")}
+            action={{
+              label: t("Try again"),
+              onPress: () => resetErrorBoundary(),
+            }}
+          />
+        </View>
+        {signedIn && (
+          <ActionButton
+            kind="link"
+            label={t("Sign out")}
+            onPress={() => void signOut().then(() => resetErrorBoundary())}
+          />
+        )}
+      </ScrollView>
+    </ColorScope>
+  );
+}
