@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Button } from "react-native-paper";
 import { PRESSED_SHADE, useColors } from "../../provider/theme";
-import { useOffline } from "../../services/offline/connection";
-import { t } from "../../translations/i18n";
+import { useOfflineReason } from "../../services/offline/connection";
 import Icon, { type IconName } from "../icons/Icon";
 import Spinner from "../states/Spinner";
 import Words from "../text/Words";
@@ -23,8 +22,6 @@ export interface ActionButtonProps {
   grow?: boolean;
   spokenLabel?: string;
 }
-
-const NEEDS_SERVER = t("You are offline. This needs a connection.");
 
 const LOOKS = {
   main: { mode: "contained", ground: "action" },
@@ -49,8 +46,8 @@ export default function ActionButton({
   spokenLabel,
 }: ActionButtonProps): ReactElement {
   const [colors, { fontScale }] = [useColors(), useWindowDimensions()];
-  const offline = useOffline((state) => state && needsServer);
-  const reason = ownReason ?? (offline ? NEEDS_SERVER : undefined);
+  const offline = useOfflineReason(Boolean(needsServer));
+  const reason = ownReason ?? offline;
   const idle = Boolean(disabled || reason || busy);
   const look = LOOKS[kind];
   const mark = ({ color }: { color: string }): ReactElement =>

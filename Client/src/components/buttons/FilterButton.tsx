@@ -23,6 +23,7 @@ export default function FilterButton({
       aria-label={value ? `${name}: ${value}` : name}
       onPress={onPress}
       style={{
+        minWidth: icon ? 0 : 104,
         maxWidth: 230,
         flexShrink: 1,
         justifyContent: "center",

@@ -15,14 +15,17 @@ export default function ToggleChip({
   onPress(): void;
 }): ReactElement {
   const { card, idle, ink, onChip } = useColors();
+  // A row of scores or surfaces has no room for a tick, so the chosen one turns bold.
+  const ticked = on && label.length > 2;
   return (
     <Chip
       compact
       accessibilityRole={role}
       selected={on}
       selectedColor={on ? onChip : ink}
+      showSelectedCheck={false}
       icon={
-        on
+        ticked
           ? ({ size }) => <Icon name="check" size={size} color={onChip} />
           : undefined
       }
@@ -36,10 +39,10 @@ export default function ToggleChip({
       // Paper sizes a chip by its label, so the label makes up the 48 points.
       textStyle={{
         flexShrink: 1,
-        minWidth: on ? 0 : 24,
+        minWidth: ticked ? 0 : 24,
         marginVertical: 14,
         textAlign: "center",
-        fontFamily: FONTS.body,
+        fontFamily: on && !ticked ? FONTS.heavy : FONTS.body,
       }}
     >
       {label}

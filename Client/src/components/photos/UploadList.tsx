@@ -42,6 +42,7 @@ export default function UploadList({
               {!hopeless && (
                 <ActionButton
                   grow
+                  needsServer
                   label={t("Try again")}
                   onPress={() => retryUpload(key)}
                 />
