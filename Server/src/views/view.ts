@@ -88,7 +88,7 @@ export async function loadLocked<Value>(
   view: View<Value>,
   id: string,
 ): Promise<Value> {
-  await viewer.db.rows(
+  await viewer.db.ahead(
     sql`select ${rowWithId(view.policy, id, inSchool(view.policy.table, viewer))} for no key update`,
   );
   return load(viewer, view, id);

@@ -13,14 +13,19 @@ export async function recordCaseEvent(
   ...events: Event[]
 ): Promise<void> {
   if (events.length > 0)
-    await db.insert(caseEvents).values(
-      events.map((event) => ({
-        ...event,
-        text: event.text || null,
-        schoolId: school.id,
-        caseId,
-        actorId: actor.id,
-      })),
+    await db.ahead(
+      db
+        .insert(caseEvents)
+        .values(
+          events.map((event) => ({
+            ...event,
+            text: event.text || null,
+            schoolId: school.id,
+            caseId,
+            actorId: actor.id,
+          })),
+        )
+        .getSQL(),
     );
 }
 

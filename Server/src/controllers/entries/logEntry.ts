@@ -109,6 +109,7 @@ async function recordOf<Body extends BodyOf<"addProgressNote">>(
   }
 > {
   refuseIf(endedCaseRefusal(await loadLocked(write, caseSummaryView, caseId)));
+  // Checked before its id is used below, so that a stranger's draft answers as a missing one.
   if (body.draftId) await load(write, procedureDraftView, body.draftId);
   await requireSoundClaim(write, { ...body, caseId });
   return {

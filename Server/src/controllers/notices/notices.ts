@@ -28,7 +28,7 @@ export async function retireCallsToAct(
   work: Work,
   subjectIds: string[],
 ): Promise<void> {
-  await work.db.rows(sql`
+  await work.db.ahead(sql`
     update notices set read = true
     where not read and subject_id = any(${uuids(subjectIds)}) and count = 1 and kind in ('booking_requested', 'entry_submitted', 'entry_returned', 'evaluation_submitted', 'deletion_requested')`);
 }

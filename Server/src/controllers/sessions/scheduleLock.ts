@@ -14,7 +14,7 @@ export async function holdSchedule({ db, school }: Work): Promise<void> {
  * and end by serving the waitlists, so no controller has to remember to.
  */
 export async function reshapeSchedule(work: Work): Promise<void> {
-  await work.db.rows(
+  await work.db.ahead(
     sql`select pg_advisory_xact_lock(hashtextextended(${work.school.id}, 0))`,
   );
   work.finishers.add(settleWaitlists);
