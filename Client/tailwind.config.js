@@ -8,6 +8,10 @@ module.exports = {
   content: ["./src/**/*.{ts,tsx}"],
   darkMode: "class",
   presets: [require("nativewind/preset")],
+  plugins: [
+    // As on a device, a text that may shrink can be narrower than its longest word.
+    ({ addBase }) => addBase({ ".shrink, .flex-1": { minWidth: "0px" } }),
+  ],
   theme: {
     colors: {
       transparent: "transparent",

@@ -63,19 +63,23 @@ export async function sampleMember(
   return memberOf(url, await apiAt(url)("login", { body }));
 }
 
+/** Can lengthen a text, up to the limit of its field. */
+type Pad = (text: string, limit: number) => string;
+
 /** The sample school, in which each journey adds a clinic and people of its own and touches nobody else's. */
 export class School {
   private constructor(
     readonly server: Server,
     readonly admin: Member,
     readonly termId: string,
+    readonly pad: Pad,
   ) {}
 
-  static async at(server: Server): Promise<School> {
+  static async at(server: Server, pad: Pad = (text) => text): Promise<School> {
     const admin = await sampleMember(server, "admin");
     const { items } = await admin.api("listTerms", {});
     const term = items.find(({ startDate }) => startDate < MONDAY);
-    return new School(server, admin, term!.id);
+    return new School(server, admin, term!.id, pad);
   }
 
   letterTo({ email }: { email: string }, subject: string): Promise<Letter> {
@@ -86,7 +90,10 @@ export class School {
     role: Role,
     classOf = COHORT_YEAR,
   ): Promise<{ fullName: string; email: string; link: string }> {
-    const fullName = unique(role === "student" ? "Sam Lee" : "Dr. Kim");
+    const fullName = this.pad(
+      unique(role === "student" ? "Sam Lee" : "Dr. Kim"),
+      120,
+    );
     const email = `${unique(role).toLowerCase()}@journeys.example`;
     const cohortYear = role === "student" ? classOf : null;
     await this.admin.api("inviteUser", {
@@ -110,19 +117,25 @@ export class School {
 
   addClinic(chairCount = 20): Promise<Clinic> {
     return this.admin.api("createClinic", {
-      body: { name: unique("Clinic"), chairCount },
+      body: { name: this.pad(unique("Clinic"), 80), chairCount },
     });
   }
 
   addCase(student: Member, preceptor?: Member): Promise<CaseDetail> {
     return this.admin.api("createCase", {
       body: {
-        caseCode: unique("P"),
+        caseCode: this.pad(unique("P"), 40),
         studentId: student.id,
         preceptorId: preceptor?.id,
-        discipline: "Restorative",
-        chiefComplaint: unique("Sensitive to cold"),
-        planSteps: [STEP],
+        discipline: this.pad("Restorative", 60),
+        chiefComplaint: this.pad(unique("Sensitive to cold"), 2000),
+        planSteps: [
+          {
+            ...STEP,
+            description: this.pad(STEP.description, 200),
+            category: this.pad(STEP.category, 60),
+          },
+        ],
       },
     });
   }

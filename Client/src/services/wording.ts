@@ -100,9 +100,9 @@ export function zoneName(zone: string): string {
 }
 
 const PHRASES =
-  /\d [AP]M\b|\b(?:Mon,|Tue,|Wed,|Thu,|Fri,|Sat,|Sun,) \w+(?: \d+)?|\b(?:tooth|chair) \w+(?: [A-Z]+\b)?|\d+ of \d+| ·/g;
+  /\d [AP]M\b|\b(?:Mon,|Tue,|Wed,|Thu,|Fri,|Sat,|Sun,) \w+(?: \d+)?|\b(?:tooth|chair) \w+(?: [A-Z]+\b)?|\d+ of \d+(?: done)?| ·| [A-Z]$/g;
 
-/** Stops a line from breaking inside a time, a date or a tooth, or before a dot. */
+/** Stops a line from breaking inside a time, a date or a tooth, or before a dot or a last lone letter. */
 export function wrapWell(text: string): string {
   return text.replace(PHRASES, unbroken);
 }

@@ -74,10 +74,12 @@ export default function HourCalendar({
             <View key={day} className="flex-1">
               {assignLanes(sessions).map(({ item, lane, lanes }) => {
                 const { from, until } = hoursOfSpan(item, zone);
+                const narrow =
+                  (width - HOUR_GUTTER) / days.length / lanes < NARROW_TILE;
                 return (
                   <View
                     key={item.id}
-                    className="absolute px-0.5"
+                    className={`absolute ${narrow ? "px-0.5" : "px-1"}`}
                     style={{
                       top: topOf(from),
                       height: Math.max(
@@ -88,23 +90,18 @@ export default function HourCalendar({
                       width: `${100 / lanes}%`,
                     }}
                   >
-                    <SessionTile
-                      tall
-                      narrow={
-                        (width - HOUR_GUTTER) / days.length / lanes <
-                        NARROW_TILE
-                      }
-                      session={item}
-                    />
+                    <SessionTile tall narrow={narrow} session={item} />
                   </View>
                 );
               })}
               {isToday && hourNow >= first && hourNow <= last && (
                 <View
                   testID="now-line"
-                  className="absolute inset-x-0 h-0.5 bg-accent"
+                  className="absolute inset-x-0 -mt-0.5 h-1 justify-center border-y border-page bg-accent"
                   style={{ top: topOf(hourNow), pointerEvents: "none" }}
-                />
+                >
+                  <View className="-ml-1 size-3 rounded-full border border-page bg-accent" />
+                </View>
               )}
             </View>
           ))}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { wrapWell } from "../../services/wording";
 import Icon, { type IconName } from "../icons/Icon";
+import { useNarrow } from "../layout/useNarrow";
 import Words from "../text/Words";
 
 export interface RowProps {
@@ -37,20 +38,27 @@ export default function Row({
   choice,
 }: RowProps): ReactElement {
   const mark = choice ? MARKS[choice.role][choice.checked ? 1 : 0] : icon;
+  const narrow = useNarrow();
+  const detail = subtitle ? (
+    <Words size="small" tone="mutedOnCard">
+      {wrapWell(subtitle)}
+    </Words>
+  ) : null;
   const content = (
     <>
       {mark && <Icon name={mark} />}
-      {/* With little room, what trails goes under the text rather than squeezing it. */}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-        <View className="shrink grow basis-[140px]">
-          <Words size="strong">{wrapWell(title)}</Words>
-          {subtitle ? (
-            <Words size="small" tone="mutedOnCard">
-              {wrapWell(subtitle)}
-            </Words>
-          ) : null}
+      <View className="flex-1">
+        {/* With little room, what trails goes under the text rather than squeezing it. */}
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+          <View
+            className={`shrink grow ${narrow ? "basis-[110px]" : "basis-[140px]"}`}
+          >
+            <Words size="strong">{wrapWell(title)}</Words>
+            {!narrow && detail}
+          </View>
+          {trailing}
         </View>
-        {trailing}
+        {narrow && detail}
       </View>
       {!trailing && onPress && !choice && !accessory && !disabled && (
         <Icon name="chevronRight" />

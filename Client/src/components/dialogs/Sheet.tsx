@@ -14,6 +14,7 @@ import ActionButton from "../buttons/ActionButton";
 import IconAction from "../buttons/IconAction";
 import ButtonRow from "../layout/ButtonRow";
 import FormScroll from "../layout/FormScroll";
+import Title from "../text/Title";
 import Words from "../text/Words";
 import Overlay from "./Overlay";
 import { TypedTextContext } from "./typedText";
@@ -89,14 +90,7 @@ export default function Sheet({
             className={`max-h-full w-full max-w-[480px] shrink rounded-large bg-pane ${header ? "h-[620px]" : ""}`}
           >
             <View className="flex-row items-center py-2 pl-4 pr-1">
-              <Words
-                size="title"
-                role="heading"
-                aria-level={2}
-                className="flex-1"
-              >
-                {title}
-              </Words>
+              <Title text={title} level={2} className="flex-1" />
               <IconAction icon="close" label={t("Close")} onPress={close} />
             </View>
             {header ? <View className="px-4 pb-3">{header}</View> : null}

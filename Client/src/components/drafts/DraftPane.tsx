@@ -85,7 +85,9 @@ export default function DraftPane({
                 question?.applies() ? setAsking("submit") : submit(),
             }}
             label={submitLabel}
-            reason={reason}
+            reason={
+              draft?.rivals.length ? t("Choose what to keep first.") : reason
+            }
             needsServer={false}
             disabled={offline}
             beside={

@@ -11,7 +11,7 @@ export default function Columns({
 }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+    <View className="flex-row flex-wrap gap-4">
       {Children.toArray(children).map((child, index) => (
         <View
           key={(child as ReactElement).key ?? index}

@@ -40,7 +40,7 @@ export default function Doorway({
                 {title}
               </Words>
               {text ? (
-                <Words tone="muted" className="text-center">
+                <Words tone="muted" className="max-w-full text-center">
                   {text}
                 </Words>
               ) : null}

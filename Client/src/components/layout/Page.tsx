@@ -26,7 +26,12 @@ export default function Page({
       <View
         className={`min-h-16 flex-row items-center justify-between gap-2 px-4 py-2 ${largeText ? "flex-wrap" : ""}`}
       >
-        <Words size="display" role="heading" aria-level={1}>
+        <Words
+          size="display"
+          role="heading"
+          aria-level={1}
+          className="shrink-0"
+        >
           {title}
         </Words>
         <View className="shrink flex-row items-center gap-2">{actions}</View>

@@ -88,7 +88,9 @@ export default function CompetencyChart({
           >
             <View className="flex-row justify-between gap-3">
               <Words className="shrink">{category}</Words>
-              <Words size="strong">{tally}</Words>
+              <Words size="strong" className="max-w-[60%] shrink-0 text-right">
+                {tally}
+              </Words>
             </View>
             {percent !== null && <Bar item={item} />}
             {rest ? (

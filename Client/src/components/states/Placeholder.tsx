@@ -22,11 +22,14 @@ export default function Placeholder({
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-8">
       <Icon name={icon} size={48} color={useColors().outline} />
-      <Words size="heading" className="text-center">
+      <Words size="heading" className="max-w-full text-center">
         {title}
       </Words>
       {text ? (
-        <Words tone="muted" className="max-w-[360px] text-center">
+        <Words
+          tone="muted"
+          className="w-full max-w-[360px] text-center web:text-balance"
+        >
           {text}
         </Words>
       ) : null}

@@ -7,8 +7,9 @@ import Tooth from "./Tooth";
 import { AREAS, quadrantOf } from "@chairtime/contract";
 
 const LARGEST_TOOTH = 36;
+const LEAST_TARGET = 44;
 
-/** Both arches of one set of teeth. As a picker it has a row per quadrant, to keep each tooth large enough to tap. */
+/** Both arches of one set of teeth. As a picker it has a row per quadrant, or two on a small phone, to keep each tooth large enough to tap. */
 export default function Dentition({
   teeth,
   steps,
@@ -26,22 +27,25 @@ export default function Dentition({
   const rows = onPick
     ? arches.flatMap((arch) => [arch.slice(0, quarter), arch.slice(quarter)])
     : arches;
-  const size = Math.min(LARGEST_TOOTH, width / (rows[0]?.length ?? 1) - 1);
+  const perQuadrantRow =
+    width / quarter < LEAST_TARGET ? Math.ceil(quarter / 2) : quarter;
+  const across = onPick ? perQuadrantRow : half;
+  const size = Math.min(LARGEST_TOOTH, width / across - 1);
 
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      className="gap-0.5"
+      className={`gap-0.5 ${onPick ? "-mx-2.5" : ""}`}
     >
       {width > 0 &&
         rows.map((row, index) => (
           <View key={row[0]}>
             {onPick && (
-              <Words size="tiny" tone="muted" className="pt-1">
+              <Words size="tiny" tone="muted" className="px-2.5 pt-1">
                 {AREAS[quadrantOf(row[0] ?? "")]}
               </Words>
             )}
-            <View className="flex-row">
+            <View className={`flex-row ${onPick ? "flex-wrap" : ""}`}>
               {row.map((tooth) => {
                 const marks = marksOf(tooth, steps);
                 const number = (
@@ -69,7 +73,8 @@ export default function Dentition({
                     aria-checked={tooth === picked}
                     aria-label={t("Tooth {{tooth}}", { tooth })}
                     onPress={() => onPick(tooth)}
-                    className={`flex-1 items-center rounded-small active:opacity-50 ${tooth === picked ? "bg-line" : ""}`}
+                    style={{ width: `${100 / across}%` }}
+                    className={`items-center rounded-small active:opacity-50 ${tooth === picked ? "bg-line" : ""}`}
                   >
                     {[number, drawing]}
                   </Pressable>

@@ -59,7 +59,7 @@ export default function SiteSheet({
         <View
           role="group"
           aria-label={t("Surfaces")}
-          className="flex-row flex-wrap justify-center gap-2"
+          className="flex-row flex-wrap justify-center gap-1.5"
         >
           {surfaces.map((surface) => (
             <ToggleChip

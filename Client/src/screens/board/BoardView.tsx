@@ -126,7 +126,9 @@ export default function BoardView({
       className="flex-1 gap-3"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View
+        className={`flex-row items-center gap-2 ${fontScale > 1 ? "flex-wrap" : ""}`}
+      >
         {lead}
         {role === "preceptor" && (
           <OwnChairsFilter

@@ -67,7 +67,7 @@ export default function CallCard({
   onLeave,
 }: {
   place?: number;
-  /** Called before it opens another screen. */
+  /** Closes the dialog that it lies in, before it opens another screen. */
   onLeave?(): void;
   call: CheckCall;
   booking: Booking;
@@ -93,22 +93,22 @@ export default function CallCard({
         t(`check.${call.kind}`),
       )}
     >
-      <Panel>
+      <Panel inSheet={Boolean(onLeave)}>
         <View className="flex-row items-center gap-3">
           <Words size="figure" className="min-w-9">
             {booking.chairNumber}
           </Words>
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-            <View className="shrink grow basis-[130px]">
+          <View className="flex-1 gap-0.5">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
               <Words size="heading">{t(`check.${call.kind}`)}</Words>
-              <Words size="small" tone="muted">
-                {wrapWell(dots(booking.studentName, work && workName(work)))}
-              </Words>
+              <StatusChip
+                status="requested"
+                label={waitedFor(call.createdAt, now)}
+              />
             </View>
-            <StatusChip
-              status="requested"
-              label={waitedFor(call.createdAt, now)}
-            />
+            <Words size="small" tone="muted">
+              {wrapWell(dots(booking.studentName, work && workName(work)))}
+            </Words>
           </View>
         </View>
         {role === "preceptor" && (

@@ -146,6 +146,8 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
         (entry) => entry.planStepId === step.id && !entry.withdrawn,
       ),
   );
+  const waits = toSign.length + proposals.length > 0;
+  const chart = <ToothChart steps={detail.planSteps} />;
   const drafts = useDraftsOf("procedure");
   const visitRows = (coming: boolean): ReactElement[] =>
     visits
@@ -191,9 +193,10 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
         title={t("Not submitted yet")}
         drafts={drafts.filter(({ values }) => values.caseId === id)}
       />
-      <ToothChart steps={detail.planSteps} />
+      {/* The chart gives way to a decision, so that its buttons are in view. */}
+      {!waits && chart}
       <Columns least={340}>
-        {toSign.length + proposals.length > 0 && (
+        {waits && (
           <Section title={t("Waiting for you")}>
             {toSign.map((entry) => (
               <EntryCard key={entry.id} entry={entry} />
@@ -203,7 +206,10 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
             ))}
           </Section>
         )}
-        <TreatmentPlan detail={detail} />
+        <>
+          {waits && chart}
+          <TreatmentPlan detail={detail} />
+        </>
         <>
           <RowGroup title={t("Coming visits")}>{visitRows(true)}</RowGroup>
           <ProcedureLog detail={detail} />

@@ -12,11 +12,12 @@ import StatusChip from "../../components/cards/StatusChip";
 import ConfirmSheet from "../../components/dialogs/ConfirmSheet";
 import { currentEntryOf } from "../../components/entries/currentEntryOf";
 import EntryChip from "../../components/entries/EntryChip";
+import { useNarrow } from "../../components/layout/useNarrow";
 import Words from "../../components/text/Words";
 import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import type { Destination } from "../../routes/screenMap";
-import { stepName, workName, wrapWell } from "../../services/wording";
+import { dots, stepName, workName, wrapWell } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import StepSheet from "./StepSheet";
 
@@ -28,6 +29,7 @@ export default function PlanRow({
   step: PlanStep;
 }): ReactElement {
   const [{ role }, { open }] = [useViewer(), usePanes()];
+  const narrow = useNarrow();
   const [sheet, setSheet] = useState<"edit" | "remove" | "withdraw">();
   const onClose = (): void => setSheet(undefined);
   const { id, state, done } = step;
@@ -70,16 +72,21 @@ export default function PlanRow({
         onPress={() => to && open(to)}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
       >
-        <Words size="strong" className="min-w-[50px]">
-          {step.procedureCode}
-        </Words>
+        {!narrow && (
+          <Words size="strong" className="min-w-[50px]">
+            {step.procedureCode}
+          </Words>
+        )}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
           <View className="shrink grow basis-[110px]">
             <Words className={state === "withdrawn" ? "line-through" : ""}>
               {wrapWell(workName(step))}
             </Words>
             <Words size="tiny" tone="muted">
-              {step.reason ? `“${step.reason}”` : step.category}
+              {dots(
+                narrow && step.procedureCode,
+                step.reason ? `“${step.reason}”` : step.category,
+              )}
             </Words>
           </View>
           {standing()}

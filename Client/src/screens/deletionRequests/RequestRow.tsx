@@ -28,7 +28,7 @@ export default function RequestRow({
         to={{ name: "Person", params: { id: userId } }}
       />
       {status === "pending" && (
-        <View className="px-3.5 pb-3.5">
+        <View className="mx-1 mb-1 rounded-small bg-pane p-2.5">
           <ButtonRow>
             <ActionButton
               grow

@@ -20,7 +20,7 @@ export default function ScoreField({
     <View
       role="group"
       aria-label={name}
-      className={`rounded-medium border-2 p-3 ${errors.scores?.[key] ? "border-accent" : "border-line"}`}
+      className={`border-b pb-3 ${errors.scores?.[key] ? "border-accent" : "border-line"}`}
     >
       <ChoiceChips
         control={control}

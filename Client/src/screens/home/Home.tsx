@@ -1,5 +1,6 @@
 import { formatDay, type Home as HomeData } from "@chairtime/contract";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import SessionRow from "../../components/calendar/SessionRow";
 import LinkRow from "../../components/cards/LinkRow";
 import Row from "../../components/cards/Row";
@@ -13,6 +14,7 @@ import CompetencyChart from "../../components/progress/CompetencyChart";
 import Loaded from "../../components/states/Loaded";
 import Words from "../../components/text/Words";
 import { useToday, useViewer } from "../../provider/viewer";
+import { useSplit } from "../../routes/panes";
 import { useRead } from "../../services/api/reads";
 import { t } from "../../translations/i18n";
 import PinOffer from "../lock/PinOffer";
@@ -23,19 +25,19 @@ import StudentWaiting from "./StudentWaiting";
 import CallRows from "./CallRows";
 import EvaluationsDue from "./EvaluationsDue";
 import Introduction from "./Introduction";
-import SetUpSteps from "./SetUpSteps";
+import SetUpSteps, { isSettingUp } from "./SetUpSteps";
 
 const NOTICE_ROWS = 3;
 
 function Groups({ home }: { home: HomeData }): ReactElement {
   const { user, role } = useViewer();
+  const split = useSplit();
   const { today, notices } = home;
   const todayGroup = (
     <>
       <CallRows calls={home.calls} />
-      <SetUpSteps setUp={home.setUp} />
       <PinOffer />
-      <Introduction />
+      {!split && <Introduction />}
       <RowGroup title={t("Today")}>
         {today.map((session) => (
           <SessionRow key={session.id} session={session} />
@@ -63,23 +65,35 @@ function Groups({ home }: { home: HomeData }): ReactElement {
   );
 
   if (role !== "student") {
-    return (
+    const rest = (
+      <>
+        <RowGroup title={t("Privacy")}>
+          {home.pendingDeletions > 0 && (
+            <LinkRow
+              icon="accountOffOutline"
+              title={t("deletionRequests", { count: home.pendingDeletions })}
+              to={{ name: "DeletionRequests" }}
+            />
+          )}
+        </RowGroup>
+        <EvaluationsDue home={home} />
+        {noticeGroup}
+      </>
+    );
+    return isSettingUp(home) ? (
+      <Columns least={330}>
+        <SetUpSteps setUp={home.setUp} />
+        <>
+          {todayGroup}
+          <StaffWaiting home={home} />
+          {rest}
+        </>
+      </Columns>
+    ) : (
       <Columns least={330}>
         {todayGroup}
         <StaffWaiting home={home} />
-        <>
-          <RowGroup title={t("Privacy")}>
-            {home.pendingDeletions > 0 && (
-              <LinkRow
-                icon="accountOffOutline"
-                title={t("deletionRequests", { count: home.pendingDeletions })}
-                to={{ name: "DeletionRequests" }}
-              />
-            )}
-          </RowGroup>
-          <EvaluationsDue home={home} />
-          {noticeGroup}
-        </>
+        {rest}
       </Columns>
     );
   }
@@ -103,21 +117,31 @@ function Groups({ home }: { home: HomeData }): ReactElement {
 }
 
 export default function Home(): ReactElement {
-  const [{ user }, today] = [useViewer(), useToday()];
+  const [{ user }, today, split] = [useViewer(), useToday(), useSplit()];
   return (
     <Page
       title={t("Home")}
       actions={
         <>
-          <Words
-            size="small"
-            tone="muted"
-            className="shrink text-right"
-          >{`${user.fullName}\n${formatDay(today, "EEEE, MMMM d")}`}</Words>
+          <View className="shrink">
+            <Words
+              size="small"
+              tone="muted"
+              numberOfLines={2}
+              className="text-right"
+            >
+              {user.fullName}
+            </Words>
+            <Words size="small" tone="muted" className="text-right">
+              {formatDay(today, "EEEE, MMMM d")}
+            </Words>
+          </View>
           <LockButton />
         </>
       }
     >
+      {/* A phone shows it further down, after whoever waits at a chair. */}
+      {split && <Introduction />}
       <Loaded reading={useRead("getHome", {}, { polled: true })}>
         {(home) => <Groups home={home} />}
       </Loaded>

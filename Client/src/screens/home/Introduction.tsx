@@ -41,19 +41,28 @@ export default function Introduction(): ReactElement | null {
   return (
     <Section title={t("Welcome to Chairtime")}>
       <Panel>
-        {POINTS[role].map(([icon, text]) => (
-          <View key={icon} className="flex-row items-center gap-3">
-            <Icon name={icon} />
-            <Words className="flex-1">{text}</Words>
+        <View className="flex-row flex-wrap items-center gap-x-6 gap-y-3">
+          {POINTS[role].map(([icon, text]) => (
+            <View
+              key={icon}
+              className="shrink grow-[4] basis-[270px] flex-row items-center gap-3"
+            >
+              <Icon name={icon} />
+              <Words className="flex-1">{text}</Words>
+            </View>
+          ))}
+          <View className="grow basis-[140px]">
+            <ActionButton
+              kind="outline"
+              label={t("Got it")}
+              onPress={() =>
+                usePreferences.setState({
+                  introduced: [...introduced, user.id],
+                })
+              }
+            />
           </View>
-        ))}
-        <ActionButton
-          kind="outline"
-          label={t("Got it")}
-          onPress={() =>
-            usePreferences.setState({ introduced: [...introduced, user.id] })
-          }
-        />
+        </View>
       </Panel>
     </Section>
   );

@@ -43,12 +43,15 @@ const STEPS = [
   },
 ] as const;
 
-/** Leads a new school's administrator to the point where students can book, and then goes away. */
+export function isSettingUp({ setUp }: Pick<Home, "setUp">): boolean {
+  return Boolean(setUp && STEPS.some(({ key }) => !setUp[key]));
+}
+
+/** Leads a new school's administrator to the point where students can book. */
 export default function SetUpSteps({
   setUp,
-}: Pick<Home, "setUp">): ReactElement | null {
+}: Pick<Home, "setUp">): ReactElement {
   const done = STEPS.filter(({ key }) => setUp?.[key]).length;
-  if (!setUp || done === STEPS.length) return null;
   return (
     <RowGroup
       title={t("Set up your school")}
@@ -58,7 +61,7 @@ export default function SetUpSteps({
         <LinkRow
           key={key}
           {...step}
-          trailing={setUp[key] && <StatusChip status="done" />}
+          trailing={setUp?.[key] && <StatusChip status="done" />}
         />
       ))}
     </RowGroup>

@@ -64,7 +64,7 @@ export default function SessionFields({
         onChosen={suggestCapacity}
       />
       <DateField control={control} name="date" label={t("Date")} />
-      <Columns>
+      <Columns least={120}>
         <TimeField
           control={control}
           name="startTime"

@@ -7,7 +7,7 @@ import Words from "../../components/text/Words";
 import { useViewer } from "../../provider/viewer";
 import type { ScreenProps } from "../../routes/screenMap";
 import { useRead } from "../../services/api/reads";
-import { dots } from "../../services/wording";
+import { dots, wrapWell } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
 function headlineOf({ kind, subject }: TimelineItem): string {
@@ -34,16 +34,16 @@ export default function Timeline({
               <View
                 key={items.length - index}
                 role="listitem"
-                className="ml-1.5 border-l-2 border-line pb-4 pl-4"
+                className={`ml-1.5 border-l-2 pb-4 pl-4 ${index === items.length - 1 ? "border-transparent" : "border-line"}`}
               >
                 <View
                   className={`absolute -left-1.5 top-1.5 size-2.5 rounded-full ${item.kind === "viewed" ? "bg-line" : "bg-underWay"}`}
                 />
                 <Words size={item.kind === "viewed" ? "body" : "strong"}>
-                  {headlineOf(item)}
+                  {wrapWell(headlineOf(item))}
                 </Words>
                 <Words size="small" tone="muted">
-                  {dots(item.actorName, formatMoment(item.at, zone))}
+                  {wrapWell(dots(item.actorName, formatMoment(item.at, zone)))}
                 </Words>
                 {item.text ? <Words size="small">{item.text}</Words> : null}
               </View>
