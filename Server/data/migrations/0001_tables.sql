@@ -315,6 +315,11 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_capacity" CHECK ("sessions"."capacity" >= 1)
 );
 --> statement-breakpoint
+CREATE TABLE "term_sizes" (
+	"term_id" uuid PRIMARY KEY NOT NULL,
+	"session_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"school_id" uuid,
@@ -576,6 +581,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_school_id_schools_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_clinic_fk" FOREIGN KEY ("clinic_id","school_id") REFERENCES "public"."clinics"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_term_fk" FOREIGN KEY ("term_id","school_id") REFERENCES "public"."terms"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_closure_fk" FOREIGN KEY ("closure_id","school_id") REFERENCES "public"."closures"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "term_sizes" ADD CONSTRAINT "term_sizes_term_id_terms_id_fk" FOREIGN KEY ("term_id") REFERENCES "public"."terms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_fk" FOREIGN KEY ("user_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -625,6 +631,7 @@ CREATE INDEX "case_events_by_case" ON "case_events" USING btree ("case_id");--> 
 CREATE UNIQUE INDEX "cases_code" ON "cases" USING btree ("school_id",lower("case_code"));--> statement-breakpoint
 CREATE INDEX "cases_by_student" ON "cases" USING btree ("student_id","status","id");--> statement-breakpoint
 CREATE INDEX "cases_by_preceptor" ON "cases" USING btree ("preceptor_id","id");--> statement-breakpoint
+CREATE INDEX "cases_active_by_preceptor" ON "cases" USING btree ("preceptor_id","id") WHERE "cases"."status" in ('open', 'in_treatment', 'transferred');--> statement-breakpoint
 CREATE INDEX "cases_search" ON "cases" USING btree ("school_id",lower("case_code"),"id","case_code");--> statement-breakpoint
 CREATE INDEX "cases_by_discipline" ON "cases" USING btree ("school_id","discipline");--> statement-breakpoint
 CREATE INDEX "cases_by_status" ON "cases" USING btree ("school_id","status");--> statement-breakpoint

@@ -60,6 +60,23 @@ END $$;
 CREATE TRIGGER credit AFTER INSERT OR DELETE OR UPDATE OF status, student_id, category_id ON procedure_entries
   FOR EACH ROW EXECUTE FUNCTION count_credit();
 --> statement-breakpoint
+-- Keeps term_sizes equal to a recount of the scheduled sessions. It adds once for each statement, since one may make thousands.
+CREATE FUNCTION count_sessions() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO term_sizes (term_id, session_count)
+  SELECT term_id, count(*) * TG_ARGV[0]::integer FROM counted WHERE status = 'scheduled' GROUP BY term_id ORDER BY term_id
+  ON CONFLICT (term_id) DO UPDATE SET session_count = term_sizes.session_count + excluded.session_count;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER count_made AFTER INSERT ON sessions REFERENCING NEW TABLE AS counted EXECUTE FUNCTION count_sessions(1);
+--> statement-breakpoint
+CREATE TRIGGER count_changed AFTER UPDATE ON sessions REFERENCING NEW TABLE AS counted EXECUTE FUNCTION count_sessions(1);
+--> statement-breakpoint
+CREATE TRIGGER uncount_changed AFTER UPDATE ON sessions REFERENCING OLD TABLE AS counted EXECUTE FUNCTION count_sessions('-1');
+--> statement-breakpoint
+CREATE TRIGGER uncount_deleted AFTER DELETE ON sessions REFERENCING OLD TABLE AS counted EXECUTE FUNCTION count_sessions('-1');
+--> statement-breakpoint
 CREATE FUNCTION raise_version() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   NEW.version := OLD.version + 1;

@@ -44,6 +44,9 @@ export const cases = pgTable(
     sameSchool("cases_preceptor_fk", t, t.preceptorId, users),
     index("cases_by_student").on(t.studentId, t.status, t.id),
     index("cases_by_preceptor").on(t.preceptorId, t.id),
+    index("cases_active_by_preceptor")
+      .on(t.preceptorId, t.id)
+      .where(sql`${t.status} in ('open', 'in_treatment', 'transferred')`),
     // A search reads this index alone.
     index("cases_search").on(
       t.schoolId,

@@ -79,6 +79,14 @@ export const sessions = pgTable(
   ],
 );
 
+/** How many scheduled sessions each term has. Only triggers write it: see the invariants migration. */
+export const termSizes = pgTable("term_sizes", {
+  termId: uuid()
+    .primaryKey()
+    .references(() => terms.id, { onDelete: "cascade" }),
+  sessionCount: integer().notNull(),
+});
+
 export const sessionPreceptors = pgTable(
   "session_preceptors",
   {

@@ -1,5 +1,13 @@
 import { sql } from "drizzle-orm";
-import { everyRole, isViewer, policy, through, wholeSchool } from "./policy";
+import { ACTIVE_CASE } from "../utils/sql/fragments";
+import {
+  everyRole,
+  isViewer,
+  type Policy,
+  policy,
+  through,
+  wholeSchool,
+} from "./policy";
 import { amongSupervised, covers, supervises } from "./supervision";
 
 export const termPolicy = everyRole("terms");
@@ -17,11 +25,17 @@ export const userPolicy = policy("users", {
   admin: wholeSchool,
 });
 
-export const casePolicy = policy("cases", {
-  student: isViewer("cases.student_id"),
-  preceptor: (viewer) => amongSupervised(viewer, "cases.id"),
-  admin: wholeSchool,
-});
+function casesWhere(wanted?: string): Policy {
+  return policy("cases", {
+    student: isViewer("cases.student_id"),
+    preceptor: (viewer) => amongSupervised(viewer, "cases.id", wanted),
+    admin: wholeSchool,
+  });
+}
+
+export const casePolicy = casesWhere();
+/** For a list that shows only active cases, which then costs no more as a preceptor's past grows. */
+export const activeCasePolicy = casesWhere(ACTIVE_CASE);
 
 export const entryPolicy = policy("procedure_entries", {
   student: ({ actor }) => sql`procedure_entries.student_id = ${actor.id}

@@ -7,10 +7,10 @@ import { amongFew, endsAfter, live, mayEndAfter } from "../utils/sql/fragments";
  * Pairs of a case and a preceptor who supervises it: its own preceptor, those who cover
  * a recent or coming visit, and those who covered a visit whose entry awaits review.
  */
-export function supervision(now: Date): SQL {
+export function supervision(now: Date, ownCases = "true"): SQL {
   const since = new Date(now.getTime() - COVER_DAYS * DAY_MS);
   return sql`(
-    select own.id as case_id, own.preceptor_id from cases own
+    select cases.id as case_id, cases.preceptor_id from cases where ${sql.raw(ownCases)}
     union all
     select visit.case_id, cover.preceptor_id from bookings visit join session_preceptors cover using (session_id)
     where ${live("visit")} and ${endsAfter("visit", since)} and ${mayEndAfter("cover", since)}
@@ -24,11 +24,18 @@ export function supervises({ actor, now }: Viewer, caseId: string): SQL {
   return sql`exists (select from ${supervision(now)} where supervision.case_id = ${sql.raw(caseId)} and supervision.preceptor_id = ${actor.id})`;
 }
 
-/** The same, to pick a list's rows by. It lists the preceptor's cases once, which as a join the planner may do again for each row. */
-export function amongSupervised({ actor, now }: Viewer, caseId: string): SQL {
+/**
+ * The same, to pick a list's rows by. It lists the preceptor's cases once, which as a join the planner may do again
+ * for each row. A list that wants only some cases says so in `ownCases`, and is spared the preceptor's whole past.
+ */
+export function amongSupervised(
+  { actor, now }: Viewer,
+  caseId: string,
+  ownCases?: string,
+): SQL {
   return amongFew(
     caseId,
-    sql`select case_id from ${supervision(now)} where preceptor_id = ${actor.id}`,
+    sql`select case_id from ${supervision(now, ownCases)} where preceptor_id = ${actor.id}`,
   );
 }
 
@@ -39,6 +46,16 @@ export function hasActiveSupervisor(now: Date, caseId: string): SQL {
       and (select supervisor.active and supervisor.role = 'preceptor' from users supervisor where supervisor.id = supervision.preceptor_id) offset 0)`;
 }
 
-export function covers(preceptorId: string, sessionId: string): SQL {
-  return sql`exists (select from session_preceptors cover where cover.session_id = ${sql.raw(sessionId)} and cover.preceptor_id = ${preceptorId})`;
+/** For a list of what is still to end. It reads the preceptor's coming sessions once. */
+export function coversAfter(
+  moment: Date,
+  preceptorId: string,
+  sessionId: string,
+): SQL {
+  return sql`${sql.raw(sessionId)} in (select session_id from session_preceptors cover where cover.preceptor_id = ${preceptorId} and ${mayEndAfter("cover", moment)})`;
+}
+
+/** `offset 0` makes the planner ask session by session, and not list all that the preceptor ever covered. */
+export function covers(preceptorId: string | SQL, sessionId: string): SQL {
+  return sql`exists (select from session_preceptors cover where cover.session_id = ${sql.raw(sessionId)} and cover.preceptor_id = ${preceptorId} offset 0)`;
 }

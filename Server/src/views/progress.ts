@@ -1,13 +1,11 @@
 import { type ProgressItem, progressPercent } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../context";
+import { ACTIVE_CASE } from "../utils/sql/fragments";
 import { jsonArray, jsonObject } from "../utils/sql/json";
 import { OPEN_STEP } from "./steps";
 
 export type ProgressCounts = Omit<ProgressItem, "percent">;
-
-export const ACTIVE_CASE =
-  "cases.status in ('open', 'in_treatment', 'transferred')";
 
 /** The steps of active cases that nobody has done or logged. Further conditions may follow. */
 export const PLANNED_STEPS =

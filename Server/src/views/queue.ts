@@ -8,13 +8,19 @@ import {
 } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../context";
-import { casePolicy } from "../policies/records";
+import { activeCasePolicy } from "../policies/records";
 import {
   amongSupervised,
-  covers,
+  coversAfter,
   hasActiveSupervisor,
 } from "../policies/supervision";
-import { allOf, at, endsAfter, type Fragment } from "../utils/sql/fragments";
+import {
+  ACTIVE_CASE,
+  allOf,
+  at,
+  endsAfter,
+  type Fragment,
+} from "../utils/sql/fragments";
 import { jsonArray, jsonObject, type Shape } from "../utils/sql/json";
 import { bookingView } from "./bookings";
 import {
@@ -24,7 +30,6 @@ import {
   summaryShape,
 } from "./cases";
 import { entrySummaryView } from "./entries";
-import { ACTIVE_CASE } from "./progress";
 import { PROPOSED_STEP } from "./steps";
 import { type View, visibleRows } from "./view";
 import { portfolioView } from "./assessment";
@@ -60,7 +65,11 @@ function waitingCases(where: Fragment, since: string): Selection<WaitingCase> {
       { ...summaryShape(viewer), waitingSince },
       STEP_COUNTS,
     );
-  return { view: { policy: casePolicy, json }, where, orderBy: waitingSince };
+  return {
+    view: { policy: activeCasePolicy, json },
+    where,
+    orderBy: waitingSince,
+  };
 }
 
 function latestEvent(kind: string): string {
@@ -99,7 +108,7 @@ export function undecided({ actor, now }: Viewer): SQL {
     endsAfter("bookings", now),
     // `is true` keeps this a filter that runs before the costlier policy. As a join it would run after.
     actor.role === "preceptor" &&
-      sql`${covers(actor.id, "bookings.session_id")} is true`,
+      sql`(${coversAfter(now, actor.id, "bookings.session_id")}) is true`,
   );
 }
 
@@ -112,7 +121,8 @@ function entriesWaiting(viewer: Viewer): SQL {
     case "preceptor":
       return allOf(
         submitted,
-        amongSupervised(viewer, "procedure_entries.case_id"),
+        // A case cannot end while an entry awaits review.
+        amongSupervised(viewer, "procedure_entries.case_id", ACTIVE_CASE),
         sql`procedure_entries.student_id <> ${viewer.actor.id}`,
       );
     case "admin":

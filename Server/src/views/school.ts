@@ -36,7 +36,7 @@ export const termView: View<Term> = {
       startDate: "terms.start_date",
       endDate: "terms.end_date",
       sessionCount:
-        "(select count(*) from sessions where sessions.term_id = terms.id and sessions.status = 'scheduled')",
+        "coalesce((select session_count from term_sizes where term_id = terms.id), 0)",
       version: "terms.version",
     }),
 };

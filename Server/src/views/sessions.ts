@@ -2,6 +2,7 @@ import type { Session, SessionDetail } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../context";
 import { sessionPolicy } from "../policies/records";
+import { covers } from "../policies/supervision";
 import {
   clinicNameOf,
   live,
@@ -81,9 +82,9 @@ const preceptorOverlaps = jsonArray(
     preceptorName: nameOf("here.preceptor_id"),
     clinicName: clinicNameOf("beside.clinic_id"),
   }),
-  sql`from sessions beside join session_preceptors there on there.session_id = beside.id
-    join session_preceptors here on here.preceptor_id = there.preceptor_id and here.session_id = sessions.id
-    where beside.school_id = sessions.school_id and beside.id <> sessions.id and beside.status = 'scheduled' and ${overlapping("beside", "sessions")}`,
+  sql`from sessions beside join session_preceptors here on here.session_id = sessions.id
+    where beside.school_id = sessions.school_id and beside.id <> sessions.id and beside.status = 'scheduled' and ${overlapping("beside", "sessions")}
+      and ${covers(sql`here.preceptor_id`, "beside.id")}`,
 );
 
 export const sessionDetailView: View<SessionDetail> = {
@@ -132,6 +133,6 @@ export const sessionDetailView: View<SessionDetail> = {
 
 /** The sessions that a person attends, as a preceptor or with a live booking. */
 export function attendedBy(personId: string): SQL {
-  return sql`exists (select from session_preceptors cover where cover.session_id = sessions.id and cover.preceptor_id = ${personId})
+  return sql`${covers(personId, "sessions.id")}
     or exists (select from bookings own where own.student_id = ${personId} and own.starts_at = sessions.starts_at and own.session_id = sessions.id and ${live("own")})`;
 }

@@ -9,8 +9,10 @@ import {
 } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
+import { activeCasePolicy } from "../../policies/records";
 import { toCsv } from "../../utils/csv";
 import {
+  ACTIVE_CASE,
   allOf,
   at,
   contains,
@@ -28,9 +30,8 @@ import {
   STILL_TO_COME,
   summaryShape,
 } from "../../views/cases";
-import { ACTIVE_CASE } from "../../views/progress";
 import { PROPOSED_STEP } from "../../views/steps";
-import { readPage, visibleRows } from "../../views/view";
+import { readPage, type View, visibleRows } from "../../views/view";
 
 function noVisitAfter(moment: Date, counted = "true"): SQL {
   return sql`not exists (select from bookings visit where visit.case_id = cases.id and ${sql.raw(counted)} and ${live("visit")} and ${endsAfter("visit", moment)})`;
@@ -83,13 +84,20 @@ function matching(
   );
 }
 
+/** Only an active case can need attention. */
+function viewFor({ status, attention }: CaseFilters): View<CaseSummary> {
+  return status === "active" || attention
+    ? { ...caseSummaryView, policy: activeCasePolicy }
+    : caseSummaryView;
+}
+
 export function listCases(
   viewer: Viewer,
   { query }: Input<"listCases">,
 ): Promise<JsonText<Page<CaseSummary>>> {
   return readPage(
     viewer,
-    caseSummaryView,
+    viewFor(query),
     query,
     { by: "lower(cases.case_code)", type: "text" },
     matching(viewer, query),
@@ -146,7 +154,7 @@ export async function exportCases(
     STEP_COUNTS,
   );
   const rows = await viewer.db.rows<{ line: Record<string, unknown> }>(sql`
-    select ${line} as line ${visibleRows(viewer, caseSummaryView, matching(viewer, query))} order by lower(cases.case_code)`);
+    select ${line} as line ${visibleRows(viewer, viewFor(query), matching(viewer, query))} order by lower(cases.case_code)`);
   return toCsv(
     rows.map((row) => row.line),
     {

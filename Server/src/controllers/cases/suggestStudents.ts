@@ -1,9 +1,8 @@
 import type { Input, Suggestion } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
-import { uuids } from "../../utils/sql/fragments";
+import { ACTIVE_CASE, uuids } from "../../utils/sql/fragments";
 import {
-  ACTIVE_CASE,
   APPROVED_BY_CATEGORY,
   IMPORTED_BY_CATEGORY,
   PLANNED_STEPS,

@@ -1,13 +1,12 @@
 import type { Input, ReplyOf, User } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../../context";
-import { covers } from "../../policies/supervision";
+import { coversAfter } from "../../policies/supervision";
 import { refused } from "../../utils/problem";
-import { allOf, endsAfter, live } from "../../utils/sql/fragments";
+import { ACTIVE_CASE, allOf, endsAfter, live } from "../../utils/sql/fragments";
 import { jsonObject, type JsonText } from "../../utils/sql/json";
 import { caseSummaryView } from "../../views/cases";
 import { userView } from "../../views/people";
-import { ACTIVE_CASE } from "../../views/progress";
 import { shortlist } from "../../views/queue";
 import { sessionView } from "../../views/sessions";
 import { readJson, visibleRows } from "../../views/view";
@@ -18,7 +17,7 @@ function comingSessionsOf({ now }: Viewer, id: string): SQL {
   return allOf(
     "sessions.status = 'scheduled'",
     endsAfter("sessions", now),
-    covers(id, "sessions.id"),
+    coversAfter(now, id, "sessions.id"),
   );
 }
 

@@ -44,6 +44,9 @@ export function contains(column: string, text: string): SQL {
   return sql`strpos(lower(${sql.raw(column)}), (select lower(${text}))) > 0`;
 }
 
+export const ACTIVE_CASE =
+  "cases.status in ('open', 'in_treatment', 'transferred')";
+
 export function live(bookings = "bookings"): SQL {
   return sql.raw(`${bookings}.status in ('requested', 'approved')`);
 }
