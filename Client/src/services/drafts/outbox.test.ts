@@ -44,7 +44,7 @@ function start(disk, { user, deviceKey } = me) {
       photos: memoryStore(),
       makeRoom: async () => {},
     }),
-    () => {},
+    { onChange() {}, onRead() {} },
   );
 }
 

@@ -35,12 +35,27 @@ export function newDraft({ id, kind, values, stamp }: Typed): Draft {
   };
 }
 
+export interface OutboxWatcher {
+  onChange(id: string, draft: Draft | undefined): void;
+  onRead(all: Draft[]): void;
+}
+
 /** What the author does to drafts on this device. It never waits for the server: `syncDrafts` does that. */
 export class Outbox {
   constructor(
     readonly shelf: DraftShelf,
-    private readonly onChange: (id: string, draft: Draft | undefined) => void,
+    private readonly watcher: OutboxWatcher,
   ) {}
+
+  /** Oldest first. It decrypts every draft on the device, so a sync does it once. */
+  readAll(): Promise<Draft[]> {
+    return exclusively("drafts", async () => {
+      await this.shelf.writeWhatWaits();
+      const all = await this.shelf.all();
+      this.watcher.onRead(all);
+      return all;
+    });
+  }
 
   /** Every change reads the stored draft afresh and takes its turn, so that tabs and the sync cannot undo each other. */
   change(
@@ -55,7 +70,7 @@ export class Outbox {
       for (const { key } of stored?.photos ?? [])
         if (!draft?.photos.some((photo) => photo.key === key))
           await this.shelf.dropPhoto(key);
-      this.onChange(id, draft);
+      this.watcher.onChange(id, draft);
       return draft;
     });
   }
@@ -137,8 +152,8 @@ export class Outbox {
       };
       await this.shelf.put(draft);
       await this.shelf.drop(id);
-      this.onChange(newId, draft);
-      this.onChange(id, undefined);
+      this.watcher.onChange(newId, draft);
+      this.watcher.onChange(id, undefined);
     });
     return newId;
   }

@@ -79,6 +79,10 @@ function afterRefusal(
       };
 }
 
+function sameAttachments(draft: Draft, copy: ServerCopy): boolean {
+  return JSON.stringify(draft.attachments) === JSON.stringify(copy.attachments);
+}
+
 /** Moves drafts between this device and the server. It never submits one. */
 class Sync {
   constructor(
@@ -164,9 +168,9 @@ class Sync {
     return true;
   }
 
-  async push(): Promise<void> {
+  async push(held: Draft[]): Promise<void> {
     let failure: unknown;
-    for (const { id } of await this.outbox.shelf.all())
+    for (const { id } of held.filter((draft) => !isSynced(draft)))
       try {
         while (await this.takeStep(id));
       } catch (error) {
@@ -177,14 +181,9 @@ class Sync {
     if (failure) throw failure;
   }
 
-  private async take({
-    version,
-    values,
-    attachments,
-    wording,
-    ...copy
-  }: ServerCopy): Promise<void> {
-    await this.outbox.change(copy.id, (stored) => {
+  private async take(copy: ServerCopy): Promise<void> {
+    const { id, kind, version, values, attachments, wording } = copy;
+    await this.outbox.change(id, (stored) => {
       const stamp = randomUUID();
       const theirs = {
         values,
@@ -195,20 +194,24 @@ class Sync {
         syncedStamp: stamp,
       };
       if (!stored)
-        return { ...newDraft({ ...copy, values, stamp }), ...theirs };
+        return { ...newDraft({ id, kind, values, stamp }), ...theirs };
       if (isSynced(stored) && version !== stored.version)
         return { ...stored, ...theirs };
-      return JSON.stringify(attachments) === JSON.stringify(stored.attachments)
+      return sameAttachments(stored, copy)
         ? stored
         : { ...stored, attachments };
     });
   }
 
-  async pull(): Promise<void> {
+  async pull(held: Draft[]): Promise<void> {
     const copies = await this.server.list();
-    for (const copy of copies) await this.take(copy);
+    for (const copy of copies) {
+      const known = held.find(({ id }) => id === copy.id);
+      if (known?.version !== copy.version || !sameAttachments(known, copy))
+        await this.take(copy);
+    }
     const kept = new Set(copies.map(({ id }) => id));
-    for (const { id } of await this.outbox.shelf.all())
+    for (const { id } of held)
       if (!kept.has(id)) await this.outbox.release(id);
   }
 }
@@ -216,9 +219,9 @@ class Sync {
 /** Sends what waits, oldest first, then takes what other devices wrote. One tab does so at a time. */
 export function syncDrafts(outbox: Outbox, server: DraftServer): Promise<void> {
   return exclusively("sync", async () => {
-    await exclusively("drafts", () => outbox.shelf.writeWhatWaits());
+    const held = await outbox.readAll();
     const sync = new Sync(outbox, server);
-    await sync.push();
-    await sync.pull();
+    await sync.push(held);
+    await sync.pull(held);
   });
 }

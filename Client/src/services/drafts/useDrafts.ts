@@ -11,7 +11,7 @@ import { emptyStoredReads } from "../offline/storedReads";
 import { useSignIn } from "../signIn";
 import { photoStore, recordStore } from "../storage/deviceStores";
 import { sealed } from "../storage/sealed";
-import { exclusively, onOtherTabs, tellOtherTabs } from "../storage/sharing";
+import { onOtherTabs, tellOtherTabs } from "../storage/sharing";
 import { askBeforeUnload } from "../unloading";
 import { type Draft, type DraftKind, isSynced, needsAttention } from "./draft";
 import { draftServerOver } from "./draftServer";
@@ -85,7 +85,7 @@ function followDrafts(
     photos: sealed(photoStore, deviceKey),
     makeRoom: emptyStoredReads,
   });
-  const outbox = new Outbox(shelf, changed);
+  const outbox = new Outbox(shelf, { onChange: changed, onRead: show });
   // The next user's token must never carry this one's drafts.
   const server = draftServerOver((name, call, idempotencyKey) =>
     useSignIn.getState().token === token
@@ -98,7 +98,7 @@ function followDrafts(
   let mayUnload: (() => void) | undefined;
 
   function show(all: Draft[]): void {
-    held = all.sort((one, other) => one.begunAt - other.begunAt);
+    held = [...all].sort((one, other) => one.begunAt - other.begunAt);
     if (!open) return;
     const drafts = held
       .filter(({ discarded }) => !discarded)
@@ -119,16 +119,8 @@ function followDrafts(
     if (draft && !isSynced(draft) && !draft.sending) syncIn(QUIET_MS);
   }
 
-  function reread(): Promise<void> {
-    return exclusively("drafts", async () => show(await shelf.all()));
-  }
-
-  async function sync(): Promise<void> {
-    try {
-      await syncDrafts(outbox, server);
-    } finally {
-      await reread();
-    }
+  function sync(): Promise<void> {
+    return syncDrafts(outbox, server);
   }
 
   function syncIn(delayMs: number): void {
@@ -146,9 +138,9 @@ function followDrafts(
     );
   }
 
-  void reread().then(() => syncIn(0));
+  void outbox.readAll().then(() => syncIn(0));
   const stops = [
-    onOtherTabs(news, () => void reread()),
+    onOtherTabs(news, () => void outbox.readAll()),
     useOffline.subscribe((offline) => offline || syncIn(0)),
     useLive.subscribe(
       ({ draftNews }, before) =>
