@@ -2,11 +2,10 @@ import {
   type Occasion,
   type Role,
   type School,
-  schoolDay,
   type User,
 } from "@chairtime/contract";
 import { createContext, useContext } from "react";
-import { useNow } from "../services/clock";
+import { useDayIn, useNow } from "../services/clock";
 
 export interface Viewer {
   user: User;
@@ -30,5 +29,5 @@ export function useOccasion(): Occasion & { now: number } {
 }
 
 export function useToday(): string {
-  return schoolDay(useNow(), useViewer().zone);
+  return useDayIn(useViewer().zone);
 }

@@ -1,11 +1,13 @@
-import { useIsFocused } from "@react-navigation/native";
+import { type NavigationState, useIsFocused } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import {
   type ComponentType,
   createContext,
+  memo,
   type ReactElement,
   type ReactNode,
   useContext,
+  useDeferredValue,
   useRef,
 } from "react";
 import { ErrorBoundary } from "react-error-boundary";
@@ -19,7 +21,13 @@ import { useViewer } from "../provider/viewer";
 import { OnScreenContext } from "../services/api/reads";
 import { useScreenFocus } from "../services/screenFocus";
 import { DETAIL_SCREENS } from "./detailScreens";
-import { type Panes, PanesContext, panesOf, useSplit } from "./panes";
+import {
+  type Dispatch,
+  type Panes,
+  PanesContext,
+  usePanesOf,
+  useSplit,
+} from "./panes";
 import { type DetailName, DETAILS, type StackParams } from "./screenMap";
 
 const Stack = createStackNavigator<StackParams>();
@@ -31,11 +39,16 @@ export interface TabStackProps {
   Idle?: ComponentType;
 }
 
+/** A screen that is left hears of it a moment later, so that the tap draws only the one that it opens. */
 function WhileFocused({ children }: { children: ReactNode }): ReactElement {
-  return <OnScreenContext value={useIsFocused()}>{children}</OnScreenContext>;
+  const focused = useIsFocused();
+  const wasFocused = useDeferredValue(focused);
+  return (
+    <OnScreenContext value={focused || wasFocused}>{children}</OnScreenContext>
+  );
 }
 
-function ListSide({ List }: TabStackProps): ReactElement {
+const ListSide = memo(function ListSide({ List }: TabStackProps): ReactElement {
   return (
     <PanesContext value={useContext(ListPanesContext)}>
       <WhileFocused>
@@ -45,7 +58,7 @@ function ListSide({ List }: TabStackProps): ReactElement {
       </WhileFocused>
     </PanesContext>
   );
-}
+});
 
 function Detail({
   route,
@@ -76,8 +89,38 @@ function Detail({
   );
 }
 
+function StackLayout({
+  List,
+  Idle,
+  routes,
+  dispatch,
+  children,
+}: TabStackProps & {
+  routes: NavigationState["routes"];
+  dispatch: Dispatch;
+  children: ReactNode;
+}): ReactElement {
+  const listPanes = usePanesOf(routes, dispatch, "list");
+  const detailPanes = usePanesOf(routes, dispatch, "detail");
+  return (
+    <ListPanesContext value={listPanes}>
+      <PanesContext value={detailPanes}>
+        <SplitView
+          split={listPanes.split}
+          roomy={Idle ? "detail" : "list"}
+          detailOpen={listPanes.depth > 0}
+          covered={routes.some(({ name }) => DETAILS[name as DetailName]?.wide)}
+          list={<ListSide List={List} />}
+        >
+          {children}
+        </SplitView>
+      </PanesContext>
+    </ListPanesContext>
+  );
+}
+
 /** One stack per tab. On a phone the list is its first screen; on a tablet the list stands beside it. */
-export default function TabStack({
+export default memo(function TabStack({
   List,
   Idle,
   title,
@@ -92,25 +135,14 @@ export default function TabStack({
         ...((split || still) && { animation: "none" }),
       }}
       layout={({ state, navigation, children }) => (
-        <ListPanesContext
-          value={panesOf(state, navigation.dispatch, split, "list")}
+        <StackLayout
+          List={List}
+          Idle={Idle}
+          routes={state.routes}
+          dispatch={navigation.dispatch}
         >
-          <PanesContext
-            value={panesOf(state, navigation.dispatch, split, "detail")}
-          >
-            <SplitView
-              split={split}
-              roomy={Idle ? "detail" : "list"}
-              detailOpen={state.index > 0}
-              covered={state.routes.some(
-                ({ name }) => DETAILS[name as DetailName]?.wide,
-              )}
-              list={<ListSide List={List} />}
-            >
-              {children}
-            </SplitView>
-          </PanesContext>
-        </ListPanesContext>
+          {children}
+        </StackLayout>
       )}
     >
       <Stack.Screen name="List">
@@ -133,4 +165,4 @@ export default function TabStack({
       ))}
     </Stack.Navigator>
   );
-}
+});

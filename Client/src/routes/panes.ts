@@ -1,10 +1,12 @@
 import {
   CommonActions,
   type NavigationAction,
+  type NavigationHelpers,
   type NavigationState,
+  type ParamListBase,
   StackActions,
 } from "@react-navigation/native";
-import { createContext, useContext } from "react";
+import { createContext, useContext, useMemo } from "react";
 import { Dimensions, useWindowDimensions } from "react-native";
 import { announce } from "../services/announcements";
 import type { Destination, StackParams } from "./screenMap";
@@ -47,37 +49,23 @@ export function isLeavingAfterSave(action: NavigationAction): boolean {
   return "saved" in action;
 }
 
-export function panesOf(
-  state: NavigationState,
-  dispatch: (action: NavigationAction) => void,
-  split: boolean,
-  side: Panes["side"],
-): Panes {
-  const [list, first] = state.routes;
-  const firstDetail = first as Destination | undefined;
-  const idOf = (route?: { params?: object }): unknown => {
-    const { id, kind } = (route?.params ?? {}) as {
-      id?: string;
-      kind?: string;
-    };
-    return id ?? kind;
-  };
-  const isOpen = (to: Destination): boolean =>
-    side === "list" &&
-    split &&
-    firstDetail?.name === to.name &&
-    idOf(firstDetail) === idOf(to);
-  const restart = (to: Destination): void =>
-    dispatch(
-      CommonActions.reset({ ...state, index: 1, routes: [list, to] } as never),
-    );
+export type Dispatch = NavigationHelpers<ParamListBase>["dispatch"];
+type Moves = Pick<
+  Panes,
+  "open" | "restart" | "back" | "finish" | "setListParams"
+>;
 
+/** Each reads the stack when it is called, so it stays the same function and a memoized row can hold it. */
+function movesOf(dispatch: Dispatch, side: Panes["side"]): Moves {
+  const restart = (to: Destination): void =>
+    dispatch((state) =>
+      CommonActions.reset({
+        ...state,
+        index: 1,
+        routes: [state.routes[0], to],
+      } as never),
+    );
   return {
-    split,
-    side,
-    depth: state.routes.length - 1,
-    firstDetail,
-    isOpen,
     restart,
     open: (to) =>
       side === "list"
@@ -91,10 +79,44 @@ export function panesOf(
           { saved: true },
         ),
       ),
-    listParams: list?.params,
     setListParams: (params) =>
-      dispatch({ ...CommonActions.setParams(params ?? {}), source: list?.key }),
+      dispatch(({ routes: [list] }) => ({
+        ...CommonActions.setParams(params ?? {}),
+        source: list?.key,
+      })),
   };
+}
+
+function idOf(route?: { params?: object }): string | undefined {
+  const { id, kind } = (route?.params ?? {}) as { id?: string; kind?: string };
+  return id ?? kind;
+}
+
+/** Nearly every row reads this value, so it changes only when the stack does. */
+export function usePanesOf(
+  routes: NavigationState["routes"],
+  dispatch: Dispatch,
+  side: Panes["side"],
+): Panes {
+  const split = useSplit();
+  const moves = useMemo(() => movesOf(dispatch, side), [dispatch, side]);
+  return useMemo(() => {
+    const [list, first] = routes;
+    const firstDetail = first as Destination | undefined;
+    return {
+      ...moves,
+      split,
+      side,
+      depth: routes.length - 1,
+      firstDetail,
+      isOpen: (to) =>
+        side === "list" &&
+        split &&
+        firstDetail?.name === to.name &&
+        idOf(firstDetail) === idOf(to),
+      listParams: list?.params,
+    };
+  }, [moves, routes, split, side]);
 }
 
 /** For a form's `onSaved`: says that it worked, and leaves. */

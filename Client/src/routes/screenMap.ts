@@ -6,7 +6,7 @@ import {
   STAFF,
   STUDENT,
 } from "@chairtime/contract";
-import type { ScheduleFilters } from "../services/preferences";
+import type { ScheduleFilters } from "../services/scheduleFilters";
 
 export const TABS = {
   Home: { path: "", roles: ROLES },

@@ -1,3 +1,4 @@
+import { schoolDay } from "@chairtime/contract";
 import { create } from "zustand";
 
 const TICK_MS = 20_000;
@@ -12,7 +13,7 @@ export function serverNow(): number {
 
 const useClock = create(() => ({ now: serverNow() }));
 
-export function tick(): void {
+function tick(): void {
   useClock.setState({ now: serverNow() });
 }
 
@@ -30,4 +31,9 @@ export function noteServerDate(header: unknown): void {
 
 export function useNow(): number {
   return useClock((state) => state.now);
+}
+
+/** Unlike `useNow`, it redraws its screen once a day. */
+export function useDayIn(zone: string): string {
+  return useClock((state) => schoolDay(state.now, zone));
 }

@@ -1,13 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-
-export interface ScheduleFilters {
-  date?: string;
-  /** An id, or "all". */
-  clinic?: string;
-  person?: string;
-}
+import type { ScheduleFilters } from "./scheduleFilters";
 
 interface Preferences {
   appearance: "system" | "light" | "dark";

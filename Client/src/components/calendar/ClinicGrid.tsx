@@ -9,7 +9,7 @@ import type { WeekDay } from "./week";
 
 const GUTTER = 122;
 
-/** A row per clinic and a column per day. */
+/** A row per clinic and a column per day. Cells and tiles are keyed by place, so that the next week reuses them. */
 export default function ClinicGrid({
   days,
   clinics,
@@ -41,12 +41,12 @@ export default function ClinicGrid({
                 {t("chairs", { count: clinic.chairCount })}
               </Words>
             </View>
-            {days.map(({ day, sessions }) => (
-              <View key={day} className="flex-1 gap-1.5 px-1">
+            {days.map(({ sessions }, column) => (
+              <View key={column} className="flex-1 gap-1.5 px-1">
                 {sessions
                   .filter(({ clinicId }) => clinicId === clinic.id)
-                  .map((session) => (
-                    <SessionTile key={session.id} session={session} />
+                  .map((session, place) => (
+                    <SessionTile key={place} session={session} />
                   ))}
               </View>
             ))}

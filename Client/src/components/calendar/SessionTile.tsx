@@ -1,37 +1,47 @@
 import type { Session } from "@chairtime/contract";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { SHADOW } from "../../provider/theme";
 import { useOccasion, useViewer } from "../../provider/viewer";
-import { usePanes } from "../../routes/panes";
+import { type Panes, usePanes } from "../../routes/panes";
 import type { Destination } from "../../routes/screenMap";
 import { dots, shortHoursOf, whenOf } from "../../services/wording";
 import Words from "../text/Words";
-import { lookOf } from "./sessionLook";
+import { lookOf, type SessionLook } from "./sessionLook";
 
-/** `tall` is for the hour calendar, where the tile fills its time and names its clinic. `narrow` is that on a phone, where its place alone gives its time. */
-export default function SessionTile({
+interface Props {
+  session: Session;
+  /** For the hour calendar, where the tile fills its time and names its clinic. */
+  tall?: boolean;
+  /** The same on a phone, where its place alone gives its time. */
+  narrow?: boolean;
+}
+
+function screenOf({ id }: Session): Destination {
+  return { name: "Session", params: { id } };
+}
+
+/** A week has over a hundred, so the clock and the open screen redraw only those whose look they change. */
+const Face = memo(function Face({
   session,
   tall,
   narrow,
-}: {
-  session: Session;
-  tall?: boolean;
-  narrow?: boolean;
-}): ReactElement {
-  const [{ zone }, { role, now }, { open, isOpen }] = [
-    useViewer(),
-    useOccasion(),
-    usePanes(),
-  ];
-  const { ground, label, past, fill } = lookOf(session, role, now);
-  const to: Destination = { name: "Session", params: { id: session.id } };
+  ground,
+  label,
+  past,
+  fill,
+  current,
+  open,
+}: Props &
+  SessionLook &
+  Pick<Panes, "open"> & { current: boolean }): ReactElement {
+  const { zone } = useViewer();
   return (
     <View className={tall ? "flex-1" : ""}>
       <Pressable
         role="button"
         aria-label={dots(session.clinicName, whenOf(session, zone), label)}
-        onPress={() => open(to)}
+        onPress={() => open(screenOf(session))}
         className="grow active:opacity-70"
       >
         <View
@@ -64,8 +74,8 @@ export default function SessionTile({
               {shortHoursOf(session, zone)}
             </Words>
           )}
-          {(narrow ? label.split(" · ") : [label]).map((line) => (
-            <Words key={line} size={narrow ? "micro" : "tiny"} tone="white">
+          {(narrow ? label.split(" · ") : [label]).map((line, index) => (
+            <Words key={index} size={narrow ? "micro" : "tiny"} tone="white">
               {line}
             </Words>
           ))}
@@ -80,7 +90,7 @@ export default function SessionTile({
           )}
         </View>
       </Pressable>
-      {isOpen(to) && (
+      {current && (
         <View
           className="absolute -inset-1 rounded-medium border-[3px] border-accent"
           style={{ pointerEvents: "none" }}
@@ -88,4 +98,16 @@ export default function SessionTile({
       )}
     </View>
   );
-}
+});
+
+export default memo(function SessionTile(props: Props): ReactElement {
+  const [{ role, now }, { open, isOpen }] = [useOccasion(), usePanes()];
+  return (
+    <Face
+      {...props}
+      {...lookOf(props.session, role, now)}
+      current={isOpen(screenOf(props.session))}
+      open={open}
+    />
+  );
+});

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import Svg, { Circle, G, Polygon, Rect } from "react-native-svg";
+import { Fragment, type ReactElement } from "react";
+import Svg, { Circle, Path, Polygon, Rect } from "react-native-svg";
 import { useColors } from "../../provider/theme";
 import type { Face, Mark, ToothMarks } from "./marks";
 
@@ -11,6 +11,11 @@ const FACES: Record<Face, { points: string; middle: [number, number] }> = {
   centre: { points: "11,11 25,11 25,25 11,25", middle: [18, 18] },
 };
 
+/** One shape for all five faces, since a chart draws 32 teeth and most are bare. */
+const OUTLINE = Object.values(FACES)
+  .map(({ points }) => `M${points}Z`)
+  .join("");
+
 /** Planned work carries a dot, so that it differs from finished work by more than colour. */
 export default function Tooth({
   marks,
@@ -21,31 +26,33 @@ export default function Tooth({
 }): ReactElement {
   const colors = useColors();
   const fill = (mark?: Mark): string =>
-    mark === "done"
-      ? colors.done
-      : mark === "planned"
-        ? colors.underWay
-        : "transparent";
+    mark === "done" ? colors.done : colors.underWay;
   return (
     <Svg width={size} height={(size * 41) / 36} viewBox="0 0 36 41" aria-hidden>
-      {(Object.keys(FACES) as Face[]).map((face) => (
-        <G key={face}>
-          <Polygon
-            points={FACES[face].points}
-            fill={fill(marks.faces[face])}
-            stroke={colors.outline}
-            strokeLinejoin="round"
-          />
-          {marks.faces[face] === "planned" && (
-            <Circle
-              cx={FACES[face].middle[0]}
-              cy={FACES[face].middle[1]}
-              r={1.8}
-              fill={colors.onChip}
+      {(Object.keys(FACES) as Face[])
+        .filter((face) => marks.faces[face])
+        .map((face) => (
+          <Fragment key={face}>
+            <Polygon
+              points={FACES[face].points}
+              fill={fill(marks.faces[face])}
             />
-          )}
-        </G>
-      ))}
+            {marks.faces[face] === "planned" && (
+              <Circle
+                cx={FACES[face].middle[0]}
+                cy={FACES[face].middle[1]}
+                r={1.8}
+                fill={colors.onChip}
+              />
+            )}
+          </Fragment>
+        ))}
+      <Path
+        d={OUTLINE}
+        fill="none"
+        stroke={colors.outline}
+        strokeLinejoin="round"
+      />
       {marks.area && (
         <Rect
           x={marks.area === "done" ? 0 : 8}

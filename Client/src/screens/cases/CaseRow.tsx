@@ -3,7 +3,7 @@ import {
   completionRefusal,
   endedCaseRefusal,
 } from "@chairtime/contract";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import LinkRow from "../../components/cards/LinkRow";
 import StatusChip, { type Status } from "../../components/cards/StatusChip";
 import { useViewer } from "../../provider/viewer";
@@ -21,7 +21,7 @@ function headlineOf(summary: CaseSummary): Status {
   return completionRefusal(summary) ? summary.status : "ready";
 }
 
-export default function CaseRow({
+export default memo(function CaseRow({
   summary,
 }: {
   summary: CaseSummary;
@@ -44,4 +44,4 @@ export default function CaseRow({
       to={{ name: "Case", params: { id } }}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useApproveMany } from "../../components/booking/useApproveMany";
 import ActionButton from "../../components/buttons/ActionButton";
 import PagedRows from "../../components/cards/PagedRows";
@@ -17,7 +17,10 @@ import { useNextItem } from "./useNextItem";
 export default function Queue(): ReactElement {
   const Frame = usePanes().side === "list" ? Page : Pane;
   const queue = useRead("getQueue", {}, { polled: true });
-  const items = queue.data && queueItems(queue.data);
+  const items = useMemo(
+    () => queue.data && queueItems(queue.data),
+    [queue.data],
+  );
   const requests = queue.data?.requests.items ?? [];
   const [ticked, setTicked] = useState<string[]>();
   const chosen = requests.filter(({ id }) => ticked?.includes(id));

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import LinkRow from "../../components/cards/LinkRow";
 import Row, { type RowProps } from "../../components/cards/Row";
 import Words from "../../components/text/Words";
@@ -51,7 +51,7 @@ function describe(
 }
 
 /** With `selection`, a tap ticks the row rather than opening it. */
-export default function QueueRow({
+export default memo(function QueueRow({
   item,
   selection,
 }: {
@@ -76,4 +76,4 @@ export default function QueueRow({
   ) : (
     <LinkRow {...row} to={item.to} />
   );
-}
+});

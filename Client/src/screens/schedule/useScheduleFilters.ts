@@ -1,14 +1,15 @@
 import { fields, schoolDay } from "@chairtime/contract";
-import { useViewer } from "../../provider/viewer";
+import { useToday, useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import { useRead } from "../../services/api/reads";
-import { useNow } from "../../services/clock";
+import { usePreferences } from "../../services/preferences";
 import {
+  ALL,
   type ScheduleFilters,
-  usePreferences,
-} from "../../services/preferences";
+  scopeOf,
+} from "../../services/scheduleFilters";
 
-export const ALL = "all";
+export { ALL };
 
 export interface ChosenFilters {
   today: string;
@@ -20,9 +21,9 @@ export interface ChosenFilters {
 
 /** The link wins over what is remembered. A remembered date lasts for the day on which it was chosen. */
 export function useScheduleFilters(): ChosenFilters {
-  const { user, role, zone } = useViewer();
+  const { user, zone } = useViewer();
   const { listParams = {}, setListParams, firstDetail } = usePanes();
-  const today = schoolDay(useNow(), zone);
+  const today = useToday();
   const remembered = usePreferences((state) => state.schedule[user.id]);
 
   // A link straight to a session shows that session's week beside it.
@@ -41,19 +42,26 @@ export function useScheduleFilters(): ChosenFilters {
     (linked && schoolDay(linked.start, zone)) ??
     (remembered?.chosenOn === today ? remembered.date : undefined) ??
     today;
-  const clinic = listParams.clinic ?? remembered?.clinic ?? ALL;
-  const person =
-    listParams.person ??
-    remembered?.person ??
-    (role === "preceptor" ? user.id : ALL);
+  const { clinicId, personId } = scopeOf(
+    {
+      clinic: listParams.clinic ?? remembered?.clinic,
+      person: listParams.person ?? remembered?.person,
+    },
+    user,
+  );
 
   return {
     today,
     date,
-    clinicId: fields.id.safeParse(clinic).data,
-    personId: fields.id.safeParse(person).data,
+    clinicId,
+    personId,
     change(changes) {
-      const filters = { date, clinic, person, ...changes };
+      const filters = {
+        date,
+        clinic: clinicId ?? ALL,
+        person: personId ?? ALL,
+        ...changes,
+      };
       setListParams(filters);
       usePreferences.setState(({ schedule }) => ({
         schedule: { ...schedule, [user.id]: { ...filters, chosenOn: today } },

@@ -1,5 +1,4 @@
 import {
-  fields,
   type Home,
   MINUTE_MS,
   mondayOf,
@@ -13,6 +12,7 @@ import { oneRead, pagedList, wholeList } from "../api/reads";
 import { weekQuery } from "../api/weekQuery";
 import { serverNow } from "../clock";
 import { usePreferences } from "../preferences";
+import { scopeOf } from "../scheduleFilters";
 
 export const AHEAD_MS = 15 * MINUTE_MS;
 
@@ -38,10 +38,9 @@ async function fetchOne<Data>(
 
 async function fetchWeeks({ id, role, zone }: Reader): Promise<void> {
   const thisWeek = mondayOf(schoolDay(serverNow(), zone));
-  const { clinic, person = role === "preceptor" ? id : undefined } =
-    usePreferences.getState().schedule[id] ?? {};
-  const [clinicId, personId] = [clinic, person].map(
-    (chosen) => fields.id.safeParse(chosen).data,
+  const { clinicId, personId } = scopeOf(
+    usePreferences.getState().schedule[id] ?? {},
+    { id, role },
   );
   await fetchOne(wholeList("listClinics"));
   for (const from of [thisWeek, shiftDay(thisWeek, 7)]) {
