@@ -2,7 +2,7 @@ import { z } from "zod";
 import { defineEndpoints, ROLES } from "../endpoint";
 import { id, instant, optionalText } from "../fields";
 
-export const OWNER_TYPES = ["case", "portfolio", "procedure_draft"] as const;
+const OWNER_TYPES = ["case", "portfolio", "procedure_draft"] as const;
 
 export const attachment = z.object({
   id,

@@ -8,7 +8,7 @@ import { PHASES } from "./steps";
 
 const typedLine = optionalText(500);
 
-export const procedureForm = z
+const procedureForm = z
   .object({
     planStepId: typedLine,
     unfinished: z.boolean(),

@@ -55,7 +55,7 @@ export const entrySummary = stepLabel.extend({
 });
 export type EntrySummary = z.infer<typeof entrySummary>;
 
-export const entryEvent = z.object({
+const entryEvent = z.object({
   id,
   kind: z.enum(ENTRY_EVENTS),
   actorName: z.string(),
@@ -89,7 +89,7 @@ export const procedureEntry = entrySummary.extend({
 });
 export type ProcedureEntry = z.infer<typeof procedureEntry>;
 
-export const savedComment = z.object({ id, text: z.string() });
+const savedComment = z.object({ id, text: z.string() });
 export type SavedComment = z.infer<typeof savedComment>;
 
 const work = z.object({

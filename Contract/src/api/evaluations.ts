@@ -67,7 +67,7 @@ const formFields = z.object({
     }),
   active: z.boolean(),
 });
-export const evaluationForm = z.object({
+const evaluationForm = z.object({
   id,
   schoolId: id,
   title: z.string(),

@@ -32,7 +32,7 @@ export const notice = z.object({
 });
 export type Notice = z.infer<typeof notice>;
 
-export const waitingCase = caseSummary.extend({ waitingSince: instant });
+const waitingCase = caseSummary.extend({ waitingSince: instant });
 export type WaitingCase = z.infer<typeof waitingCase>;
 
 /** What waits for the caller, oldest first. */

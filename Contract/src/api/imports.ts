@@ -121,7 +121,7 @@ export const IMPORT_COLUMNS = {
 
 export type ImportKind = keyof typeof IMPORT_COLUMNS;
 
-export const importError = z.object({
+const importError = z.object({
   line: z.int(),
   column: z.string(),
   value: z.string().describe("The start of the cell"),
@@ -129,7 +129,7 @@ export const importError = z.object({
 });
 export type ImportError = z.infer<typeof importError>;
 
-export const importReport = z.object({
+const importReport = z.object({
   created: z.int(),
   updated: z.int(),
   unchanged: z.int(),

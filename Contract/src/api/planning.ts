@@ -55,7 +55,7 @@ const termPlan = z
   .superRefine(inOrder);
 export type TermPlan = z.infer<typeof termPlan>;
 
-export const sessionSeries = z.object({
+const sessionSeries = z.object({
   id,
   termId: id,
   clinicId: id,

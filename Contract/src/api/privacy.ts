@@ -4,7 +4,7 @@ import { id, instant, requiredText } from "../fields";
 
 export const DELETION_STATUSES = ["pending", "completed", "rejected"] as const;
 
-export const deletionRequest = z.object({
+const deletionRequest = z.object({
   id,
   userId: id,
   userName: z.string(),

@@ -18,14 +18,14 @@ export const progressItem = z.object({
 });
 export type ProgressItem = z.infer<typeof progressItem>;
 
-export const importedCredit = z.object({
+const importedCredit = z.object({
   category: z.string(),
   source: z.string(),
   count: z.int(),
 });
 export type ImportedCredit = z.infer<typeof importedCredit>;
 
-export const classRow = z.object({
+const classRow = z.object({
   id,
   fullName: z.string(),
   cohortYear: z.int().nullable(),

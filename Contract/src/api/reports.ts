@@ -18,7 +18,7 @@ export const chairUse = z.object({
 });
 export type ChairUse = z.infer<typeof chairUse>;
 
-export const daySheetSession = session.extend({ bookings: z.array(booking) });
+const daySheetSession = session.extend({ bookings: z.array(booking) });
 export type DaySheetSession = z.infer<typeof daySheetSession>;
 
 const period = z

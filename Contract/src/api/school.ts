@@ -63,7 +63,7 @@ const clinicFields = z.object({
 export const clinic = clinicFields.extend({ id, schoolId: id, version });
 export type Clinic = z.infer<typeof clinic>;
 
-export const categoryName = singleLine(60, "Enter a category.");
+const categoryName = singleLine(60, "Enter a category.");
 export const category = z.object({ id, name: z.string() });
 export type Category = z.infer<typeof category>;
 

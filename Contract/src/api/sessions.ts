@@ -60,12 +60,12 @@ export const standing = z.object({
 });
 export type Standing = z.infer<typeof standing>;
 
-export const sessionWarning = z.object({
+const sessionWarning = z.object({
   preceptorName: z.string(),
   clinicName: z.string(),
 });
 
-export const sessionDetail = session.extend({
+const sessionDetail = session.extend({
   location: z.string(),
   chairCount: z.int(),
   takenChairs: z
