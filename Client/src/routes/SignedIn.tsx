@@ -7,14 +7,15 @@ import Loaded from "../components/states/Loaded";
 import OfflineBanner from "../components/states/OfflineBanner";
 import { ViewerContext } from "../provider/viewer";
 import OfferPassword from "../screens/signIn/OfferPassword";
+import { followLiveUpdates } from "../services/api/liveUpdates";
 import { bothOf, useRead } from "../services/api/reads";
-import { useDraftsReady, useDraftSync } from "../services/drafts/useDrafts";
+import { useDraftsReady } from "../services/drafts/useDrafts";
+import { useDraftSync } from "../services/drafts/useDraftSync";
 import { useOfflineSupport } from "../services/offline/useOfflineSupport";
 import { useSignIn } from "../services/signIn";
 import { signOut } from "../services/signOut";
 import { t } from "../translations/i18n";
 import RoleTabs from "./RoleTabs";
-import { followLiveUpdates } from "../services/api/liveUpdates";
 
 export default function SignedIn({ token }: { token: string }): ReactElement {
   const { data: user, ...me } = useRead("getMe", {});

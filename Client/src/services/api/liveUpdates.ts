@@ -1,87 +1,23 @@
 import {
-  type Home,
   LIVE_HEARTBEAT_MS,
   LIVE_PATH,
   LIVE_SIGNED_OUT,
   type LiveMessage,
-  type Session,
 } from "@chairtime/contract";
-import type { Query } from "@tanstack/react-query";
 import { create } from "zustand";
 import { doubtConnection } from "../offline/connection";
 import { queryClient } from "./queryClient";
+import { readAgain } from "./readAgain";
 import { serverAddress } from "./serverAddress";
 
 const REFETCH_GAP_MS = 600;
 const LONGEST_RETRY_MS = 20_000;
-const PERSONAL = [
-  "getHome",
-  "getQueue",
-  "listNotices",
-  "listBookings",
-  "getBooking",
-  "listCases",
-  "listEntries",
-  "getEntry",
-  "getProgress",
-  "listTimeAway",
-  "getDaySheet",
-  "listEvaluations",
-  "getEvaluation",
-  "listPortfolio",
-  "getPortfolioEntry",
-  "listDeletionRequests",
-];
 
 /** `draftNews` goes up whenever the user's drafts may have changed on the server. */
 export const useLive = create(() => ({ connected: false, draftNews: 0 }));
 
-export function isAffected(
-  { everything, sessions = [], cases = [], mine }: LiveMessage,
-  { queryKey, state }: Query,
-): boolean {
-  const [name, call] = queryKey as [string, { id?: string } | undefined];
-  if (everything) return true;
-  if (name === "getSession")
-    return Boolean(mine) || sessions.includes(call?.id ?? "");
-  if (name === "listSessions")
-    return ((state.data ?? []) as Session[]).some(({ id }) =>
-      sessions.includes(id),
-    );
-  // Other students' calls change this one's place in line.
-  if (
-    name === "getHome" &&
-    (state.data as Home | undefined)?.calls.some(({ sessionId }) =>
-      sessions.includes(sessionId),
-    )
-  )
-    return true;
-  if (name === "listOpenSlots") return sessions.length > 0;
-  // Reading a case goes on its audit trail, so one is read again only if it changed or this user may have lost it.
-  if (name === "getCase" || name === "getTimeline")
-    return (
-      cases.includes(call?.id ?? "") || (Boolean(mine) && cases.length === 0)
-    );
-  return Boolean(mine) && PERSONAL.includes(name);
-}
-
-function readAgain(messages: LiveMessage[]): void {
-  const affected = (query: Query): boolean =>
-    messages.some((message) => isAffected(message, query));
-  // Invalidating does not restart a first read, whose answer may be older than the change.
-  for (const first of queryClient
-    .getQueryCache()
-    .findAll({ fetchStatus: "fetching" }))
-    if (first.state.data === undefined)
-      first.promise?.then(
-        () =>
-          queryClient.invalidateQueries({
-            predicate: (query) => query === first && affected(query),
-          }),
-        // Its screen shows the failure.
-        () => undefined,
-      );
-  void queryClient.invalidateQueries({ predicate: affected });
+function actOn(messages: LiveMessage[]): void {
+  readAgain(messages);
   if (
     messages.some(
       ({ everything, mine, drafts }) => everything ?? mine ?? drafts,
@@ -105,7 +41,7 @@ export function followLiveUpdates(token: string): () => void {
     heard = [];
     timers.gap =
       messages.length > 0 ? setTimeout(refetch, REFETCH_GAP_MS) : undefined;
-    if (messages.length > 0) readAgain(messages);
+    if (messages.length > 0) actOn(messages);
   }
 
   function hangUp(): void {

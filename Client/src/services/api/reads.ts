@@ -1,15 +1,22 @@
-import type { Call, EndpointName, Page, ReplyOf } from "@chairtime/contract";
+import type { Call, EndpointName, ReplyOf } from "@chairtime/contract";
 import {
   keepPreviousData,
-  type QueryKey,
   useInfiniteQuery,
   useQuery,
 } from "@tanstack/react-query";
 import { createContext, useContext, useId } from "react";
 import type { ApiError } from "./apiError";
+import { useLive } from "./liveUpdates";
+import {
+  type Filters,
+  type ItemOf,
+  type ListName,
+  oneRead,
+  pagedList,
+  wholeList,
+} from "./queries";
 import { queryClient } from "./queryClient";
 import { request } from "./request";
-import { useLive } from "./liveUpdates";
 
 /** False under a screen that is covered or in another tab. Its reads rest, and catch up when it shows again. */
 export const OnScreenContext = createContext(true);
@@ -17,7 +24,6 @@ export const OnScreenContext = createContext(true);
 const POLL_MS = 20_000;
 /** With live updates, polling only catches what time itself changes. */
 const LIVE_POLL_MS = 120_000;
-const PAGE_ROWS = 50;
 
 export interface Reading<Data> {
   data: Data | undefined;
@@ -36,14 +42,6 @@ interface ReadOptions {
   /** Show the last result while a changed filter loads. */
   keepPrevious?: boolean;
 }
-
-type ListName = {
-  [Name in EndpointName]: ReplyOf<Name> extends Page<unknown> ? Name : never;
-}[EndpointName];
-export type ItemOf<Name extends ListName> =
-  ReplyOf<Name> extends Page<infer Item> ? Item : never;
-type Filters<Name extends ListName> =
-  (Call<Name>["query"] & object) | undefined;
 
 function useSharedOptions({
   enabled = true,
@@ -66,19 +64,6 @@ function useSharedOptions({
   };
 }
 
-export function oneRead<Name extends EndpointName>(
-  name: Name,
-  call: Call<Name>,
-): {
-  queryKey: QueryKey;
-  queryFn: (context: { signal: AbortSignal }) => Promise<ReplyOf<Name>>;
-} {
-  return {
-    queryKey: [name, call],
-    queryFn: ({ signal }) => request(name, call, { signal }),
-  };
-}
-
 export function useRead<Name extends EndpointName>(
   name: Name,
   call: Call<Name>,
@@ -88,42 +73,6 @@ export function useRead<Name extends EndpointName>(
     ...oneRead(name, call),
     ...(useSharedOptions(options) as object),
   });
-}
-
-function readPage<Name extends ListName>(
-  name: Name,
-  query: object,
-  signal: AbortSignal,
-): Promise<Page<ItemOf<Name>>> {
-  return request(name, { query } as Call<Name>, { signal }) as Promise<
-    Page<ItemOf<Name>>
-  >;
-}
-
-export function wholeList<Name extends ListName>(
-  name: Name,
-  query?: Filters<Name>,
-): {
-  queryKey: QueryKey;
-  queryFn: (context: { signal: AbortSignal }) => Promise<ItemOf<Name>[]>;
-} {
-  return {
-    queryKey: [name, "whole", query],
-    async queryFn({ signal }) {
-      const items: ItemOf<Name>[] = [];
-      let cursor: string | null = null;
-      do {
-        const page: Page<ItemOf<Name>> = await readPage(
-          name,
-          { ...query, cursor },
-          signal,
-        );
-        items.push(...page.items);
-        cursor = page.nextCursor;
-      } while (cursor);
-      return items;
-    },
-  };
 }
 
 /** Every page of a list that stays short, such as clinics or one week's sessions. */
@@ -151,27 +100,6 @@ export function prefetchWholeList<Name extends ListName>(
     ...wholeList(name, query),
     staleTime: POLL_MS,
   });
-}
-
-export function pagedList<Name extends ListName>(
-  name: Name,
-  query?: Filters<Name>,
-): {
-  queryKey: QueryKey;
-  queryFn: (context: {
-    pageParam: string | null;
-    signal: AbortSignal;
-  }) => Promise<Page<ItemOf<Name>>>;
-  initialPageParam: string | null;
-  getNextPageParam: (page: Page<ItemOf<Name>>) => string | null;
-} {
-  return {
-    queryKey: [name, "paged", query ?? {}],
-    queryFn: ({ pageParam, signal }) =>
-      readPage(name, { ...query, limit: PAGE_ROWS, cursor: pageParam }, signal),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-  };
 }
 
 export type PagedReading<Item> = Reading<Item[]> & { loadMore(): void };

@@ -7,8 +7,8 @@ import {
   shiftDay,
 } from "@chairtime/contract";
 import type { FetchQueryOptions } from "@tanstack/react-query";
+import { oneRead, pagedList, wholeList } from "../api/queries";
 import { queryClient } from "../api/queryClient";
-import { oneRead, pagedList, wholeList } from "../api/reads";
 import { weekQuery } from "../api/weekQuery";
 import { serverNow } from "../clock";
 import { usePreferences } from "../preferences";
