@@ -107,6 +107,17 @@ export class App extends Region {
     await this.page.goto(new URL(path, `${this.serverUrl}/app/`).href);
   }
 
+  /** As the browser's Forward button would, which spares loading the app again. */
+  moveTo(path: string): Promise<void> {
+    return this.page.evaluate(async (url) => {
+      history.pushState(null, "", url);
+      dispatchEvent(new PopStateEvent("popstate"));
+      await new Promise((drawn) =>
+        requestAnimationFrame(() => requestAnimationFrame(drawn)),
+      );
+    }, `/app/${path}`);
+  }
+
   /** Waits until the browser holds the app's files, and can start it offline. */
   async installed(): Promise<void> {
     await this.page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -24,6 +24,7 @@ const MARKS = {
   radio: ["radioboxBlank", "radioboxMarked"],
   checkbox: ["checkboxBlankOutline", "checkboxMarked"],
 } as const;
+const LONG_TITLE = 48;
 const LAYOUT = "min-h-14 flex-1 flex-row items-center gap-3 px-3.5 py-2.5";
 
 export default function Row({
@@ -39,6 +40,9 @@ export default function Row({
 }: RowProps): ReactElement {
   const mark = choice ? MARKS[choice.role][choice.checked ? 1 : 0] : icon;
   const narrow = useNarrow();
+  const narrowBasis =
+    title.length > LONG_TITLE ? "basis-full" : "basis-[110px]";
+  const basis = narrow ? narrowBasis : "basis-[140px]";
   const detail = subtitle ? (
     <Words size="small" tone="mutedOnCard">
       {wrapWell(subtitle)}
@@ -50,9 +54,7 @@ export default function Row({
       <View className="flex-1">
         {/* With little room, what trails goes under the text rather than squeezing it. */}
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-          <View
-            className={`shrink grow ${narrow ? "basis-[110px]" : "basis-[140px]"}`}
-          >
+          <View className={`shrink grow ${basis}`}>
             <Words size="strong">{wrapWell(title)}</Words>
             {!narrow && detail}
           </View>

@@ -9,6 +9,7 @@ import {
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { askBeforeUnload } from "../../services/unloading";
+import { useSpoken } from "../../services/useSpoken";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
 import IconAction from "../buttons/IconAction";
@@ -52,6 +53,7 @@ export default function Sheet({
   const [asking, setAsking] = useState(false);
   const typed = typedFields > 0;
   if (asking && !typed) setAsking(false);
+  useSpoken(asking && t("Discard what you typed?"));
   const close = (): void => (typed ? setAsking(true) : onClose());
   useEffect(() => (typed ? askBeforeUnload() : undefined), [typed]);
 

@@ -46,6 +46,9 @@ export default function DraftPane({
     useFinish(t("Draft deleted")),
     useOffline(),
   ];
+  const obstacle = offline
+    ? t("You are offline. You can submit once you are back online.")
+    : draft?.rivals[0] && t("Choose what to keep before you submit.");
   const close = (): void => setAsking(undefined);
 
   function submit(): void {
@@ -73,9 +76,9 @@ export default function DraftPane({
       }
       footer={
         <>
-          {offline && (
+          {obstacle && (
             <Words size="small" tone="muted">
-              {t("You are offline. You can submit once you are back online.")}
+              {obstacle}
             </Words>
           )}
           <SubmitBar
@@ -85,11 +88,9 @@ export default function DraftPane({
                 question?.applies() ? setAsking("submit") : submit(),
             }}
             label={submitLabel}
-            reason={
-              draft?.rivals.length ? t("Choose what to keep first.") : reason
-            }
+            reason={reason}
             needsServer={false}
-            disabled={offline}
+            disabled={Boolean(obstacle)}
             beside={
               <ActionButton
                 grow

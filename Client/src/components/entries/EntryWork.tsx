@@ -2,7 +2,7 @@ import { formatMoment, type ProcedureEntry } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useViewer } from "../../provider/viewer";
-import { dots, stepName } from "../../services/wording";
+import { dots, stepName, wrapWell } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import PhotoStrip from "../photos/PhotoStrip";
 import Callout from "../states/Callout";
@@ -29,10 +29,12 @@ export default function EntryWork({
     <>
       <View>
         <Words size="small" tone="muted">
-          {dots(
-            entry.studentName,
-            formatMoment(entry.performedAt, zone),
-            entry.clinicName,
+          {wrapWell(
+            dots(
+              entry.studentName,
+              formatMoment(entry.performedAt, zone),
+              entry.clinicName,
+            ),
           )}
         </Words>
         {marks ? <Words size="label">{marks}</Words> : null}

@@ -4,6 +4,7 @@ import { usePanes } from "../../routes/panes";
 import { wrapWell } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import IconAction from "../buttons/IconAction";
+import Title from "../text/Title";
 import Words from "../text/Words";
 import BottomBar from "./BottomBar";
 import FormScroll from "./FormScroll";
@@ -46,14 +47,11 @@ export default function Pane({
           <IconAction icon="arrowLeft" label={t("Back")} onPress={back} />
         )}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-2.5 pr-2">
-          <Words
-            size="title"
-            role="heading"
-            aria-level={split ? 2 : 1}
+          <Title
+            text={title}
+            level={split ? 2 : 1}
             className="max-w-full shrink"
-          >
-            {wrapWell(title)}
-          </Words>
+          />
           {chip}
         </View>
         {actions}

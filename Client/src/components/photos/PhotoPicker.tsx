@@ -73,7 +73,7 @@ export default function PhotoPicker({
               aria-label={t("Caption of photo {{number}}", {
                 number: index + 1,
               })}
-              placeholder={t("Caption (optional)")}
+              placeholder={t("Add a caption")}
               maxLength={200}
               value={photo.caption}
               onChangeText={(caption) =>

@@ -98,7 +98,7 @@ export default function StepInputs<Values extends FieldValues>({
           control={control}
           name={name("procedureCode")}
           label={t("Procedure code")}
-          placeholder={t("Code, or a word of its name")}
+          placeholder={t("Code or name")}
           autoCapitalize="none"
           autoCorrect={false}
           tidy={(text) => procedureCode.safeParse(text).data ?? text}

@@ -15,7 +15,7 @@ export default function Title({
   return (
     <Words
       size={
-        text.length > 100 ? "label" : text.length > 48 ? "heading" : "title"
+        text.length > 100 ? "strong" : text.length > 48 ? "heading" : "title"
       }
       role="heading"
       aria-level={level}

@@ -30,6 +30,7 @@ interface Props extends ComponentProps<typeof Text> {
   tone?: keyof typeof TONES;
 }
 
+/** Not Paper's Text, which takes no classes and works out its style at each of the hundreds of labels in a grid. */
 export default function Words({
   size = "body",
   tone = "ink",

@@ -131,12 +131,14 @@ export default function BoardView({
       >
         {lead}
         {role === "preceptor" && (
-          <OwnChairsFilter
-            chairCount={session.chairCount}
-            own={own}
-            suggested={evenShare(session, all, user.id)}
-            onChoose={chooseOwn}
-          />
+          <View>
+            <OwnChairsFilter
+              chairCount={session.chairCount}
+              own={own}
+              suggested={evenShare(session, all, user.id)}
+              onChoose={chooseOwn}
+            />
+          </View>
         )}
       </View>
       {width > 0 && (

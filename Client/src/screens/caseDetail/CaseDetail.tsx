@@ -207,8 +207,8 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
           </Section>
         )}
         <>
-          {waits && chart}
           <TreatmentPlan detail={detail} />
+          {waits && chart}
         </>
         <>
           <RowGroup title={t("Coming visits")}>{visitRows(true)}</RowGroup>

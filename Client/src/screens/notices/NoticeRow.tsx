@@ -31,7 +31,7 @@ export default function NoticeRow({
   };
   const sent = dots(
     !notice.read && t("New"),
-    t("sent {{moment}}", { moment: formatMoment(notice.createdAt, zone) }),
+    t("Sent {{moment}}", { moment: formatMoment(notice.createdAt, zone) }),
   );
   return (
     <Row
