@@ -184,3 +184,40 @@ test("a leaver's cases are filtered, exported and all handed over, and the new s
   await own.tap("Confirm the handover");
   await expect(own.tab("Home", 2)).toBeVisible();
 });
+
+test("a handover completes a finished case, and leaves out another", async ({
+  open,
+  school,
+  admin,
+  student,
+  preceptor,
+  patientCase,
+}) => {
+  const [kept, moved] = [
+    await school.addCase(student),
+    await school.addCase(student),
+  ];
+  const { id, version } = await school.logEntry(student, patientCase);
+  await preceptor.api("approveEntry", { id, body: { version } });
+  const app = await open(admin, `hand-over?studentId=${student.id}`);
+  await expect(
+    app.group(patientCase.caseCode).row("Confirm as completed"),
+  ).toBeVisible();
+  await app
+    .group(kept.caseCode)
+    .choose("What happens to it", "Leave it for now");
+  await app.tap("Hand over 1 case · Complete 1 case");
+  await expect(app.announcement("Cases handed over")).toBeVisible();
+
+  expect(
+    await Promise.all(
+      [patientCase, kept, moved].map((each) =>
+        admin.api("getCase", { id: each.id }),
+      ),
+    ),
+  ).toMatchObject([
+    { status: "completed", studentId: student.id },
+    { status: "open", studentId: student.id },
+    { status: "transferred" },
+  ]);
+});

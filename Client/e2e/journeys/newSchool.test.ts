@@ -94,7 +94,7 @@ test("1. Administrator sets up a school, which reaches its first approved bookin
   await admin.dialog.option("Afternoon").click();
   await admin.dialog.tap("Add to the week");
   await admin.chooseEach("Preceptors", TEACHER);
-  await admin.fill({ Capacity: "4" });
+  await expect(admin.field("Capacity")).toHaveValue("8");
   await admin.tap("Preview");
   await admin.dialog.tap("Add sessions");
   await expect(admin.text("4 of 5 done")).toBeVisible();
@@ -104,7 +104,7 @@ test("1. Administrator sets up a school, which reaches its first approved bookin
   await expect(admin.heading("Set up your school")).not.toBeVisible();
 
   await student.visit(`schedule?date=${MONDAY}`);
-  await student.row("Clinic A", "4 free").click();
+  await student.row("Clinic A", "8 free").click();
   await student.tap("Request next free chair");
   await preceptor.row(formatDay(MONDAY), "asks for a chair").click();
   await preceptor.tap(`Approve ${LEARNER.fullName}`);

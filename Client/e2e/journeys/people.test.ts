@@ -129,8 +129,9 @@ test("a deactivated student's cases lead to the handover, and the student can co
   await expect(own.heading("Home")).toBeVisible();
 });
 
-test("a deactivated preceptor's cases and sessions are listed", async ({
+test("a deactivated preceptor's cases and sessions are listed and passed on", async ({
   open,
+  school,
   admin,
   preceptor,
   patientCase,
@@ -140,6 +141,15 @@ test("a deactivated preceptor's cases and sessions are listed", async ({
   await deactivate(app, "In need of a new owner: 1 case, 1 session.");
   await expect(app.row(patientCase.caseCode)).toBeVisible();
   await expect(app.row(session.clinicName)).toBeVisible();
+
+  const colleague = await school.addMember("preceptor");
+  await app.tap("Give their cases to a colleague");
+  await app.dialog.choose("New preceptor", colleague.fullName);
+  await app.tap("Reassign 1 case");
+  await expect(app.text("In need of a new owner: 1 session.")).toBeVisible();
+  expect(await admin.api("getCase", { id: patientCase.id })).toMatchObject({
+    preceptorId: colleague.id,
+  });
   await app.tap("Swap a preceptor");
   await expect(app.button(`Who is away: ${preceptor.fullName}`)).toBeVisible();
 });

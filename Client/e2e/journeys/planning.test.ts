@@ -228,7 +228,10 @@ test("a preceptor is swapped over a date range, with a warning where the cover i
 }) => {
   await school.addSeries(clinic, preceptor);
   const cover = await school.addMember("preceptor");
-  const elsewhere = await school.addSession(await school.addClinic(), cover);
+  const nextMonday = weeksAfter(MONDAY, 1);
+  const elsewhere = await school.addSession(await school.addClinic(), cover, {
+    day: nextMonday,
+  });
   const app = await open(admin, "swap-preceptor");
   await app.choose("Who is away", preceptor.fullName);
   await app.fill({ "First day": typed(MONDAY) });
@@ -237,11 +240,16 @@ test("a preceptor is swapped over a date range, with a warning where the cover i
   await app.row("Who covers: ").click();
   await app.dialog.fill({ "Search by name": cover.fullName });
   await app.dialog
-    .option(`${cover.fullName} Busy in ${elsewhere.clinicName} · Mon`)
+    .option(
+      `${cover.fullName} Busy in ${elsewhere.clinicName} · ${formatDay(nextMonday)}`,
+    )
     .click();
   await app.tap("Preview");
   await expect(
     app.dialog.text(`${cover.fullName} is also in ${elsewhere.clinicName}`),
+  ).toBeVisible();
+  await expect(
+    app.dialog.text(`${cover.fullName} covers for ${preceptor.fullName}.`),
   ).toBeVisible();
   await app.dialog.tap("Swap");
   await app.announcement("Preceptor swapped").waitFor();
@@ -355,4 +363,36 @@ test("time away lists what it collides with, and blocks booking", async ({
   await app.visit(`sessions/${next.id}`);
   await expect(app.button("Request next free chair")).toBeDisabled();
   await expect(app.text("You are marked as away on this day.")).toBeVisible();
+});
+
+test("a new session's capacity follows its preceptors and the free chairs, until it is typed", async ({
+  open,
+  school,
+  admin,
+  clinic,
+  preceptor,
+}) => {
+  await school.addSession(clinic, preceptor, { capacity: 6 });
+  const others = [
+    await school.addMember("preceptor"),
+    await school.addMember("preceptor"),
+  ];
+  const app = await open(
+    admin,
+    `sessions/new?date=${MONDAY}&clinicId=${clinic.id}`,
+  );
+  await expect(app.field("Capacity")).toHaveValue("8");
+  await app.chooseEach("Preceptors", ...others);
+  await expect(app.field("Capacity")).toHaveValue("14");
+  await app.fill({ Date: typed(weeksAfter(MONDAY, 1)) });
+  await expect(app.field("Capacity")).toHaveValue("16");
+
+  await app.fill({ Capacity: "5" });
+  await app.chooseEach("Preceptors", preceptor);
+  await app.tap("Save session");
+  await expect(app.announcement("Session added")).toBeVisible();
+  expect(await school.sessionsIn(clinic)).toMatchObject([
+    { capacity: 6 },
+    { capacity: 5 },
+  ]);
 });

@@ -2,7 +2,7 @@ import { schoolDay } from "@chairtime/contract";
 import { expect } from "vitest";
 import { TUESDAY, ZONE } from "../support/calendar";
 import { PHONE, test } from "../support/journey";
-import { COHORT_YEAR, STEP, unique } from "../support/school";
+import { COHORT_YEAR, type Member, STEP, unique } from "../support/school";
 import {
   approveEntry,
   competencyBar,
@@ -11,6 +11,12 @@ import {
 } from "../support/steps";
 
 const COMMENT = "Comment (needed to return)";
+
+/** The sample school's portfolio entry waits for every preceptor. */
+async function reviewPortfolios({ api }: Member): Promise<void> {
+  for (const { id } of (await api("getQueue", {})).portfolios.items)
+    await api("reviewPortfolioEntry", { id, body: { feedback: "Well seen." } });
+}
 
 test("the queue opens its next item by itself, and approves a selection", async ({
   open,
@@ -28,14 +34,10 @@ test("the queue opens its next item by itself, and approves a selection", async 
     await student.api("requestBooking", {
       body: { sessionId: id, caseId: other.id },
     });
-  // The sample school's portfolio entry waits for every preceptor.
-  for (const { id } of (await preceptor.api("getQueue", {})).portfolios.items)
-    await preceptor.api("reviewPortfolioEntry", {
-      id,
-      body: { feedback: "Well seen." },
-    });
-  const app = await open(preceptor, "queue");
+  await reviewPortfolios(preceptor);
+  const app = await open(preceptor);
   await expect(app.tab("Queue", 4)).toBeVisible();
+  await app.tap("The whole queue");
   await expect(app.button(`Open case ${patientCase.caseCode}`)).toBeVisible();
 
   await app.option("Prompted").click();
@@ -57,6 +59,20 @@ test("the queue opens its next item by itself, and approves a selection", async 
     ]);
   await expect(app.heading(patientCase.caseCode)).toBeVisible();
   await expect(app.tab("Queue", 2)).toBeVisible();
+});
+
+test("an empty queue opens the first item that arrives", async ({
+  open,
+  school,
+  student,
+  preceptor,
+  patientCase,
+}) => {
+  await reviewPortfolios(preceptor);
+  const app = await open(preceptor, "queue");
+  await app.text("Nothing waits for you").waitFor();
+  await school.logEntry(student, patientCase);
+  await expect(app.button(`Open case ${patientCase.caseCode}`)).toBeVisible();
 });
 
 test("a proposed step is returned, changed and accepted, and gets a progress note", async ({

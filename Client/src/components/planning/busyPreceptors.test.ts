@@ -1,4 +1,4 @@
-import { busyNotes } from "./busyPreceptors";
+import { busyNotes, type Shift } from "./busyPreceptors";
 
 const MORNINGS = { weekdays: [1, 2, 3], startTime: "09:00", endTime: "12:00" };
 
@@ -35,4 +35,21 @@ test("a preceptor is busy only on the days when their hours overlap", () => {
     ],
   );
   expect(notes).toEqual({ kim: "Busy in Surgery, Perio · Mon, Wed" });
+});
+
+test("single sessions are named by date, and meet only those of the same date", () => {
+  const monday = (date: string, preceptorId: string): Shift => ({
+    ...MORNINGS,
+    weekdays: [1],
+    date,
+    clinicName: "Perio",
+    preceptorIds: [preceptorId],
+  });
+  const shifts = [monday("2027-03-08", "kim"), monday("2027-03-22", "roth")];
+  expect(busyNotes([MORNINGS], shifts).roth).toBe(
+    "Busy in Perio · Mon, Mar 22",
+  );
+  expect(
+    Object.keys(busyNotes([monday("2027-03-08", "away")], shifts)),
+  ).toEqual(["kim"]);
 });

@@ -25,6 +25,8 @@ interface Options<
   preview: PreviewName;
   labels: ImpactLabels;
   confirm: string;
+  /** The change in words, where its sessions alone do not tell it. */
+  describe?(values: Values): string;
   /** Why it cannot be saved when no session is touched. Without it, that is allowed. */
   ifNoSessions?: string;
 }
@@ -34,12 +36,14 @@ interface SheetProps<Name extends EndpointName> extends Pick<
   "endpoint" | "labels" | "confirm" | "ifNoSessions" | "onSaved"
 > {
   impact: Impact;
+  description?: string;
   call: Call<Name>;
   onClose(): void;
 }
 
 function PreviewSheet<Name extends EndpointName>({
   impact,
+  description,
   call,
   endpoint,
   labels,
@@ -82,6 +86,7 @@ function PreviewSheet<Name extends EndpointName>({
   );
   return (
     <Sheet title={t("Before you save")} onClose={onClose} footer={footer}>
+      {description ? <Words>{description}</Words> : null}
       <ImpactSummary impact={impact} labels={labels} />
     </Sheet>
   );
@@ -114,6 +119,7 @@ export function usePreviewedForm<
       <PreviewSheet
         {...options}
         {...previewed}
+        description={options.describe?.(form.getValues())}
         onSaved={onSaved}
         onClose={close}
       />

@@ -1,29 +1,29 @@
 import {
   type CaseSummary,
-  type Person,
   type Suggestion,
   transferRefusal,
 } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
-import Panel from "../../components/cards/Panel";
 import PeopleSheet from "../../components/dialogs/PeopleSheet";
 import EditorPane from "../../components/forms/EditorPane";
-import TextField from "../../components/forms/TextField";
-import { useApiForm } from "../../components/forms/useApiForm";
+import { type ApiForm, useApiForm } from "../../components/forms/useApiForm";
 import LoadedPane from "../../components/layout/LoadedPane";
 import Pane from "../../components/layout/Pane";
 import Callout from "../../components/states/Callout";
 import Placeholder from "../../components/states/Placeholder";
-import StudentField, { reasonFor } from "../../components/steps/StudentField";
-import Words from "../../components/text/Words";
 import { useFinish } from "../../routes/panes";
 import type { ScreenProps } from "../../routes/screenMap";
 import { bothOf, useRead, useWholeList } from "../../services/api/reads";
 import { serverNow } from "../../services/clock";
-import { dots, workName } from "../../services/wording";
+import { dots } from "../../services/wording";
 import { t } from "../../translations/i18n";
+import HandoverCard from "./HandoverCard";
+import {
+  firstChoice,
+  handoverMapping,
+  type HandoverValues,
+} from "./handoverValues";
 
 const TITLE = t("Hand over cases");
 
@@ -35,28 +35,29 @@ function Form(props: {
   // The rows stay as they were opened, whatever else changes meanwhile.
   const [{ cases, inChair, suggestions }] = useState(props);
   const finish = useFinish(t("Cases handed over"));
-  const form = useApiForm({
+  const mappingOf = ({ choices }: HandoverValues) =>
+    handoverMapping(cases, choices);
+  const form: ApiForm<HandoverValues> = useApiForm({
     endpoint: "transferCases",
     defaults: {
-      transfers: cases.map((_, index) => ({
-        studentId: (suggestions[index] ?? [])
-          .slice(0, 1)
-          .map(({ id, fullName }): Person => ({ id, fullName })),
-        note: "",
-      })),
+      choices: cases.map((summary, index) =>
+        firstChoice(summary, suggestions[index]),
+      ),
     },
-    toCall: ({ transfers }) => ({
-      body: {
-        transfers: transfers.map(({ studentId, note }, index) => ({
-          caseId: cases[index]?.id ?? "",
-          studentId: studentId[0]?.id ?? "",
-          note,
-        })),
-      },
-    }),
+    toCall: (values) => ({ body: mappingOf(values).body }),
+    fieldFor: (field) => mappingOf(form.getValues()).fieldFor(field),
     onSaved: () => finish(),
   });
-  const chosen = useWatch({ control: form.control, name: "transfers" });
+  const choices = useWatch({ control: form.control, name: "choices" });
+  const { transfers, completeIds } = mappingOf({ choices }).body;
+  const submitLabel = dots(
+    (transfers.length > 0 || completeIds.length === 0) &&
+      t("handOverCases", { count: transfers.length }),
+    completeIds.length > 0 &&
+      t("Complete {{cases}}", {
+        cases: t("cases", { count: completeIds.length }),
+      }),
+  );
   const leftOut = inChair.map(({ id, caseCode }) => (
     <Callout
       key={id}
@@ -89,39 +90,18 @@ function Form(props: {
         { name: cases[0]?.studentName ?? "" },
       )}
       form={form}
-      submitLabel={t("handOverCases", { count: cases.length })}
+      submitLabel={submitLabel}
     >
       {leftOut}
-      {cases.map(({ id, caseCode, discipline, openSteps }, index) => {
-        const suggested = suggestions[index]?.find(
-          (each) => each.id === chosen[index]?.studentId[0]?.id,
-        );
-        return (
-          <View key={id} role="group" aria-label={caseCode}>
-            <Panel>
-              <View>
-                <Words size="heading">{dots(caseCode, discipline)}</Words>
-                <Words size="small" tone="muted">
-                  {openSteps.map(workName).join("; ") || t("No steps left")}
-                </Words>
-              </View>
-              <StudentField
-                control={form.control}
-                name={`transfers.${index}.studentId`}
-                label={t("New student")}
-                hint={suggested && reasonFor(suggested)}
-                suggestions={suggestions[index]}
-              />
-              <TextField
-                control={form.control}
-                name={`transfers.${index}.note`}
-                label={t("Handover note")}
-                clinical
-              />
-            </Panel>
-          </View>
-        );
-      })}
+      {cases.map((summary, index) => (
+        <HandoverCard
+          key={summary.id}
+          control={form.control}
+          index={index}
+          summary={summary}
+          suggestions={suggestions[index]}
+        />
+      ))}
     </EditorPane>
   );
 }

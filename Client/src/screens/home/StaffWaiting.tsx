@@ -3,11 +3,12 @@ import {
   STUCK_ENTRY_DAYS,
   STUCK_REQUEST_HOURS,
 } from "@chairtime/contract";
+import { TabActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import LinkRow from "../../components/cards/LinkRow";
 import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import { useViewer } from "../../provider/viewer";
+import { usePanes } from "../../routes/panes";
 import { t } from "../../translations/i18n";
 import CaseRow from "../cases/CaseRow";
 import { queueCount, queueItems } from "../queue/queueItems";
@@ -26,6 +27,12 @@ const EMPTY_QUEUE = {
 
 export default function StaffWaiting({ home }: { home: Home }): ReactElement {
   const isAdmin = useViewer().role === "admin";
+  const [{ split, open }, navigation] = [usePanes(), useNavigation()];
+  // Its own tab has room for the list beside each item.
+  const openQueue = (): void =>
+    split
+      ? navigation.dispatch(TabActions.jumpTo("Queue"))
+      : open({ name: "WholeQueue" });
   const count = queueCount(home);
   const stuckRequests = queueItems({
     ...EMPTY_QUEUE,
@@ -78,7 +85,7 @@ export default function StaffWaiting({ home }: { home: Home }): ReactElement {
         {count === 0 ? (
           <Row icon="checkCircleOutline" title={t("Nothing waits for you")} />
         ) : (
-          <LinkRow title={t("The whole queue")} to={{ name: "WholeQueue" }} />
+          <Row title={t("The whole queue")} onPress={openQueue} />
         )}
       </RowGroup>
     </>

@@ -1,6 +1,7 @@
 import type { User } from "@chairtime/contract";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import LinkRow from "../../components/cards/LinkRow";
+import Row from "../../components/cards/Row";
 import RowGroup from "../../components/cards/RowGroup";
 import Callout from "../../components/states/Callout";
 import { useViewer } from "../../provider/viewer";
@@ -8,6 +9,7 @@ import { whenOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import CaseRow from "../cases/CaseRow";
 import { describeOpenWork, type OpenWork } from "./openWork";
+import ReassignSheet from "./ReassignSheet";
 
 function shownOf({
   count,
@@ -28,6 +30,7 @@ export default function Commitments({
 }): ReactElement {
   const { zone } = useViewer();
   const { ownCases, supervisedCases, sessions } = commitments;
+  const [reassigning, setReassigning] = useState(false);
   const orphaned = !person.active && describeOpenWork(commitments);
   return (
     <>
@@ -38,6 +41,13 @@ export default function Commitments({
             icon="accountSwitchOutline"
             title={t("Hand over their cases")}
             to={{ name: "Handover", params: { studentId: person.id } }}
+          />
+        )}
+        {supervisedCases.count > 0 && (
+          <Row
+            icon="accountSwitchOutline"
+            title={t("Give their cases to a colleague")}
+            onPress={() => setReassigning(true)}
           />
         )}
         {sessions.count > 0 && (
@@ -68,6 +78,13 @@ export default function Commitments({
           />
         ))}
       </RowGroup>
+      {reassigning && (
+        <ReassignSheet
+          preceptor={person}
+          caseCount={supervisedCases.count}
+          onClose={() => setReassigning(false)}
+        />
+      )}
     </>
   );
 }

@@ -42,7 +42,7 @@ export default function PortfolioEditor({ id }: { id: string }): ReactElement {
         applies: () => !portfolioGap(form.getValues()),
       }}
     >
-      <TextField control={control} name="title" label={t("Title")} />
+      <TextField control={control} name="title" label={t("Title")} clinical />
       <TextField
         control={control}
         name="body"

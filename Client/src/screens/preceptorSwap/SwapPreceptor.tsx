@@ -17,6 +17,7 @@ import { useFinish } from "../../routes/panes";
 import type { ScreenProps } from "../../routes/screenMap";
 import { useRead, useWholeList } from "../../services/api/reads";
 import { readTypedDay } from "../../services/typedTime";
+import { namesOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
 
 const TITLE = t("Swap a preceptor");
@@ -32,6 +33,11 @@ function Form({ away }: { away: Person[] }): ReactElement {
     preview: "previewPreceptorSwap",
     labels: { sessions: "sessionsChanged", bookings: "bookingsAffected" },
     confirm: t("Swap"),
+    describe: ({ fromId, toId }) =>
+      t(
+        "{{cover}} covers for {{away}}. Both are told, and so are the booked students.",
+        { cover: namesOf(toId), away: namesOf(fromId) },
+      ),
     ifNoSessions: t("That preceptor has no coming sessions on those days."),
     defaults: {
       fromId: away,

@@ -41,7 +41,7 @@ function Form({
     startTime: "9:00 AM",
     endTime: "11:45 AM",
     preceptors: [],
-    capacity: String(clinic?.chairCount ?? ""),
+    capacity: "",
     cohortYears: [],
     scope: "one",
   };

@@ -1,15 +1,15 @@
-import { type Clinic, staffingWarning } from "@chairtime/contract";
+import type { Clinic } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import ChipsField from "../../components/forms/ChipsField";
 import DateField from "../../components/forms/DateField";
 import PeopleField from "../../components/forms/PeopleField";
 import SelectField from "../../components/forms/SelectField";
-import TextField from "../../components/forms/TextField";
 import TimeField from "../../components/forms/TimeField";
 import type { ApiForm } from "../../components/forms/useApiForm";
 import Columns from "../../components/layout/Columns";
 import { busyNotes, useShifts } from "../../components/planning/busyPreceptors";
+import CapacityField from "../../components/planning/CapacityField";
 import { classOptions, clinicOptions } from "../../components/planning/options";
 import { useViewer } from "../../provider/viewer";
 import { readTypedClock, readTypedDay } from "../../services/typedTime";
@@ -28,10 +28,10 @@ export default function SessionFields({
 }): ReactElement {
   const { control } = form;
   const { school } = useViewer();
-  const [capacity, preceptors, cohortYears, date, start, end] = useWatch({
+  const [clinicId, preceptors, cohortYears, date, start, end] = useWatch({
     control,
     name: [
-      "capacity",
+      "clinicId",
       "preceptors",
       "cohortYears",
       "date",
@@ -47,13 +47,6 @@ export default function SessionFields({
     startTime: readTypedClock(start),
     endTime: readTypedClock(end),
   };
-  const suggestCapacity = (clinicId: string): void => {
-    if (!capacity)
-      form.setValue(
-        "capacity",
-        String(clinics.find(({ id }) => id === clinicId)?.chairCount ?? ""),
-      );
-  };
   return (
     <>
       <SelectField
@@ -61,7 +54,6 @@ export default function SessionFields({
         name="clinicId"
         label={t("Clinic")}
         options={clinicOptions(clinics)}
-        onChosen={suggestCapacity}
       />
       <DateField control={control} name="date" label={t("Date")} />
       <Columns least={120}>
@@ -81,18 +73,15 @@ export default function SessionFields({
         notes={busyNotes([hours], sameDay)}
         multiple
       />
-      <TextField
+      <CapacityField
         control={control}
         name="capacity"
-        label={t("Capacity")}
-        inputMode="numeric"
-        hint={
-          staffingWarning(
-            Number(capacity) || 0,
-            preceptors.length,
-            school.chairsPerPreceptor,
-          ) ?? t("How many students can book.")
-        }
+        hint={t("How many students can book.")}
+        clinic={clinics.find(({ id }) => id === clinicId)}
+        hours={hours}
+        stored={sameDay}
+        preceptorCount={preceptors.length}
+        onSuggest={(capacity) => form.setValue("capacity", capacity)}
       />
       <ChipsField
         control={control}

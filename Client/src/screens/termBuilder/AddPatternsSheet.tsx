@@ -53,14 +53,14 @@ export default function AddPatternsSheet({
   const chosenHalves = halves.filter(({ on }) => on);
   const patterns = clinics
     .filter(({ id }) => clinicIds.includes(id))
-    .flatMap(({ id, chairCount }) =>
+    .flatMap(({ id }) =>
       chosenHalves.map(({ startTime, endTime }) => ({
         clinicId: id,
         weekdays,
         startTime,
         endTime,
         preceptorIds: [],
-        capacity: String(chairCount),
+        capacity: "",
         cohortYears: [],
       })),
     );

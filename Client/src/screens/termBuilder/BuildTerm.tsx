@@ -141,6 +141,9 @@ function Form({
             index={index}
             clinics={clinics}
             stored={stored}
+            onSuggest={(capacity) =>
+              form.setValue(`patterns.${index}.capacity`, capacity)
+            }
             onRemove={() => remove(index)}
             onSplit={() => {
               const values = form.getValues(`patterns.${index}`);

@@ -1,4 +1,4 @@
-import { type Clinic, staffingWarning } from "@chairtime/contract";
+import type { Clinic } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
 import { type Control, useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -7,19 +7,18 @@ import IconAction from "../../components/buttons/IconAction";
 import Panel from "../../components/cards/Panel";
 import ChipsField from "../../components/forms/ChipsField";
 import PeopleField from "../../components/forms/PeopleField";
-import TextField from "../../components/forms/TextField";
 import TimeField from "../../components/forms/TimeField";
 import Columns from "../../components/layout/Columns";
 import {
   busyNotes,
-  type Shift,
+  type StoredShift,
 } from "../../components/planning/busyPreceptors";
+import CapacityField from "../../components/planning/CapacityField";
 import {
   classOptions,
   WEEKDAY_OPTIONS,
 } from "../../components/planning/options";
 import Words from "../../components/text/Words";
-import { useViewer } from "../../provider/viewer";
 import { dots, unbroken, weekdayName } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import { type PlanValues, readPattern } from "./planValues";
@@ -29,7 +28,8 @@ interface Props {
   index: number;
   clinics: Clinic[];
   /** The sessions that the term already has. */
-  stored: Shift[];
+  stored: StoredShift[];
+  onSuggest(capacity: string): void;
   onRemove(): void;
   onSplit(): void;
 }
@@ -40,15 +40,14 @@ export default function PatternCard({
   index,
   clinics,
   stored,
+  onSuggest,
   onRemove,
   onSplit,
 }: Props): ReactElement {
   const at = `patterns.${index}` as const;
-  const { school } = useViewer();
   const [unfolded, setUnfolded] = useState(false);
   const pattern = useWatch({ control, name: at });
-  const { weekdays, startTime, endTime, capacity, preceptorIds, cohortYears } =
-    pattern;
+  const { weekdays, startTime, endTime, preceptorIds, cohortYears } = pattern;
   const nameOf = (clinicId: string): string =>
     clinics.find(({ id }) => id === clinicId)?.name ?? "";
   const clinicName = nameOf(pattern.clinicId);
@@ -98,18 +97,14 @@ export default function PatternCard({
             notes={busyNotes([readPattern(pattern)], [...stored, ...planned])}
             multiple
           />
-          <TextField
+          <CapacityField
             control={control}
             name={`${at}.capacity`}
-            label={t("Capacity")}
-            inputMode="numeric"
-            hint={
-              staffingWarning(
-                Number(capacity) || 0,
-                preceptorIds.length,
-                school.chairsPerPreceptor,
-              ) ?? undefined
-            }
+            clinic={clinics.find(({ id }) => id === pattern.clinicId)}
+            hours={readPattern(pattern)}
+            stored={stored}
+            preceptorCount={preceptorIds.length}
+            onSuggest={onSuggest}
           />
         </Columns>
         {open && (
