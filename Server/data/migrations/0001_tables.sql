@@ -616,7 +616,7 @@ ALTER TABLE "email_changes" ADD CONSTRAINT "email_changes_account_id_accounts_id
 ALTER TABLE "procedure_drafts" ADD CONSTRAINT "procedure_drafts_student_fk" FOREIGN KEY ("student_id","school_id") REFERENCES "public"."users"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedure_drafts" ADD CONSTRAINT "procedure_drafts_case_fk" FOREIGN KEY ("case_id","school_id") REFERENCES "public"."cases"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "procedure_drafts" ADD CONSTRAINT "procedure_drafts_entry_fk" FOREIGN KEY ("entry_id","school_id") REFERENCES "public"."procedure_entries"("id","school_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id","status","starts_at");--> statement-breakpoint
+CREATE INDEX "bookings_by_session" ON "bookings" USING btree ("session_id","status","starts_at","outcome");--> statement-breakpoint
 CREATE INDEX "bookings_by_student" ON "bookings" USING btree ("student_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_case" ON "bookings" USING btree ("case_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_start" ON "bookings" USING btree ("school_id","starts_at");--> statement-breakpoint

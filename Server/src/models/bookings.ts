@@ -104,7 +104,13 @@ export const bookings = pgTable(
     sameSchool("bookings_rotation_fk", t, t.rotationId, rotations),
     sameSchool("bookings_approver_fk", t, t.approvedBy, users),
     sameSchool("bookings_decider_fk", t, t.decidedBy, users),
-    index("bookings_by_session").on(t.sessionId, t.status, t.startsAt),
+    // A week's counts and a term's chair use read this index alone.
+    index("bookings_by_session").on(
+      t.sessionId,
+      t.status,
+      t.startsAt,
+      t.outcome,
+    ),
     index("bookings_by_student").on(t.studentId, t.startsAt),
     index("bookings_by_case").on(t.caseId, t.startsAt),
     index("bookings_by_start").on(t.schoolId, t.startsAt),
