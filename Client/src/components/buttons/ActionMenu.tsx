@@ -43,8 +43,8 @@ export default function ActionMenu({
   const choose = (item: MenuItem): void => {
     chosen.current = item;
     setOpen(false);
-    // iOS cannot present another dialog until this one is gone.
-    if (Platform.OS !== "ios") act();
+    // Until this dialog is gone, iOS cannot present another, and a browser has not given the focus back. Android never says when that is.
+    if (Platform.OS === "android") act();
   };
 
   return (

@@ -11,7 +11,7 @@ interface Props {
   visible?: boolean;
   /** Escape, or Android's back button. */
   onClose(): void;
-  /** On iOS, once it has left the screen. */
+  /** On iOS and the web, once it has left the screen. */
   onGone?(): void;
   children: ReactNode;
 }

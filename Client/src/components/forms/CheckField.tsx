@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+import { useSpoken } from "../../services/useSpoken";
 import Icon from "../icons/Icon";
 import Words from "../text/Words";
 import type { FieldProps } from "./FieldFrame";
@@ -14,6 +15,7 @@ export default function CheckField<Values extends FieldValues>({
   hint,
 }: FieldProps<Values, boolean>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  useSpoken(fieldState.error && `${label}: ${fieldState.error.message}`);
   return (
     <TouchableRipple
       borderless

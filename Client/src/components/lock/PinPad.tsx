@@ -8,6 +8,7 @@ import {
 import { Pressable, View } from "react-native";
 import { onKey } from "../../services/lock/inputEvents";
 import { PIN_LENGTH } from "../../services/lock/unlock";
+import { useSpoken } from "../../services/useSpoken";
 import { t } from "../../translations/i18n";
 import Icon from "../icons/Icon";
 import Words from "../text/Words";
@@ -64,6 +65,7 @@ export default function PinPad({
     if (key === "Backspace") erase();
   });
   useEffect(() => (deaf ? undefined : onKey(pressed)), [deaf]);
+  useSpoken(failure ?? prompt);
 
   return (
     <View className="w-full max-w-[340px] gap-2.5 self-center">
@@ -72,6 +74,7 @@ export default function PinPad({
         <Words
           key={failure}
           role={failure ? "alert" : undefined}
+          aria-live={failure ? undefined : "polite"}
           tone={failure ? "accent" : "muted"}
           className="text-center"
         >

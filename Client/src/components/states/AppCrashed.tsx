@@ -5,12 +5,9 @@ import { ScrollView, View } from "react-native";
 import ColorScope from "../../provider/ColorScope";
 import { useSignIn } from "../../services/signIn";
 import { signOut } from "../../services/signOut";
-import { useSpoken } from "../../services/useSpoken";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
-import Placeholder from "./Placeholder";
-
-const TITLE = t("Something went wrong");
+import Failure from "./Failure";
 
 /** Stands in for the whole app, and so needs no provider. Signing out is the way past a fault in what the device has stored. */
 export default function AppCrashed({
@@ -18,17 +15,16 @@ export default function AppCrashed({
 }: FallbackProps): ReactElement {
   const signedIn = useSignIn(({ token }) => Boolean(token));
   useEffect(() => hideSplashScreen(), []);
-  useSpoken(TITLE);
   return (
     <ColorScope>
       <ScrollView
         className="bg-page"
         contentContainerClassName="grow items-center justify-center"
       >
-        <View role="alert" className="max-w-full">
-          <Placeholder
+        <View className="max-w-full">
+          <Failure
             icon="alertCircleOutline"
-            title={TITLE}
+            title={t("Something went wrong")}
             text={t("What you saved is safe.")}
             action={{
               label: t("Try again"),

@@ -4,8 +4,8 @@ import { useColors } from "../../provider/theme";
 import type { Reading } from "../../services/api/reads";
 import { useOffline } from "../../services/offline/connection";
 import { t } from "../../translations/i18n";
+import Failure from "./Failure";
 import NotAvailable from "./NotAvailable";
-import Placeholder from "./Placeholder";
 import Spinner from "./Spinner";
 
 interface Props<Data> {
@@ -27,7 +27,7 @@ export default function Loaded<Data>({
   if (data !== undefined) return <>{children(data)}</>;
   if (error && !isFetching)
     return frame(
-      <Placeholder
+      <Failure
         icon="wifiOff"
         title={
           offline ? t("Not on this device yet") : t("This could not be loaded")

@@ -11,6 +11,7 @@ import { useColors } from "../../provider/theme";
 import { useToday, useViewer } from "../../provider/viewer";
 import { useOffline } from "../../services/offline/connection";
 import { useStaleSince } from "../../services/offline/useStaleSince";
+import { useSpoken } from "../../services/useSpoken";
 import { t } from "../../translations/i18n";
 import Icon from "../icons/Icon";
 import Words from "../text/Words";
@@ -35,6 +36,8 @@ export default function OfflineBanner(): ReactElement {
           day: formatDay(day),
         });
   }
+
+  useSpoken(offline && t("Offline"));
 
   // The region stays, since a screen reader announces only changes to one that it knows.
   return (
