@@ -17,15 +17,17 @@ interface Props<Data> {
 
 /** Shows the data, or else the right one of loading, "Not available" and an error with a retry. */
 export default function Loaded<Data>({
-  reading: { data, error, isFetching, refetch },
+  reading,
   children,
   frame = (state) => state,
 }: Props<Data>): ReactElement {
+  // Each field that is read redraws the screen when it changes, so `isFetching` is read only after an error.
+  const { data, error, refetch } = reading;
   const { accent } = useColors();
   const offline = useOffline();
   if (error?.notAvailable) return frame(<NotAvailable />);
   if (data !== undefined) return <>{children(data)}</>;
-  if (error && !isFetching)
+  if (error && !reading.isFetching)
     return frame(
       <Failure
         icon="wifiOff"
