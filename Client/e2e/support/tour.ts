@@ -39,6 +39,7 @@ export function screensOf(role: Role): Screen[] {
 /** Gives a new student and preceptor something on every screen. A screen that needs a record that is not listed here throws. */
 export async function planTour(school: School): Promise<{
   members: Record<Role, Member>;
+  pathOf(screen: Screen, role: Role): string;
   stopsOf(role: Role): Stop[];
 }> {
   const { admin } = school;
@@ -129,6 +130,7 @@ export async function planTour(school: School): Promise<{
 
   return {
     members: { student, preceptor, admin },
+    pathOf,
     stopsOf: (role) =>
       screensOf(role).map((screen) => ({ screen, path: pathOf(screen, role) })),
   };

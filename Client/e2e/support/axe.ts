@@ -1,0 +1,26 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import type { App } from "./app";
+
+/** What breaks WCAG 2.1 AA on the screen, once it has its data and has stopped moving. */
+export async function violationsIn({ page }: App): Promise<string[]> {
+  await page.waitForFunction(
+    () =>
+      document.getAnimations().length === 0 &&
+      ![...document.querySelectorAll("[role=progressbar]")].some((bar) =>
+        bar.checkVisibility(),
+      ),
+  );
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes
+      .slice(0, 3)
+      .map(
+        ({ html, failureSummary }) =>
+          `${id}: ${failureSummary} ${html.slice(0, 300)}`,
+      ),
+  );
+}
