@@ -84,17 +84,6 @@ const FURTHER: Partial<
   ],
 };
 
-/** As the browser's Forward button would, which spares loading the app again. */
-async function moveTo({ page }: App, path: string): Promise<void> {
-  await page.evaluate(async (url) => {
-    history.pushState(null, "", url);
-    dispatchEvent(new PopStateEvent("popstate"));
-    await new Promise((drawn) =>
-      requestAnimationFrame(() => requestAnimationFrame(drawn)),
-    );
-  }, `/app/${path}`);
-}
-
 /** For each role, dialogs by the screen that they open from. Each button after the first is in the dialog before it. */
 const DIALOGS: Record<Role, [Screen, ...buttons: (string | RegExp)[]][]> = {
   student: [
@@ -200,7 +189,7 @@ describe.each([
       await app.tab("Home").waitFor();
       for (const [screen, first, ...inner] of DIALOGS[role]) {
         const name = `${role}, ${screen}, ${inner.at(-1) ?? first}`;
-        await moveTo(app, tour.pathOf(screen, role));
+        await app.moveTo(tour.pathOf(screen, role));
         const opener = app
           .button(first!)
           .and(app.root.locator(":not([inert] *)"))
@@ -237,7 +226,7 @@ describe.each([
       const app = await open(tour.members[role], "", device);
       for (const { screen, path } of tour.stopsOf(role)) {
         await app.tab("Home").waitFor();
-        await moveTo(app, path);
+        await app.moveTo(path);
         await check(app, screen);
         expect
           .soft(await app.text(DEAD_END).isVisible(), `${screen} is a dead end`)

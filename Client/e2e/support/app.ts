@@ -118,6 +118,17 @@ export class App extends Region {
     }, `/app/${path}`);
   }
 
+  /** Waits until the screen has its data and has stopped moving. */
+  async settled(): Promise<void> {
+    await this.page.waitForFunction(
+      () =>
+        document.getAnimations().length === 0 &&
+        ![...document.querySelectorAll("[role=progressbar]")].some((bar) =>
+          bar.checkVisibility(),
+        ),
+    );
+  }
+
   /** Waits until the browser holds the app's files, and can start it offline. */
   async installed(): Promise<void> {
     await this.page.waitForFunction(() => navigator.serviceWorker.controller);

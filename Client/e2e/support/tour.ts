@@ -42,7 +42,7 @@ export async function planTour(school: School): Promise<{
   pathOf(screen: Screen, role: Role): string;
   stopsOf(role: Role): Stop[];
 }> {
-  const { admin } = school;
+  const { admin, pad } = school;
   const [student, preceptor, clinic] = await Promise.all([
     school.addMember("student"),
     school.addMember("preceptor"),
@@ -66,13 +66,16 @@ export async function planTour(school: School): Promise<{
   ];
   await preceptor.api("returnEntry", {
     id: returned.id,
-    body: { version: returned.version, reviewComment: "Name the shade." },
+    body: {
+      version: returned.version,
+      reviewComment: pad("Name the shade.", 2000),
+    },
   });
 
   const rostered = await school.addSession(clinic, preceptor);
   const rotation = await preceptor.api("createRotation", {
     body: {
-      name: unique("Urgent care"),
+      name: pad(unique("Urgent care"), 80),
       clinicId: clinic.id,
       studentIds: [student.id],
       weekdays: [1],
@@ -84,9 +87,14 @@ export async function planTour(school: School): Promise<{
 
   const form = await admin.api("createForm", {
     body: {
-      title: unique("Daily"),
+      title: pad(unique("Daily"), 120),
       criteria: [
-        { key: "pace", label: "Pace", scale: "five_point", required: true },
+        {
+          key: "pace",
+          label: pad("Pace", 160),
+          scale: "five_point",
+          required: true,
+        },
       ],
     },
   });
@@ -97,7 +105,7 @@ export async function planTour(school: School): Promise<{
   const [draft, evaluation] = [await evaluate(), await evaluate()];
   await preceptor.api("submitEvaluation", { id: evaluation.id });
   const reflection = await student.api("createPortfolioEntry", {
-    body: { title: unique("Reflection") },
+    body: { title: pad(unique("Reflection"), 160) },
   });
   // A newly submitted one would enter every other journey's queue.
   const [sampleReflection] = (await preceptor.api("listPortfolio", {})).items;
@@ -113,7 +121,7 @@ export async function planTour(school: School): Promise<{
     "evaluation-forms": form.id,
     portfolio: role === "student" ? reflection.id : sampleReflection!.id,
     students: sampleReflection!.studentId,
-    credit: `${student.id}?category=${STEP.category}`,
+    credit: `${student.id}?category=${pad(STEP.category, 60)}`,
     progress: student.id,
     people: student.id,
     terms: school.termId,
