@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import ActionButton from "../../components/buttons/ActionButton";
 import FilterButton from "../../components/buttons/FilterButton";
-import ToggleChip from "../../components/buttons/ToggleChip";
 import Sheet from "../../components/dialogs/Sheet";
 import ButtonRow from "../../components/layout/ButtonRow";
+import Words from "../../components/text/Words";
 import { t } from "../../translations/i18n";
 
 interface Props {
@@ -12,6 +12,30 @@ interface Props {
   own?: number[];
   suggested: number[];
   onChoose(own?: number[]): void;
+}
+
+/** Looks like a ToggleChip, which is too slow to draw for a clinic of 200 chairs. */
+function ChairToggle({
+  chair,
+  on,
+  onPress,
+}: {
+  chair: number;
+  on: boolean;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={on}
+      onPress={onPress}
+      className={`min-h-12 min-w-12 items-center justify-center rounded-medium px-2 active:opacity-70 ${on ? "bg-idle" : "bg-card"}`}
+    >
+      <Words size={on ? "strong" : "body"} tone={on ? "onChip" : "ink"}>
+        {chair}
+      </Words>
+    </Pressable>
+  );
 }
 
 export default function OwnChairsFilter({
@@ -57,9 +81,9 @@ export default function OwnChairsFilter({
           <View className="flex-row flex-wrap gap-2">
             {Array.from({ length: chairCount }, (_, index) => index + 1).map(
               (chair) => (
-                <ToggleChip
+                <ChairToggle
                   key={chair}
-                  label={String(chair)}
+                  chair={chair}
                   on={ticked.includes(chair)}
                   onPress={() =>
                     setTicked(
