@@ -20,6 +20,7 @@ export interface RowProps {
   choice?: { role: "radio" | "checkbox"; checked: boolean };
 }
 
+// Paper's Checkbox and RadioButton are controls themselves, and cannot stand inside a row that is one.
 const MARKS = {
   radio: ["radioboxBlank", "radioboxMarked"],
   checkbox: ["checkboxBlankOutline", "checkboxMarked"],

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import Row from "../cards/Row";
-import RowGroup from "../cards/RowGroup";
+import OptionRows from "../cards/OptionRows";
 import Sheet from "./Sheet";
 
 export interface Option<Value = string> {
@@ -27,20 +26,14 @@ export default function OptionSheet<Value extends string>({
 }: Props<Value>): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
-      <RowGroup>
-        {options.map((option) => (
-          <Row
-            key={option.value}
-            title={option.label}
-            subtitle={option.detail}
-            choice={{ role: "radio", checked: option.value === value }}
-            onPress={() => {
-              onChoose(option.value);
-              onClose();
-            }}
-          />
-        ))}
-      </RowGroup>
+      <OptionRows
+        options={options}
+        value={value}
+        onChoose={(chosen) => {
+          onChoose(chosen);
+          onClose();
+        }}
+      />
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { View } from "react-native";
-import ToggleChip from "../buttons/ToggleChip";
+import ChipGroup from "../buttons/ChipGroup";
 import type { Option } from "../dialogs/OptionSheet";
 import FieldFrame, { type FieldProps } from "./FieldFrame";
 
@@ -20,26 +19,19 @@ export default function ChipsField<
   const chosen: Value[] = field.value;
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <View
-        role="group"
-        aria-label={label}
-        className="flex-row flex-wrap gap-2"
-      >
-        {options.map(({ value, label: text }) => (
-          <ToggleChip
-            key={value}
-            label={text}
-            on={chosen.includes(value)}
-            onPress={() =>
-              field.onChange(
-                chosen.includes(value)
-                  ? chosen.filter((each) => each !== value)
-                  : [...chosen, value],
-              )
-            }
-          />
-        ))}
-      </View>
+      <ChipGroup
+        role="checkbox"
+        label={label}
+        options={options}
+        chosen={chosen}
+        onPress={(value) =>
+          field.onChange(
+            chosen.includes(value)
+              ? chosen.filter((each) => each !== value)
+              : [...chosen, value],
+          )
+        }
+      />
     </FieldFrame>
   );
 }

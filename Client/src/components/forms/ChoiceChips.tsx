@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { View } from "react-native";
-import ToggleChip from "../buttons/ToggleChip";
+import ChipGroup from "../buttons/ChipGroup";
 import type { Option } from "../dialogs/OptionSheet";
 import FieldFrame, { type FieldProps } from "./FieldFrame";
 
@@ -15,21 +14,13 @@ export default function ChoiceChips<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame label={label} error={fieldState.error?.message}>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        className="flex-row flex-wrap gap-2"
-      >
-        {options.map(({ value, label: text }) => (
-          <ToggleChip
-            key={value}
-            role="radio"
-            label={text}
-            on={field.value === value}
-            onPress={() => field.onChange(field.value === value ? "" : value)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        role="radio"
+        label={label}
+        options={options}
+        chosen={[field.value]}
+        onPress={(value) => field.onChange(field.value === value ? "" : value)}
+      />
     </FieldFrame>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import Row from "../cards/Row";
-import RowGroup from "../cards/RowGroup";
+import OptionRows from "../cards/OptionRows";
 import type { Option } from "../dialogs/OptionSheet";
 import FieldFrame, { type FieldProps } from "./FieldFrame";
 
@@ -20,21 +19,14 @@ export default function RadioField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <RowGroup>
-        {options.map(({ value, ...option }) => (
-          <Row
-            key={value}
-            title={option.label}
-            subtitle={option.detail}
-            disabled={option.disabled}
-            choice={{ role: "radio", checked: value === field.value }}
-            onPress={() => {
-              field.onChange(value);
-              onChosen?.(value);
-            }}
-          />
-        ))}
-      </RowGroup>
+      <OptionRows
+        options={options}
+        value={field.value}
+        onChoose={(value) => {
+          field.onChange(value);
+          onChosen?.(value);
+        }}
+      />
     </FieldFrame>
   );
 }

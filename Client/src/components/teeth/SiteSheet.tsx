@@ -1,5 +1,4 @@
 import {
-  type Area,
   AREAS,
   describeSite,
   formatSite,
@@ -14,7 +13,9 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { t } from "../../translations/i18n";
 import ActionButton from "../buttons/ActionButton";
+import ChipGroup from "../buttons/ChipGroup";
 import ToggleChip from "../buttons/ToggleChip";
+import type { Option } from "../dialogs/OptionSheet";
 import Sheet from "../dialogs/Sheet";
 import ButtonRow from "../layout/ButtonRow";
 import Dentition from "./Dentition";
@@ -24,6 +25,15 @@ const VIEWS = {
   primary: t("Primary"),
   area: t("Quadrant or arch"),
 };
+
+function optionsOf<Value extends string>(
+  labels: Record<Value, string>,
+): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({
+    value,
+    label: labels[value],
+  }));
+}
 
 export default function SiteSheet({
   value,
@@ -100,37 +110,21 @@ export default function SiteSheet({
 
   return (
     <Sheet title={t("Site")} onClose={onClose} footer={footer}>
-      <View
-        role="radiogroup"
-        aria-label={t("Kind of site")}
-        className="flex-row flex-wrap gap-2"
-      >
-        {(Object.keys(VIEWS) as (keyof typeof VIEWS)[]).map((each) => (
-          <ToggleChip
-            key={each}
-            role="radio"
-            label={VIEWS[each]}
-            on={view === each}
-            onPress={() => setView(each)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        role="radio"
+        label={t("Kind of site")}
+        options={optionsOf(VIEWS)}
+        chosen={[view]}
+        onPress={(chosen) => setView(chosen)}
+      />
       {view === "area" ? (
-        <View
-          role="radiogroup"
-          aria-label={VIEWS.area}
-          className="flex-row flex-wrap gap-2"
-        >
-          {(Object.keys(AREAS) as Area[]).map((area) => (
-            <ToggleChip
-              key={area}
-              role="radio"
-              label={AREAS[area]}
-              on={text === area}
-              onPress={() => setSite({ area })}
-            />
-          ))}
-        </View>
+        <ChipGroup
+          role="radio"
+          label={VIEWS.area}
+          options={optionsOf(AREAS)}
+          chosen={[text]}
+          onPress={(area) => setSite({ area })}
+        />
       ) : (
         <Dentition
           teeth={view === "primary" ? PRIMARY_TEETH : PERMANENT_TEETH}
