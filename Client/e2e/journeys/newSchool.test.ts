@@ -98,6 +98,8 @@ test("1. Administrator sets up a school, which reaches its first approved bookin
   await admin.tap("Preview");
   await admin.dialog.tap("Add sessions");
   await expect(admin.text("4 of 5 done")).toBeVisible();
+  await admin.tab("Cases").click();
+  await expect(admin.button("Create first case")).toBeVisible();
   await steps.createCase(admin, "P-1", LEARNER, TEACHER);
   await admin.visit("");
   await admin.heading("Today").waitFor();

@@ -188,6 +188,8 @@ test("cancelling this and the following spares the sessions before", async ({
   await expect(
     told.text("The booking was cancelled with the session."),
   ).toBeVisible();
+  await told.tap("Find another chair");
+  await expect(told.heading("Next free chair")).toBeVisible();
 });
 
 test("closing a day cancels its sessions, and removing the closure reopens them", async ({

@@ -67,7 +67,7 @@ export function authenticator(services: Services): Authenticate {
   );
   return async (access, tokenHash) => {
     const caller = await callers.load(tokenHash);
-    if (!caller) throw new Problem(401, "signed_out", "Please sign in again.");
+    if (!caller) throw new Problem(401, "signed_out", "You were signed out.");
     if (access !== "account") {
       if (!caller.actor) throw new Problem(403, "no_membership", NOT_LINKED);
       if (!access.includes(caller.actor.role)) throw forbidden();

@@ -81,19 +81,19 @@ export const NOTICE_KINDS = {
   },
   session_cancelled: {
     text: "Session cancelled: {session}",
-    many: "{count} of your sessions were cancelled: from {session} until {lastDay}",
+    many: "{count} of your sessions were cancelled: {session} is the first, and the last is on {lastDay}",
     opens: "session",
     mailSubject: "A session was cancelled",
   },
   closed_for_student: {
     text: "{closed}, so your session is cancelled: {session}. Tell any patient who was coming, and book again in Schedule",
-    many: "{closed}, so {count} of your sessions are cancelled: from {session} until {lastDay}. Tell any patients who were coming, and book again in Schedule",
+    many: "{closed}, so {count} of your sessions are cancelled: {session} is the first, and the last is on {lastDay}. Tell any patients who were coming, and book again in Schedule",
     opens: "session",
     mailSubject: "The clinic is closed",
   },
   closed_for_preceptor: {
     text: "{closed}, so your session is cancelled: {session}. Its students have been told, and you need do nothing",
-    many: "{closed}, so {count} of your sessions are cancelled: from {session} until {lastDay}. Their students have been told, and you need do nothing",
+    many: "{closed}, so {count} of your sessions are cancelled: {session} is the first, and the last is on {lastDay}. Their students have been told, and you need do nothing",
     opens: "session",
     mailSubject: "The clinic is closed",
   },
@@ -111,23 +111,23 @@ export const NOTICE_KINDS = {
   },
   session_restaffed: {
     text: "Your session has a change of preceptor: {session}",
-    many: "{count} of your sessions have a change of preceptor: from {session} until {lastDay}",
+    many: "{count} of your sessions have a change of preceptor: {session} is the first, and the last is on {lastDay}",
     opens: "session",
     mailSubject: "A change of preceptor",
   },
   session_assigned: {
     text: "{actor} gave you a session to supervise: {session}. If you cannot come, open it and hand it to a colleague",
-    many: "{actor} gave you {count} sessions to supervise: from {session} until {lastDay}. Schedule shows them, and Queue their chair requests",
+    many: "{actor} gave you {count} sessions to supervise: {session} is the first, and the last is on {lastDay}. Schedule shows them, and Queue their chair requests",
     opens: "session",
   },
   session_covered: {
     text: "{actor} has you covering for {colleague}: {session}. Its chair requests now wait in your Queue",
-    many: "{actor} has you covering {count} sessions for {colleague}: from {session} until {lastDay}. Schedule shows them, and Queue their chair requests",
+    many: "{actor} has you covering {count} sessions for {colleague}: {session} is the first, and the last is on {lastDay}. Schedule shows them, and Queue their chair requests",
     opens: "session",
   },
   session_unassigned: {
     text: "{actor} took you off a session: {session}",
-    many: "{actor} took you off {count} sessions: from {session} until {lastDay}",
+    many: "{actor} took you off {count} sessions: {session} is the first, and the last is on {lastDay}",
     opens: "session",
   },
   case_assigned: {

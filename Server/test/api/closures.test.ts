@@ -41,7 +41,7 @@ test("a closure's notices give the reason, the days and what to do", async ({
     "Closed for Snow, so your session is cancelled: Clinic A, Wed, Mar 10, 9:00 AM. Tell any patient who was coming, and book again in Schedule",
   );
   expect((await preceptor.notices())[0]).toBe(
-    "Closed for Snow, so 2 of your sessions are cancelled: from Clinic A, Wed, Mar 10, 9:00 AM until Thu, Mar 11. Their students have been told, and you need do nothing",
+    "Closed for Snow, so 2 of your sessions are cancelled: Clinic A, Wed, Mar 10, 9:00 AM is the first, and the last is on Thu, Mar 11. Their students have been told, and you need do nothing",
   );
   await admin.removeClosure({ id });
   expect((await ana.notices())[0]).toMatch(/^Closed, so your session/);

@@ -52,7 +52,7 @@ test("nobody hears of their own action, and many of a kind become one", async ({
   for (const session of sessions) await ana.book(session);
   await admin.cancelSession({ id: sessions[0].id, scope: "series" });
   expect(await ana.notices()).toEqual([
-    "3 of your sessions were cancelled: from Clinic A, Wed, Mar 10, 9:00 AM until Wed, Mar 24",
+    "3 of your sessions were cancelled: Clinic A, Wed, Mar 10, 9:00 AM is the first, and the last is on Wed, Mar 24",
     expect.stringContaining("assigned case"),
   ]);
   expect(await ana.mail()).toHaveLength(1);
@@ -65,7 +65,7 @@ test("a preceptor hears which sessions they were given, and what to do", async (
 }) => {
   await school.addSeries();
   expect((await preceptor.notices())[0]).toBe(
-    "Joan Admin gave you 3 sessions to supervise: from Clinic A, Wed, Mar 10, 9:00 AM until Wed, Mar 24. Schedule shows them, and Queue their chair requests",
+    "Joan Admin gave you 3 sessions to supervise: Clinic A, Wed, Mar 10, 9:00 AM is the first, and the last is on Wed, Mar 24. Schedule shows them, and Queue their chair requests",
   );
 });
 

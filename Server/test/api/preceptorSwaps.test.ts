@@ -28,10 +28,10 @@ test("a swap hands over the sessions in its range, with their requests, and tell
     "not_found",
   );
   expect((await preceptor.notices())[0]).toBe(
-    "Joan Admin took you off 2 sessions: from Clinic A, Wed, Mar 17, 9:00 AM until Wed, Mar 24",
+    "Joan Admin took you off 2 sessions: Clinic A, Wed, Mar 17, 9:00 AM is the first, and the last is on Wed, Mar 24",
   );
   expect((await otherPreceptor.notices())[0]).toContain(
-    `has you covering 2 sessions for ${(await preceptor.getMe()).fullName}: from Clinic A, Wed, Mar 17, 9:00 AM until Wed, Mar 24.`,
+    `has you covering 2 sessions for ${(await preceptor.getMe()).fullName}: Clinic A, Wed, Mar 17, 9:00 AM is the first, and the last is on Wed, Mar 24.`,
   );
   expect(await ana.mail()).toMatchObject([
     { subject: "A change of preceptor" },

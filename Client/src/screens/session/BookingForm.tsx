@@ -94,49 +94,63 @@ export default function BookingForm({
         ),
       });
 
-  const footer = (
-    <>
-      {!reason && free > 0 && !form.failure && (
-        <Words size="small" tone="muted">
-          {cutoff}
-        </Words>
-      )}
-      {!waiting && (
-        <SubmitBar
-          form={form}
-          reason={reason}
-          label={
-            free === 0
-              ? t("Join the waitlist")
-              : chair
-                ? t("Request chair {{chair}}", { chair })
-                : t("Request next free chair")
-          }
-        />
-      )}
-      {place && (
-        <ActionButton
-          kind="outline"
-          label={t("Leave the waitlist")}
-          busy={leave.pending}
-          needsServer
-          onPress={() => leave.run({ id: place.id })}
-        />
-      )}
-      {free === 0 && !reason && (
-        <ActionButton
-          kind="link"
-          label={t("See what is still free")}
-          onPress={() =>
-            open({
-              name: "OpenSlots",
-              params: { caseId: form.getValues("caseId") || undefined },
-            })
-          }
-        />
-      )}
-    </>
-  );
+  const footer =
+    session.status === "cancelled" ? (
+      <ActionButton
+        icon="calendarSearch"
+        label={t("Find another chair")}
+        onPress={() =>
+          open({
+            name: "OpenSlots",
+            params: {
+              caseId: bookable.find(({ id }) => id === ended?.caseId)?.id,
+            },
+          })
+        }
+      />
+    ) : (
+      <>
+        {!reason && free > 0 && !form.failure && (
+          <Words size="small" tone="muted">
+            {cutoff}
+          </Words>
+        )}
+        {!waiting && (
+          <SubmitBar
+            form={form}
+            reason={reason}
+            label={
+              free === 0
+                ? t("Join the waitlist")
+                : chair
+                  ? t("Request chair {{chair}}", { chair })
+                  : t("Request next free chair")
+            }
+          />
+        )}
+        {place && (
+          <ActionButton
+            kind="outline"
+            label={t("Leave the waitlist")}
+            busy={leave.pending}
+            needsServer
+            onPress={() => leave.run({ id: place.id })}
+          />
+        )}
+        {free === 0 && !reason && (
+          <ActionButton
+            kind="link"
+            label={t("See what is still free")}
+            onPress={() =>
+              open({
+                name: "OpenSlots",
+                params: { caseId: form.getValues("caseId") || undefined },
+              })
+            }
+          />
+        )}
+      </>
+    );
 
   return (
     <SessionPane session={session} footer={footer}>
