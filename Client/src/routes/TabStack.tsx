@@ -41,7 +41,8 @@ export interface TabStackProps {
 
 /** A screen that is left hears of it a moment later, so that the tap draws only the one that it opens. */
 function WhileFocused({ children }: { children: ReactNode }): ReactElement {
-  const focused = useIsFocused();
+  const tabAwake = useContext(OnScreenContext);
+  const focused = useIsFocused() && tabAwake;
   const wasFocused = useDeferredValue(focused);
   return (
     <OnScreenContext value={focused || wasFocused}>{children}</OnScreenContext>
@@ -102,20 +103,26 @@ function StackLayout({
 }): ReactElement {
   const listPanes = usePanesOf(routes, dispatch, "list");
   const detailPanes = usePanesOf(routes, dispatch, "detail");
+  // A tab first shows as it was left. Its reads wake straight after that frame.
+  const awake = useDeferredValue(useIsFocused());
   return (
-    <ListPanesContext value={listPanes}>
-      <PanesContext value={detailPanes}>
-        <SplitView
-          split={listPanes.split}
-          roomy={Idle ? "detail" : "list"}
-          detailOpen={listPanes.depth > 0}
-          covered={routes.some(({ name }) => DETAILS[name as DetailName]?.wide)}
-          list={<ListSide List={List} />}
-        >
-          {children}
-        </SplitView>
-      </PanesContext>
-    </ListPanesContext>
+    <OnScreenContext value={awake}>
+      <ListPanesContext value={listPanes}>
+        <PanesContext value={detailPanes}>
+          <SplitView
+            split={listPanes.split}
+            roomy={Idle ? "detail" : "list"}
+            detailOpen={listPanes.depth > 0}
+            covered={routes.some(
+              ({ name }) => DETAILS[name as DetailName]?.wide,
+            )}
+            list={<ListSide List={List} />}
+          >
+            {children}
+          </SplitView>
+        </PanesContext>
+      </ListPanesContext>
+    </OnScreenContext>
   );
 }
 

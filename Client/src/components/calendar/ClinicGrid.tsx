@@ -8,6 +8,9 @@ import SessionTile from "./SessionTile";
 import type { WeekDay } from "./week";
 
 const GUTTER = 122;
+/** A browser then lays out and paints only the rows in view. */
+const DRAWN_IN_VIEW =
+  "web:[content-visibility:auto] web:[contain-intrinsic-height:auto_140px]";
 
 /** A row per clinic and a column per day. Cells and tiles are keyed by place, so that the next week reuses them. */
 export default function ClinicGrid({
@@ -32,7 +35,10 @@ export default function ClinicGrid({
       <DayHeadings days={days} gutter={GUTTER} />
       <ScrollView>
         {shown.map((clinic) => (
-          <View key={clinic.id} className="flex-row border-b border-line py-2">
+          <View
+            key={clinic.id}
+            className={`flex-row border-b border-line py-2 ${DRAWN_IN_VIEW}`}
+          >
             <View className="pr-1" style={{ width: GUTTER }}>
               <Words size="strong" numberOfLines={4}>
                 {clinic.name}

@@ -21,6 +21,22 @@ function screenOf({ id }: Session): Destination {
   return { name: "Session", params: { id } };
 }
 
+const FillBar = memo(function FillBar({
+  fill,
+}: {
+  fill: number;
+}): ReactElement {
+  return (
+    <View className="mt-auto pt-1">
+      <View className="absolute inset-x-0 bottom-0 h-1 rounded-full bg-white opacity-30" />
+      <View
+        className="h-1 rounded-full bg-white"
+        style={{ width: `${100 * fill}%` }}
+      />
+    </View>
+  );
+});
+
 /** A week has over a hundred, so the clock and the open screen redraw only those whose look they change. */
 const Face = memo(function Face({
   session,
@@ -79,15 +95,7 @@ const Face = memo(function Face({
               {line}
             </Words>
           ))}
-          {fill !== undefined && (
-            <View className="mt-auto pt-1">
-              <View className="absolute inset-x-0 bottom-0 h-1 rounded-full bg-white opacity-30" />
-              <View
-                className="h-1 rounded-full bg-white"
-                style={{ width: `${100 * fill}%` }}
-              />
-            </View>
-          )}
+          {fill !== undefined && <FillBar fill={fill} />}
         </View>
       </Pressable>
       {current && (

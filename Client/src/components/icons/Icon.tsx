@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useColors } from "../../provider/theme";
 import * as glyphs from "./glyphs";
@@ -13,7 +13,7 @@ const OUTLINES = Object.fromEntries(
   ]),
 );
 
-export default function Icon({
+export default memo(function Icon({
   name,
   size = 22,
   color,
@@ -34,4 +34,4 @@ export default function Icon({
       <Path d={OUTLINES[name]} fill={color ?? ink} />
     </Svg>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from "react";
+import { type ComponentProps, memo, type ReactElement } from "react";
 import { Text } from "react-native";
 
 const SIZES = {
@@ -30,8 +30,11 @@ interface Props extends ComponentProps<typeof Text> {
   tone?: keyof typeof TONES;
 }
 
-/** Not Paper's Text, which takes no classes and works out its style at each of the hundreds of labels in a grid. */
-export default function Words({
+/**
+ * Not Paper's Text, which takes no classes and works out its style at each of the hundreds of labels in a grid.
+ * Memoized, since a redraw leaves most text as it was.
+ */
+export default memo(function Words({
   size = "body",
   tone = "ink",
   className = "",
@@ -40,4 +43,4 @@ export default function Words({
   return (
     <Text className={`${SIZES[size]} ${TONES[tone]} ${className}`} {...props} />
   );
-}
+});

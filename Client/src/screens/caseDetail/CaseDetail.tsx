@@ -5,7 +5,7 @@ import {
   endedCaseRefusal,
   millis,
 } from "@chairtime/contract";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import BookingRow from "../../components/booking/BookingRow";
 import ActionButton from "../../components/buttons/ActionButton";
 import RowGroup from "../../components/cards/RowGroup";
@@ -120,7 +120,11 @@ function StatusNote({
   );
 }
 
-function Shown({ detail }: { detail: Detail }): ReactElement {
+const Shown = memo(function Shown({
+  detail,
+}: {
+  detail: Detail;
+}): ReactElement {
   const [{ user, role, zone }, now] = [useViewer(), useNow()];
   const {
     id,
@@ -231,7 +235,7 @@ function Shown({ detail }: { detail: Detail }): ReactElement {
       </Columns>
     </Pane>
   );
-}
+});
 
 export default function CaseDetail({
   params: { id },

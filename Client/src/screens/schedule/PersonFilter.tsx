@@ -5,8 +5,8 @@ import RowGroup from "../../components/cards/RowGroup";
 import PeopleSheet from "../../components/dialogs/PeopleSheet";
 import { useViewer } from "../../provider/viewer";
 import { useRead } from "../../services/api/reads";
+import { ALL } from "../../services/scheduleFilters";
 import { t } from "../../translations/i18n";
-import { ALL } from "./useScheduleFilters";
 
 export default function PersonFilter({
   personId,

@@ -18,11 +18,12 @@ import { useViewer } from "../../provider/viewer";
 import { usePanes } from "../../routes/panes";
 import { prefetchWholeList, useWholeList } from "../../services/api/reads";
 import { weekQuery } from "../../services/api/weekQuery";
+import { ALL } from "../../services/scheduleFilters";
 import { closureName, daysOf } from "../../services/wording";
 import { t } from "../../translations/i18n";
 import EmptyWeek from "./EmptyWeek";
 import PersonFilter from "./PersonFilter";
-import { ALL, useScheduleFilters } from "./useScheduleFilters";
+import { useScheduleFilters } from "./useScheduleFilters";
 
 const SWIPE_DISTANCE = 60;
 
@@ -178,7 +179,7 @@ export default function Schedule(): ReactElement {
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} testID="week" className="flex-1">
-          {sessions.isFetching && !sessions.data && (
+          {!sessions.data && !sessions.error && (
             <View className="absolute inset-x-0 -top-1.5 h-0.5 bg-accent" />
           )}
           {sessions.error && sessions.data && !sessions.error.notAvailable ? (

@@ -9,8 +9,6 @@ import {
   scopeOf,
 } from "../../services/scheduleFilters";
 
-export { ALL };
-
 export interface ChosenFilters {
   today: string;
   date: string;

@@ -30,6 +30,7 @@ export interface Reading<Data> {
   error: ApiError | null;
   /** How often it has failed. */
   errorUpdateCount?: number;
+  /** A screen that looks at it is redrawn at the start and end of every refresh. */
   isFetching: boolean;
   isPlaceholderData: boolean;
   refetch(): unknown;
@@ -117,7 +118,6 @@ export function usePagedList<Name extends ListName>(
   const {
     data,
     error,
-    isFetching,
     isPlaceholderData,
     refetch,
     hasNextPage,
@@ -126,10 +126,13 @@ export function usePagedList<Name extends ListName>(
   return {
     data,
     error,
-    isFetching,
+    get isFetching() {
+      return pages.isFetching;
+    },
     isPlaceholderData,
     refetch,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    loadMore: () =>
+      void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
   };
 }
 
