@@ -2,7 +2,7 @@ import type { SignIn } from "@chairtime/contract";
 import { create } from "zustand";
 import { dismissAnnouncement } from "./announcements";
 import { queryClient } from "./api/queryClient";
-import { forgetReplies } from "./api/taggedReplies";
+import { taggedReplies } from "./api/taggedReplies";
 import { forgetLink } from "./links/incomingLink";
 import { openStoredReads, wipeStoredReads } from "./offline/storedReads";
 import { onOtherTabs, tellOtherTabs } from "./storage/sharing";
@@ -39,7 +39,7 @@ let stopListening: (() => void) | undefined;
 function forgetUser(): Promise<void> {
   stopListening?.();
   queryClient.clear();
-  forgetReplies();
+  taggedReplies.clear();
   return wipeStoredReads();
 }
 

@@ -1,12 +1,8 @@
-import { useEffect, useState } from "react";
+import { useDebounce } from "use-debounce";
 
 const PAUSE_MS = 150;
 
 export function useDebounced<Value>(value: Value): Value {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
+  const [settled] = useDebounce(value, PAUSE_MS);
   return settled;
 }

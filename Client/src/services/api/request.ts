@@ -12,7 +12,7 @@ import { doubtConnection } from "../offline/connection";
 import { endSignIn, useSignIn } from "../signIn";
 import { toApiError } from "./apiError";
 import { serverAddress } from "./serverAddress";
-import { keepReply, lastReply } from "./taggedReplies";
+import { taggedReplies } from "./taggedReplies";
 import type { Upload } from "../files/pickedFile";
 import { uploadConfig } from "../files/uploadConfig";
 
@@ -48,7 +48,7 @@ export async function request<Name extends EndpointName>(
     url: `${serverAddress()}${path.replace(":id", encodeURIComponent(call.id ?? ""))}`,
     params: call.query,
   });
-  const last = method === "GET" ? lastReply(url) : undefined;
+  const last = method === "GET" ? taggedReplies.get(url) : undefined;
   const isCurrent = (): boolean =>
     token !== null && token === useSignIn.getState().token;
   try {
@@ -77,7 +77,8 @@ export async function request<Name extends EndpointName>(
       response.status === NOT_MODIFIED
         ? (last?.data as ReplyOf<Name>)
         : response.data;
-    if (typeof etag === "string" && isCurrent()) keepReply(url, { etag, data });
+    if (typeof etag === "string" && isCurrent())
+      taggedReplies.set(url, { etag, data });
     return data;
   } catch (thrown) {
     const error = toApiError(thrown);

@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { create } from "zustand";
 import { ApiError } from "../api/apiError";
 import { sendWrite } from "../api/useWrite";
@@ -26,7 +27,7 @@ useSignIn.subscribe(
     token !== before.token && useUploads.setState({ uploads: [] }),
 );
 
-let inTurn = Promise.resolve();
+const oneAtATime = new Mutex();
 
 function update(key: string, changes: Partial<PhotoUpload>): void {
   useUploads.setState(({ uploads }) => ({
@@ -70,7 +71,7 @@ async function send(key: string): Promise<void> {
 
 export function retryUpload(key: string): void {
   update(key, { share: 0, failure: undefined });
-  inTurn = inTurn.then(() => send(key));
+  void oneAtATime.runExclusive(() => send(key));
 }
 
 export function startUploads(photos: PickedPhoto[], target: PhotoTarget): void {

@@ -1,16 +1,15 @@
+import { Mutex } from "async-mutex";
+
 // A phone runs one copy of the app, so only its own tasks take turns.
-const turns = new Map<string, Promise<unknown>>();
+const turns = new Map<string, Mutex>();
 
 export function exclusively<Result>(
   name: string,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const result = (turns.get(name) ?? Promise.resolve()).then(work);
-  turns.set(
-    name,
-    result.catch(() => undefined),
-  );
-  return result;
+  const mutex = turns.get(name) ?? new Mutex();
+  turns.set(name, mutex);
+  return mutex.runExclusive(work);
 }
 
 export function tellOtherTabs(_news: string): void {}
