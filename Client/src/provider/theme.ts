@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
-import { Appearance, Platform } from "react-native";
+import { Appearance, Platform, StyleSheet } from "react-native";
 import {
   configureFonts,
   MD3DarkTheme,
@@ -16,7 +16,10 @@ export type ColorName = keyof Colors;
 
 export const TAB_BAR_HEIGHT = 60;
 export const PRESSED_SHADE = "rgba(0, 0, 0, 0.2)";
-export const SHADOW = { boxShadow: "0 1px 3px rgba(11, 11, 16, 0.2)" };
+// Registered, so that a browser gets one class and not an inline style on each tile.
+export const { SHADOW } = StyleSheet.create({
+  SHADOW: { boxShadow: "0 1px 3px rgba(11, 11, 16, 0.2)" },
+});
 
 const family = (name: string): string =>
   Platform.OS === "web" ? `${name}, system-ui, sans-serif` : name;

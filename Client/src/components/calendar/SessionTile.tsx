@@ -58,45 +58,41 @@ const Face = memo(function Face({
         role="button"
         aria-label={dots(session.clinicName, whenOf(session, zone), label)}
         onPress={() => open(screenOf(session))}
-        className="grow active:opacity-70"
+        className={`grow overflow-hidden active:opacity-70 rounded-small py-1.5 ${ground} ${tall ? `basis-0 ${narrow ? "px-[3px]" : "px-2"}` : "min-h-14 px-2"}`}
+        style={SHADOW}
       >
-        <View
-          className={`grow overflow-hidden rounded-small py-1.5 ${ground} ${tall ? `basis-0 ${narrow ? "px-[3px]" : "px-2"}` : "min-h-14 px-2"}`}
-          style={SHADOW}
-        >
-          {past && ground !== "bg-tilePast" && (
-            <View className="absolute inset-0 bg-tileFull opacity-50" />
-          )}
-          {tall &&
-            (narrow
-              ? session.clinicName.split(/ (?=\S{3})/, 3)
-              : [session.clinicName]
-            ).map((line, index) => (
-              <Words
-                key={index}
-                size="tinyStrong"
-                tone="white"
-                numberOfLines={narrow ? 1 : 2}
-              >
-                {line}
-              </Words>
-            ))}
-          {!narrow && (
+        {past && ground !== "bg-tilePast" && (
+          <View className="absolute inset-0 bg-tileFull opacity-50" />
+        )}
+        {tall &&
+          (narrow
+            ? session.clinicName.split(/ (?=\S{3})/, 3)
+            : [session.clinicName]
+          ).map((line, index) => (
             <Words
-              size={tall ? "tiny" : "tinyStrong"}
+              key={index}
+              size="tinyStrong"
               tone="white"
-              className={session.status === "cancelled" ? "line-through" : ""}
+              numberOfLines={narrow ? 1 : 2}
             >
-              {shortHoursOf(session, zone)}
-            </Words>
-          )}
-          {(narrow ? label.split(" · ") : [label]).map((line, index) => (
-            <Words key={index} size={narrow ? "micro" : "tiny"} tone="white">
               {line}
             </Words>
           ))}
-          {fill !== undefined && <FillBar fill={fill} />}
-        </View>
+        {!narrow && (
+          <Words
+            size={tall ? "tiny" : "tinyStrong"}
+            tone="white"
+            className={session.status === "cancelled" ? "line-through" : ""}
+          >
+            {shortHoursOf(session, zone)}
+          </Words>
+        )}
+        {(narrow ? label.split(" · ") : [label]).map((line, index) => (
+          <Words key={index} size={narrow ? "micro" : "tiny"} tone="white">
+            {line}
+          </Words>
+        ))}
+        {fill !== undefined && <FillBar fill={fill} />}
       </Pressable>
       {current && (
         <View
