@@ -27,29 +27,21 @@ export interface Reader {
   zone: string;
 }
 
-async function fetchOne<Data>(
-  options: FetchQueryOptions<Data>,
-): Promise<Data | undefined> {
-  // The screen that needs it says so if it is missing.
-  return queryClient
-    .fetchQuery({ ...options, staleTime: AHEAD_MS, retry: false })
-    .catch(() => undefined);
-}
-
-async function fetchWeeks({ id, role, zone }: Reader): Promise<void> {
+/** This week and the next, as the schedule will ask for them. */
+function behindSchedule({ id, role, zone }: Reader): FetchQueryOptions[] {
   const thisWeek = mondayOf(schoolDay(serverNow(), zone));
   const { clinicId, personId } = scopeOf(
     usePreferences.getState().schedule[id] ?? {},
     { id, role },
   );
-  await fetchOne(wholeList("listClinics"));
-  for (const from of [thisWeek, shiftDay(thisWeek, 7)]) {
-    await fetchOne(
+  return [
+    wholeList("listClinics"),
+    ...[thisWeek, shiftDay(thisWeek, 7)].flatMap((from) => [
       wholeList("listSessions", weekQuery(from, clinicId, personId)),
-    );
-    await fetchOne(wholeList("listClosures", { from }));
-    if (role === "student") await fetchOne(wholeList("listTimeAway", { from }));
-  }
+      wholeList("listClosures", { from }),
+      ...(role === "student" ? [wholeList("listTimeAway", { from })] : []),
+    ]),
+  ];
 }
 
 /** What the rows on Home open. */
@@ -79,14 +71,25 @@ export async function fetchAhead(
   reader: Reader,
   wanted: () => boolean,
 ): Promise<void> {
+  async function fetchOne<Data>(
+    options: FetchQueryOptions<Data>,
+  ): Promise<Data | undefined> {
+    if (!wanted()) return undefined;
+    // The screen that needs it says so if it is missing.
+    return queryClient
+      .fetchQuery({ ...options, staleTime: AHEAD_MS, retry: false })
+      .catch(() => undefined);
+  }
+
   const { id, role } = reader;
   const home = await fetchOne(oneRead("getHome", {}));
-  await fetchWeeks(reader);
+  for (const read of behindSchedule(reader)) await fetchOne(read);
+  if (!wanted()) return;
   await queryClient.prefetchInfiniteQuery({
     ...pagedList("listCases"),
     staleTime: AHEAD_MS,
   });
-  if (role === "admin" || !wanted()) return;
+  if (role === "admin") return;
 
   const cases = await fetchOne(wholeList("listCases", { status: "active" }));
   const reads: FetchQueryOptions[] = [
@@ -104,5 +107,5 @@ export async function fetchAhead(
       .slice(0, CASES_AHEAD)
       .map((each) => oneRead("getCase", { id: each.id })),
   ];
-  for (const read of reads) if (wanted()) await fetchOne(read);
+  for (const read of reads) await fetchOne(read);
 }
