@@ -65,7 +65,7 @@ export const caseSummary = z.object({
 });
 export type CaseSummary = z.infer<typeof caseSummary>;
 
-export const progressNote = z.object({
+const progressNote = z.object({
   id,
   planStepId: id.nullable(),
   sessionId: id.nullable(),
@@ -112,7 +112,7 @@ export const CASE_EVENTS = [
   "case_swapped",
 ] as const;
 
-export const timelineItem = z.object({
+const timelineItem = z.object({
   kind: z
     .string()
     .describe(
@@ -129,7 +129,7 @@ export const timelineItem = z.object({
 export type TimelineItem = z.infer<typeof timelineItem>;
 
 const studentId = idOf("Choose a student.");
-export const plannedStep = stepFields.extend({
+const plannedStep = stepFields.extend({
   id: id.optional().describe("Names an existing step when a plan is edited"),
 });
 export type PlannedStep = z.infer<typeof plannedStep>;
@@ -157,7 +157,7 @@ const caseFilters = z.object({
 });
 export type CaseFilters = z.infer<typeof caseFilters>;
 
-export const suggestion = z.object({
+const suggestion = z.object({
   id,
   fullName: z.string(),
   cohortYear: z.int().nullable(),
