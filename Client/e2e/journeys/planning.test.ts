@@ -85,6 +85,7 @@ test("a clash in the preview stops the whole plan", async ({
   await app.dialog.option("Afternoon").click();
   await app.dialog.tap("Add to the week");
   await app.chooseEach("Preceptors", preceptor);
+  await app.fill({ Capacity: "20" });
   await app.tap("Preview");
 
   await expect(app.dialog.text("leave 16 of the 20 chairs")).toBeVisible();
