@@ -61,6 +61,27 @@ test("the queue opens its next item by itself, and approves a selection", async 
   await expect(app.tab("Queue", 2)).toBeVisible();
 });
 
+test("one tap on a tablet approves the request that heads the queue", async ({
+  open,
+  school,
+  student,
+  preceptor,
+  session,
+  patientCase,
+}) => {
+  await student.api("requestBooking", {
+    body: { sessionId: session.id, caseId: patientCase.id },
+  });
+  await reviewPortfolios(preceptor);
+  const app = await open(preceptor, "queue");
+  await app.tap(`Approve ${student.fullName}`);
+
+  await expect(app.text("Nothing waits for you")).toBeVisible();
+  expect(await school.bookingsIn(session)).toMatchObject([
+    { status: "approved" },
+  ]);
+});
+
 test("an empty queue opens the first item that arrives", async ({
   open,
   school,
