@@ -47,7 +47,7 @@ export default function CalendarSheet({
           onPress={() => setMonth(firstOfMonth(shiftDay(month, 31)))}
         />
       </View>
-      <View className="flex-row flex-wrap">
+      <View className="-mx-3 flex-row flex-wrap">
         {[1, 2, 3, 4, 5, 6, 7].map((weekday) => (
           <Words
             key={weekday}

@@ -1,6 +1,6 @@
 import type { ProcedureEntry } from "@chairtime/contract";
 import type { ReactElement } from "react";
-import { stepName } from "../../services/wording";
+import { stepName, wrapWell } from "../../services/wording";
 import Panel from "../cards/Panel";
 import Words from "../text/Words";
 import EntryWork from "./EntryWork";
@@ -16,7 +16,7 @@ export default function EntryCard({
     <ReviewForm entry={entry}>
       {(fields, buttons) => (
         <Panel>
-          <Words size="heading">{stepName(entry)}</Words>
+          <Words size="heading">{wrapWell(stepName(entry))}</Words>
           <EntryWork entry={entry} />
           {fields}
           {buttons}

@@ -197,7 +197,7 @@ const Shown = memo(function Shown({
         title={t("Not submitted yet")}
         drafts={drafts.filter(({ values }) => values.caseId === id)}
       />
-      {/* The chart gives way to a decision, so that its buttons are in view. */}
+      {/* The chart goes below a decision, so that its buttons are in view. */}
       {!waits && chart}
       <Columns least={340}>
         {waits && (
@@ -208,12 +208,10 @@ const Shown = memo(function Shown({
             {proposals.map((step) => (
               <ProposalCard key={step.id} step={step} />
             ))}
+            {chart}
           </Section>
         )}
-        <>
-          <TreatmentPlan detail={detail} />
-          {waits && chart}
-        </>
+        <TreatmentPlan detail={detail} />
         <>
           <RowGroup title={t("Coming visits")}>{visitRows(true)}</RowGroup>
           <ProcedureLog detail={detail} />

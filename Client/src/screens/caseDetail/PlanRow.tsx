@@ -92,8 +92,11 @@ export default function PlanRow({
           {standing()}
         </View>
       </Pressable>
-      {/* Staff have a menu on most rows, so the others keep its place. */}
-      {!hasMenu && active && role !== "student" && <View className="w-12" />}
+      {/* Staff have a menu on each open step, so the others keep its place. */}
+      {!hasMenu &&
+        active &&
+        role !== "student" &&
+        detail.doneCount < detail.stepCount && <View className="w-12" />}
       {hasMenu && (
         <ActionMenu
           title={stepName(step)}

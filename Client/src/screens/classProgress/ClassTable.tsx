@@ -133,7 +133,7 @@ export default function ClassTable({
             <Words
               key={index}
               size="tinyStrong"
-              className="text-center"
+              className="px-1 text-center"
               style={cell}
             >
               {heading}

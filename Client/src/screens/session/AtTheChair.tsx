@@ -7,6 +7,7 @@ import {
   type SessionDetail,
 } from "@chairtime/contract";
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 import EndVisitRow from "../../components/booking/EndVisitRow";
 import OutcomeSheet from "../../components/booking/OutcomeSheet";
 import ActionButton from "../../components/buttons/ActionButton";
@@ -94,20 +95,22 @@ export default function AtTheChair({
         >
           <ButtonRow>
             {CHECK_KINDS.map((kind) => (
-              <ActionButton
-                key={kind}
-                grow
-                kind={
-                  !finished &&
-                  (kind === "start") ===
-                    !calls.some(({ status }) => status === "passed")
-                    ? "main"
-                    : "outline"
-                }
-                label={t(`check.${kind}`)}
-                disabled={call.pending || offline}
-                onPress={() => call.run({ id, body: { kind } })}
-              />
+              // Narrower than other buttons, so that the three share a row on a phone.
+              <View key={kind} className="grow basis-[100px] flex-row">
+                <ActionButton
+                  grow
+                  kind={
+                    !finished &&
+                    (kind === "start") ===
+                      !calls.some(({ status }) => status === "passed")
+                      ? "main"
+                      : "outline"
+                  }
+                  label={t(`check.${kind}`)}
+                  disabled={call.pending || offline}
+                  onPress={() => call.run({ id, body: { kind } })}
+                />
+              </View>
             ))}
           </ButtonRow>
         </Section>
