@@ -15,7 +15,7 @@ import { caseSummaryView } from "../../views/cases";
 import { bookedCount, standingJson } from "../../views/seating";
 import { sessionView } from "../../views/sessions";
 import { load, readPage, visibleRows } from "../../views/view";
-import { covers } from "../../policies/supervision";
+import { coversAfter } from "../../policies/supervision";
 import { forbidden } from "../../utils/problem";
 
 const OPEN_SLOTS_SHOWN = 20;
@@ -71,7 +71,7 @@ export async function listOpenSlots(
       sql`sessions.status = 'scheduled' and sessions.starts_at > ${at(viewer.now)} and ${bookedCount} < sessions.capacity`,
       query.clinicId && sql`sessions.clinic_id = ${query.clinicId}`,
       startsOnDays("sessions", query, viewer.school.timezone),
-      role === "preceptor" && covers(id, "sessions.id"),
+      role === "preceptor" && coversAfter(viewer.now, id, "sessions.id"),
       last &&
         sql`(sessions.starts_at, sessions.id) > (${at(last.start)}, ${uuid(last.id)})`,
     );

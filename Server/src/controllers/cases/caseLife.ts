@@ -116,10 +116,9 @@ export async function transferCase(
     ]
       .filter(Boolean)
       .join("\n\n") || null;
-  await write.db
-    .update(cases)
-    .set({ studentId: body.studentId, status: "transferred", statusNote })
-    .where(eq(cases.id, id));
+  await write.db.ahead(
+    sql`update cases set student_id = ${body.studentId}, status = 'transferred', status_note = ${statusNote} where id = ${id}`,
+  );
   await recordCaseEvent(write, id, {
     kind: "transferred",
     studentId: body.studentId,

@@ -8,7 +8,6 @@ import { load } from "../../views/view";
 import { notify } from "../notices/storeNotices";
 import { requirePeople } from "../people/requirePeople";
 import { reshapeSchedule } from "../sessions/scheduleLock";
-import { recordCaseEvent } from "./caseEvents";
 import { completeCase, transferCase } from "./caseLife";
 
 /** Points one case's refusal at its place in the request. */
@@ -41,21 +40,22 @@ export async function reassignCases(
   const { fullName } = await load(write, userView, fromId);
   await requirePeople(write, [toId], "preceptor", "toId");
   const moved = await write.db.rows<{ id: string }>(sql`
-    update cases set preceptor_id = ${toId}
-    where school_id = ${write.school.id} and preceptor_id = ${fromId} and ${sql.raw(ACTIVE_CASE)} returning id`);
+    with moved as (
+      update cases set preceptor_id = ${toId}
+      where school_id = ${write.school.id} and preceptor_id = ${fromId} and ${sql.raw(ACTIVE_CASE)} returning school_id, id)
+    insert into case_events (school_id, case_id, kind, actor_id, subject)
+    select school_id, id, 'edited', ${write.actor.id}, 'preceptor' from moved returning case_id as id`);
   if (moved.length === 0)
     throw refused(
       "no_cases",
       `${fullName} is the preceptor of no active case.`,
       "fromId",
     );
-  for (const { id } of moved) {
-    await recordCaseEvent(write, id, { kind: "edited", subject: "preceptor" });
+  for (const { id } of moved)
     notify(write, [toId], {
       kind: "case_reassigned",
       caseId: id,
       subjectId: fromId,
     });
-  }
   return { caseCount: moved.length };
 }

@@ -11,7 +11,7 @@ import { ICalEventStatus } from "ical-generator";
 import type { Services } from "../../config/services";
 import type { Viewer, Write } from "../../context";
 import { calendarFeeds } from "../../models";
-import { covers } from "../../policies/supervision";
+import { coversAfter } from "../../policies/supervision";
 import { calendarText } from "../../utils/calendarText";
 import { found } from "../../utils/problem";
 import { fingerprint, newToken } from "../../utils/secrets";
@@ -79,10 +79,11 @@ export async function readCalendar(
       from calendar_feeds join users on users.id = user_id join schools on schools.id = users.school_id
       where token_hash = ${fingerprint(query.token)} and users.active and (${settings.allowsSample} or not schools.is_sample)`),
   );
-  const since = at(new Date(clock().getTime() - PAST_DAYS_SHOWN * DAY_MS));
+  const earliest = new Date(clock().getTime() - PAST_DAYS_SHOWN * DAY_MS);
+  const since = at(earliest);
   const attended = {
     student: sql`own.session_id is not null`,
-    preceptor: covers(owner.id, "sessions.id"),
+    preceptor: coversAfter(earliest, owner.id, "sessions.id"),
     admin: sql`true`,
   }[owner.role];
   const occurrences = await db.rows<Occurrence>(sql`
