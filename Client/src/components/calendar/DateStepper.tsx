@@ -35,7 +35,7 @@ export default function DateStepper({
         value={label}
         onPress={() => setPicking(true)}
       />
-      <View className="flex-row items-center">
+      <View className="-mr-3 flex-row items-center">
         <IconAction
           icon="chevronLeft"
           label={step === "week" ? t("Previous week") : t("Previous day")}

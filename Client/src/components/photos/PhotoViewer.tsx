@@ -61,39 +61,42 @@ export default function PhotoViewer({
             paddingRight: right,
           }}
         >
-          <View className="flex-row items-center py-2 pl-4 pr-1">
-            <View className="flex-1">
-              <Words size="strong" numberOfLines={2}>
+          {/* On a phone the caption goes under the buttons. */}
+          <View className="flex-row flex-wrap-reverse items-center justify-end py-2 pl-4 pr-1">
+            <View className="shrink grow basis-[280px] pr-3">
+              <Words size="strong">
                 {photo.caption ?? t("Photo {{number}}", { number: index + 1 })}
               </Words>
               <Words size="tiny" tone="muted">
                 {dots(photo.uploaderName, formatMoment(photo.createdAt, zone))}
               </Words>
             </View>
-            {photo.removable && (
+            <View className="flex-row">
+              {photo.removable && (
+                <IconAction
+                  icon="trashCanOutline"
+                  label={t("Remove photo")}
+                  onPress={() => setRemoving(photo.id)}
+                />
+              )}
               <IconAction
-                icon="trashCanOutline"
-                label={t("Remove photo")}
-                onPress={() => setRemoving(photo.id)}
+                icon="chevronLeft"
+                label={t("Previous photo")}
+                disabled={index === 0}
+                onPress={() => onOpen(photos[index - 1]?.id)}
               />
-            )}
-            <IconAction
-              icon="chevronLeft"
-              label={t("Previous photo")}
-              disabled={index === 0}
-              onPress={() => onOpen(photos[index - 1]?.id)}
-            />
-            <IconAction
-              icon="chevronRight"
-              label={t("Next photo")}
-              disabled={index === photos.length - 1}
-              onPress={() => onOpen(photos[index + 1]?.id)}
-            />
-            <IconAction
-              icon="close"
-              label={t("Close")}
-              onPress={() => onOpen()}
-            />
+              <IconAction
+                icon="chevronRight"
+                label={t("Next photo")}
+                disabled={index === photos.length - 1}
+                onPress={() => onOpen(photos[index + 1]?.id)}
+              />
+              <IconAction
+                icon="close"
+                label={t("Close")}
+                onPress={() => onOpen()}
+              />
+            </View>
           </View>
           <Picture key={photo.id} photo={photo} />
         </View>
