@@ -3,12 +3,12 @@ import { NavigationContainer, useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import TabBadge from "../components/cards/TabBadge";
 import Icon, { type IconName } from "../components/icons/Icon";
 import News from "../components/states/News";
 import Placeholder from "../components/states/Placeholder";
 import Words from "../components/text/Words";
 import {
-  FONTS,
   navigationTheme,
   TAB_BAR_HEIGHT,
   useColors,
@@ -96,7 +96,7 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
 
 export default function RoleTabs(): ReactElement {
   const { role } = useViewer();
-  const [scheme, { accent, tile }, { bottom }, { width }] = [
+  const [scheme, { accent }, { bottom }, { width }] = [
     useScheme(),
     useColors(),
     useSafeAreaInsets(),
@@ -135,18 +135,6 @@ export default function RoleTabs(): ReactElement {
           tabBarAccessibilityLabel: counts[route.name]
             ? `${t(route.name)}, ${counts[route.name]}`
             : t(route.name),
-          tabBarBadge:
-            (counts[route.name] ?? 0) > 99
-              ? "99+"
-              : counts[route.name] || undefined,
-          tabBarBadgeStyle: {
-            backgroundColor: tile,
-            start: 22,
-            end: "auto",
-            color: "#FFFFFF",
-            fontFamily: FONTS.strong,
-            fontSize: 12,
-          },
           tabBarItemStyle: folded.includes(route.name as TabName) && {
             display: "none",
           },
@@ -159,11 +147,14 @@ export default function RoleTabs(): ReactElement {
             ),
           },
           tabBarIcon: ({ focused }) => (
-            <Icon
-              name={CONTENTS[route.name as TabName].icons[focused ? 1 : 0]}
-              size={24}
-              color={accent}
-            />
+            <>
+              <Icon
+                name={CONTENTS[route.name as TabName].icons[focused ? 1 : 0]}
+                size={24}
+                color={accent}
+              />
+              <TabBadge count={counts[route.name]} />
+            </>
           ),
           tabBarLabel: ({ focused }) => (
             <Words
