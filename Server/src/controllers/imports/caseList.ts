@@ -25,6 +25,8 @@ import { type Row, withoutZeroDecimals } from "./readRows";
 
 type Field = keyof typeof IMPORT_COLUMNS.cases;
 
+/** One statement for a whole file takes memory that the embedded database never gives back. */
+const CASES_AT_A_TIME = 250;
 const CASE_FIELDS = [
   "student",
   "preceptor",
@@ -216,7 +218,10 @@ export const caseImporter: Importer<Field> = {
       lines: cases.map(({ caseCode, student, discipline, steps }) =>
         `${caseCode} · ${student.fullName} · ${discipline}\n${steps.map(stepSubject).join("; ")}`.trim(),
       ),
-      save: (write) => saveCases(write, cases),
+      async save(write) {
+        for (let first = 0; first < cases.length; first += CASES_AT_A_TIME)
+          await saveCases(write, cases.slice(first, first + CASES_AT_A_TIME));
+      },
     };
   },
 };
