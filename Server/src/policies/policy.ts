@@ -6,9 +6,11 @@ import type { Viewer } from "../context";
 export interface Policy {
   table: string;
   allows(viewer: Viewer): SQL;
+  /** The same, for a row that is already in hand, where that is cheaper than listing all that the viewer may see. */
+  allowsRow?(viewer: Viewer): SQL;
 }
 
-type Rule = (viewer: Viewer) => SQL;
+export type Rule = (viewer: Viewer) => SQL;
 
 export const wholeSchool: Rule = () => sql`true`;
 
@@ -17,6 +19,10 @@ export function inSchool(
   { school }: Pick<Viewer, "school">,
 ): SQL {
   return sql`${sql.raw(table)}.school_id = ${school.id}`;
+}
+
+export function rowAllowed(policy: Policy, viewer: Viewer): SQL {
+  return policy.allowsRow?.(viewer) ?? policy.allows(viewer);
 }
 
 /** A role without a rule sees nothing. */
@@ -42,5 +48,5 @@ export function isViewer(column: string): Rule {
 /** For a part of another record: seen by whoever sees that record. */
 export function through(owner: Policy, column: string): Rule {
   return (viewer) =>
-    sql`exists (select from ${sql.raw(owner.table)} where ${sql.raw(`${owner.table}.id = ${column}`)} and ${owner.allows(viewer)})`;
+    sql`exists (select from ${sql.raw(owner.table)} where ${sql.raw(`${owner.table}.id = ${column}`)} and ${rowAllowed(owner, viewer)})`;
 }

@@ -5,6 +5,7 @@ import {
   isViewer,
   type Policy,
   policy,
+  type Rule,
   through,
   wholeSchool,
 } from "./policy";
@@ -25,17 +26,24 @@ export const userPolicy = policy("users", {
   admin: wholeSchool,
 });
 
-function casesWhere(wanted?: string): Policy {
+/** `supervised` is one of the ways to ask whether a preceptor supervises a case, which all agree. */
+function casesBy(supervised: Rule): Policy {
   return policy("cases", {
     student: isViewer("cases.student_id"),
-    preceptor: (viewer) => amongSupervised(viewer, "cases.id", wanted),
+    preceptor: supervised,
     admin: wholeSchool,
   });
 }
 
-export const casePolicy = casesWhere();
+export const casePolicy: Policy = {
+  ...casesBy((viewer) => amongSupervised(viewer, "cases.id")),
+  allowsRow: casesBy((viewer) => sql`${supervises(viewer, "cases.id")} is true`)
+    .allows,
+};
 /** For a list that shows only active cases, which then costs no more as a preceptor's past grows. */
-export const activeCasePolicy = casesWhere(ACTIVE_CASE);
+export const activeCasePolicy = casesBy((viewer) =>
+  amongSupervised(viewer, "cases.id", ACTIVE_CASE),
+);
 
 export const entryPolicy = policy("procedure_entries", {
   student: ({ actor }) => sql`procedure_entries.student_id = ${actor.id}

@@ -4,8 +4,9 @@ import type {
   ProcedureEntry,
   SavedComment,
 } from "@chairtime/contract";
-import { type SQL, sql } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
 import type { Viewer } from "../context";
+import { through } from "../policies/policy";
 import {
   casePolicy,
   entryPolicy,
@@ -17,7 +18,7 @@ import { jsonArray, jsonObject, type Shape } from "../utils/sql/json";
 import { caseCodeOf } from "./bookings";
 import { attachmentView } from "./attachments";
 import { STEP_LABEL } from "./steps";
-import { type View, visibleRows } from "./view";
+import type { View } from "./view";
 
 const ITS_STEP =
   "from plan_steps where plan_steps.id = procedure_entries.plan_step_id";
@@ -94,7 +95,7 @@ export const entryView: View<ProcedureEntry> = {
   json: (viewer) =>
     entryJson(
       viewer,
-      sql`exists (select ${visibleRows(viewer, { policy: casePolicy }, "cases.id = procedure_entries.case_id")})`,
+      through(casePolicy, "procedure_entries.case_id")(viewer),
       supervises(viewer, "procedure_entries.case_id"),
     ),
 };

@@ -2,7 +2,7 @@ import { fields, type Page, type Paging } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Viewer } from "../context";
-import { inSchool, type Policy } from "../policies/policy";
+import { inSchool, type Policy, rowAllowed } from "../policies/policy";
 import { found, refused } from "../utils/problem";
 import { allOf, amongFew, at, type Fragment } from "../utils/sql/fragments";
 import { jsonArray, JsonText } from "../utils/sql/json";
@@ -57,7 +57,7 @@ export function readOne<Value>(
   view: View<Value>,
   id: string,
 ): Promise<JsonText<Value>> {
-  return show(viewer, view, id, view.policy.allows(viewer));
+  return show(viewer, view, id, rowAllowed(view.policy, viewer));
 }
 
 /** The reply to a write, which may itself have ended its author's access, as when a covering preceptor closes a case. */
@@ -77,7 +77,7 @@ export async function load<Value>(
 ): Promise<Value> {
   return found(
     await viewer.db.rows<{ json: Value }>(
-      sql`select ${view.json(viewer)} as json ${rowWithId(view.policy, id, view.policy.allows(viewer))}`,
+      sql`select ${view.json(viewer)} as json ${rowWithId(view.policy, id, rowAllowed(view.policy, viewer))}`,
     ),
   ).json;
 }

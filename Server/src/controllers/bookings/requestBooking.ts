@@ -6,6 +6,7 @@ import {
 } from "@chairtime/contract";
 import { type SQL, sql } from "drizzle-orm";
 import type { Write } from "../../context";
+import { rowAllowed } from "../../policies/policy";
 import { casePolicy, sessionPolicy } from "../../policies/records";
 import {
   forbidden,
@@ -42,7 +43,7 @@ async function lockChairs(write: Write, sessionId: string): Promise<void> {
 export async function vetWish(
   write: Write,
   asked: Asked,
-  caseAllowed: SQL = casePolicy.allows(write),
+  caseAllowed: SQL = rowAllowed(casePolicy, write),
 ): Promise<SeatFacts & { wish: Wish }> {
   const { actor } = write;
   await lockChairs(write, asked.sessionId);
