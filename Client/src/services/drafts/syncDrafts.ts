@@ -211,8 +211,7 @@ class Sync {
         await this.take(copy);
     }
     const kept = new Set(copies.map(({ id }) => id));
-    for (const { id } of held)
-      if (!kept.has(id)) await this.outbox.release(id);
+    for (const { id } of held) if (!kept.has(id)) await this.outbox.release(id);
   }
 }
 
