@@ -102,6 +102,46 @@ test("deciding the entry answers its final check", async ({
   });
 });
 
+test("signing the last corrected entry passes the final check that its return deferred", async ({
+  preceptor,
+  ana,
+  clock,
+  session,
+  visit,
+}) => {
+  clock.set(IN_SESSION);
+  const calls = async () =>
+    (await preceptor.getSession({ id: session.id })).calls;
+  const first = await ana.log({ sessionId: session.id });
+  const second = await ana.log({ sessionId: session.id, step: 1 });
+  await ana.callForCheck({ id: visit.id, kind: "final" });
+  const returned = await preceptor.returnEntry({
+    ...ref(first),
+    reviewComment: "More",
+  });
+  await preceptor.approveEntry(ref(second));
+  expect(await calls()).toMatchObject([{ status: "not_yet" }]);
+  await preceptor.approveEntry(
+    ref(await ana.resubmitEntry({ ...ref(returned), notes: "More" })),
+  );
+  expect(await calls()).toMatchObject([{ status: "passed" }]);
+});
+
+test.for(["patient_no_show", "patient_cancelled", "student_absent"])(
+  "a visit with a logged procedure cannot end as %s",
+  async (outcome, { preceptor, ana, clock, session, visit: { id } }) => {
+    clock.set(IN_SESSION);
+    const entry = await ana.log({ sessionId: session.id });
+    await expect(preceptor.endVisit({ id, outcome })).toBeRefused(
+      "work_logged",
+    );
+    await ana.withdrawEntry(ref(entry));
+    expect(await preceptor.endVisit({ id, outcome })).toMatchObject({
+      outcome,
+    });
+  },
+);
+
 test.for(["cancelBooking", "endVisit", "swapBookingCase"])(
   "%s takes a waiting call off the board",
   async (action, { school, admin, preceptor, ana, clock, visit }) => {

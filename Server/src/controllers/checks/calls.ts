@@ -1,4 +1,5 @@
 import {
+  type Booking,
   callRefusal,
   type CheckCall,
   type Input,
@@ -8,7 +9,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { bookings, checkCalls } from "../../models";
 import { found, refused, refuseIf } from "../../utils/problem";
-import { at } from "../../utils/sql/fragments";
+import { allOf, at } from "../../utils/sql/fragments";
 import { callView } from "../../views/checks";
 import { load } from "../../views/view";
 import { approveVisit, bookingToActOn } from "../bookings/decideBooking";
@@ -24,6 +25,18 @@ export async function answerCalls(
   await db.rows(
     sql`update check_calls set status = ${status}, comment = ${comment}, answered_by = ${actor.id}, answered_at = ${at(now)} where status = 'waiting' and ${which}`,
   );
+}
+
+/** A final check that stood at "not yet" for a returned entry passes once no work of that visit is left to sign. */
+export async function passCorrectedFinal(
+  { db, actor, now }: Write,
+  visit: SQL,
+): Promise<void> {
+  await db.ahead(sql`
+    update check_calls set status = 'passed', answered_by = ${actor.id}, answered_at = ${at(now)}
+    where kind = 'final' and status = 'not_yet' and comment is null and id = (
+      select id from check_calls where (session_id, booking_id) in (select session_id, id from bookings where ${visit}) order by sequence desc limit 1)
+      and not exists (select from procedure_entries where ${visit} and status <> 'approved' and not withdrawn)`);
 }
 
 export async function callForCheck(
@@ -98,6 +111,25 @@ export async function withdrawCall(
   return id;
 }
 
+async function requireNoWork(
+  { db }: Write,
+  { sessionId, studentId, caseId }: Booking,
+): Promise<void> {
+  const ofVisit = allOf(
+    sql`session_id = ${sessionId} and student_id = ${studentId}`,
+    caseId && sql`case_id = ${caseId}`,
+  );
+  const work = await db.rows(
+    sql`select from procedure_entries where ${ofVisit} and not withdrawn limit 1`,
+  );
+  if (work.length > 0)
+    throw refused(
+      "work_logged",
+      "A procedure is logged for this visit, so the patient was seen. If that entry is a mistake, withdraw it first.",
+      "outcome",
+    );
+}
+
 export async function endVisit(
   write: Write,
   { id, body: { outcome } }: Input<"endVisit">,
@@ -113,6 +145,7 @@ export async function endVisit(
       "staff_only",
       "Only a preceptor or an administrator records or changes an absence.",
     );
+  if (outcome && outcome !== "seen") await requireNoWork(write, booking);
   await write.db.update(bookings).set({ outcome }).where(eq(bookings.id, id));
   if (outcome) await answerCalls(write, sql`booking_id = ${id}`, "withdrawn");
   if (booking.caseId && outcome !== booking.outcome)

@@ -18,7 +18,7 @@ import { approveVisit } from "../bookings/decideBooking";
 import { notify } from "../notices/storeNotices";
 import { entryToChange, recordRound } from "./entryRounds";
 import { recordCaseEvent, stepSubject } from "../cases/caseEvents";
-import { answerCalls } from "../checks/calls";
+import { answerCalls, passCorrectedFinal } from "../checks/calls";
 import { touchCase } from "../plans/steps";
 import { jsonObject } from "../../utils/sql/json";
 import { STEP_LABEL } from "../../views/steps";
@@ -127,6 +127,7 @@ async function review(
       sql`kind = 'final' and booking_id in (select id from bookings where ${visit})`,
       approved ? "passed" : "not_yet",
     );
+    if (approved) await passCorrectedFinal(write, visit);
   }
   return entry;
 }
