@@ -38,12 +38,13 @@ test("a completed deletion leaves a pseudonym and signs the person out", async (
   await student.api("requestDeletion", {});
   const app = await open(admin, "deletion-requests", { viewport: PHONE });
   await app.tap(`Complete the request of ${student.fullName}`);
+  await expect(app.dialog.text("Their page opens next")).toBeVisible();
   await app.dialog.tap("Delete data");
   await expect(app.announcement("Personal data deleted")).toBeVisible();
   await expect(app.text(student.fullName)).not.toBeVisible();
 
-  await app.visit(`people/${student.id}`);
   await expect(app.text("stay under this pseudonym")).toBeVisible();
+  await expect(app.button("Hand over their cases")).toBeVisible();
   await expect(app.button("Reactivate")).not.toBeVisible();
   await expect(student.api("getMe", {})).rejects.toThrow("401");
 });

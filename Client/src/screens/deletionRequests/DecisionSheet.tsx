@@ -1,6 +1,7 @@
 import type { DeletionRequest } from "@chairtime/contract";
 import type { ReactElement } from "react";
 import ConfirmSheet from "../../components/dialogs/ConfirmSheet";
+import { usePanes } from "../../routes/panes";
 import { useRead } from "../../services/api/reads";
 import { t } from "../../translations/i18n";
 import { describeOpenWork } from "../people/openWork";
@@ -21,11 +22,14 @@ export default function DecisionSheet({
   onClose(): void;
 }): ReactElement {
   const commitments = useRead("getCommitments", { id: userId }).data;
+  const openWork = commitments && describeOpenWork(commitments);
+  const { open } = usePanes();
   const consequences = [
     t(
       "This removes their personal details and portfolio, deactivates their account and cancels their future bookings. Bookings, procedure entries and evaluations stay under a pseudonym. It cannot be undone.",
     ),
-    commitments && describeOpenWork(commitments),
+    openWork &&
+      `${openWork} ${t("Their page opens next, where you can hand these over.")}`,
   ];
   return outcome === "completed" ? (
     <ConfirmSheet
@@ -35,6 +39,9 @@ export default function DecisionSheet({
       done={t("Personal data deleted")}
       endpoint="completeDeletion"
       call={() => ({ id })}
+      onDone={() => {
+        if (openWork) open({ name: "Person", params: { id: userId } });
+      }}
       onClose={onClose}
     />
   ) : (

@@ -13,7 +13,7 @@ import { requestDetail } from "../deletionRequests/requestDetail";
 
 const WHAT_HAPPENS = [
   t(
-    "Removed: your name, e-mail address, phone number, cohort, password, notices and drafts, and your portfolio with its photos. You can no longer sign in.",
+    "Removed: your name, e-mail address, phone number, class year, password, notices and drafts, and your portfolio with its photos. You can no longer sign in.",
   ),
   t(
     "Kept: bookings, procedure entries and evaluations. The school must retain these academic records, and keeps them de-identified, under a pseudonym.",
