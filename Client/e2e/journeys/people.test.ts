@@ -34,6 +34,7 @@ test("a completed deletion leaves a pseudonym and signs the person out", async (
   open,
   admin,
   student,
+  patientCase,
 }) => {
   await student.api("requestDeletion", {});
   const app = await open(admin, "deletion-requests", { viewport: PHONE });
@@ -44,7 +45,8 @@ test("a completed deletion leaves a pseudonym and signs the person out", async (
   await expect(app.text(student.fullName)).not.toBeVisible();
 
   await expect(app.text("stay under this pseudonym")).toBeVisible();
-  await expect(app.button("Hand over their cases")).toBeVisible();
+  await expect(app.row(patientCase.caseCode)).toBeVisible();
+  await expect(app.text("Hand over their cases")).toBeVisible();
   await expect(app.button("Reactivate")).not.toBeVisible();
   await expect(student.api("getMe", {})).rejects.toThrow("401");
 });
