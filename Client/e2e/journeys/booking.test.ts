@@ -210,7 +210,7 @@ test("staff book a chair for a student, then move them to another", async ({
   const app = await open(preceptor, `sessions/${session.id}`);
   await app.chair(5).click();
   await app.dialog.choose("Student", student.fullName);
-  await app.dialog.option(patientCase.caseCode).click();
+  await expect(app.dialog.option(patientCase.caseCode)).toBeChecked();
   await app.dialog.tap("Book chair");
   await expect(app.row(student.fullName, "Chair 5", "Approved")).toBeVisible();
 

@@ -170,7 +170,9 @@ test("a leaver's cases are filtered, exported and all handed over, and the new s
   await startHandover();
   for (const { caseCode } of [patientCase, other, newest]) {
     await app.group(caseCode).choose("New student", heir.fullName);
-    await app.group(caseCode).fill({ "Handover note": `About ${caseCode}.` });
+    await app
+      .group(caseCode)
+      .fill({ "Handover note (optional)": `About ${caseCode}.` });
   }
   // Tapping the student who is already chosen keeps them.
   await app.group(newest.caseCode).choose("New student", heir.fullName);

@@ -154,7 +154,7 @@ test("a record's link is followed after a mailed sign-in link, whose page offers
 
 test("a deactivated user is signed out", async ({ open, admin, student }) => {
   const app = await open(student);
-  await app.text("No sessions today").waitFor();
+  await app.text("You have no booking today").waitFor();
   await admin.api("deactivateUser", { id: student.id });
 
   await expect(

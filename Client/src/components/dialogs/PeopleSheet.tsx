@@ -57,8 +57,11 @@ export default function PeopleSheet({
     chosen.some((person) => person.id === id);
   const narrowed = Boolean(typed || cohortYear);
   const detailOf = (person: User): string =>
-    notes?.[person.id] ??
-    dots(personDetail(person), !person.active && t("deactivated"));
+    dots(
+      notes?.[person.id] ??
+        dots(personDetail(person), !person.active && t("deactivated")),
+      person.active && person.invitationPending && t("has not joined yet"),
+    );
   const row = (person: Person, detail?: string): ReactElement => (
     <Row
       key={person.id}

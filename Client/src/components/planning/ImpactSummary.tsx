@@ -103,7 +103,11 @@ export default function ImpactSummary({
                 week.weekdays.map(weekdayName).join(", "),
               daysOf(week.firstDate, week.lastDate),
             )}
-            trailing={<Words size="strong">{week.count}</Words>}
+            trailing={
+              <Words size="small" tone="muted">
+                {t("sessions", { count: week.count })}
+              </Words>
+            }
           />
         ))}
       </RowGroup>

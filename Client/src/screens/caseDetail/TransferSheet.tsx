@@ -60,7 +60,7 @@ export default function TransferSheet({
       <TextField
         control={form.control}
         name="note"
-        label={t("Handover note")}
+        label={t("Handover note (optional)")}
         clinical
         multiline
       />

@@ -68,7 +68,7 @@ export default function HandoverCard({
             <TextField
               control={control}
               name={`${at}.note`}
-              label={t("Handover note")}
+              label={t("Handover note (optional)")}
               clinical
             />
           </>

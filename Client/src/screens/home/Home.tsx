@@ -43,7 +43,14 @@ function Groups({ home }: { home: HomeData }): ReactElement {
           <SessionRow key={session.id} session={session} />
         ))}
         {today.length === 0 && (
-          <Row icon="calendarBlankOutline" title={t("No sessions today")} />
+          <Row
+            icon="calendarBlankOutline"
+            title={
+              role === "student"
+                ? t("You have no booking today")
+                : t("No sessions today")
+            }
+          />
         )}
       </RowGroup>
     </>

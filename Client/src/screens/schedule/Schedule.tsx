@@ -136,8 +136,11 @@ export default function Schedule(): ReactElement {
             {
               icon: "calendarRemoveOutline",
               label: t("Close a day"),
-              onPress: () =>
-                open({ name: "NewClosure", params: { date, clinicId } }),
+              onPress: () => {
+                // A week that follows an open session would jump back when the form replaces that session.
+                change({ date });
+                open({ name: "NewClosure", params: { date, clinicId } });
+              },
             },
             {
               icon: "accountSwitchOutline",

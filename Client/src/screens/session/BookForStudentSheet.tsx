@@ -1,5 +1,5 @@
-import type { Person } from "@chairtime/contract";
-import type { ReactElement } from "react";
+import { caseBookingRefusal, type Person } from "@chairtime/contract";
+import { type ReactElement, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import CaseFields from "../../components/booking/CaseFields";
 import Sheet from "../../components/dialogs/Sheet";
@@ -38,12 +38,22 @@ export default function BookForStudentSheet({
       onClose();
     },
   });
-  const [student] = useWatch({ control: form.control, name: "student" });
+  const [[student], chosenId] = useWatch({
+    control: form.control,
+    name: ["student", "caseId"],
+  });
   const cases = useWholeList(
     "listCases",
     { status: "active", studentId: student?.id },
     { enabled: Boolean(student) },
   );
+  const bookable = cases.data?.filter((each) => !caseBookingRefusal(each));
+  const onlyId =
+    student && bookable?.length === 1 ? bookable[0]?.id : undefined;
+  const { setValue } = form;
+  useEffect(() => {
+    if (onlyId && !chosenId) setValue("caseId", onlyId);
+  }, [onlyId, chosenId, setValue]);
   const none =
     role === "admin"
       ? t("This student has no active case.")

@@ -43,6 +43,10 @@ export default function BookingForm({
   const [tapped, setTapped] = useState<number>();
   const [place] = session.waitlist;
   const bookable = cases.filter((each) => !caseBookingRefusal(each));
+  const finished = cases.some(
+    ({ id, stepCount, openSteps }) =>
+      id === caseId && stepCount > 0 && openSteps.length === 0,
+  );
   const free =
     lowestFreeChair(session.chairCount, session.takenChairs) === null
       ? 0
@@ -56,7 +60,7 @@ export default function BookingForm({
     endpoint: free > 0 ? "requestBooking" : "joinWaitlist",
     defaults: {
       caseId:
-        caseId ??
+        (finished ? undefined : caseId) ??
         place?.caseId ??
         (bookable.length === 1 ? (bookable[0]?.id ?? "") : ""),
       planStepIds: [] as string[],
