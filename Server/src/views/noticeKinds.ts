@@ -1,5 +1,5 @@
 /**
- * Every notice. `text` may name {actor}, {session} and {case}, and its subject as {closed} or {colleague}.
+ * Every notice. `text` may name {actor}, {session} and {case}, and its subject as {closed}, {colleague} or {formerSession}.
  * `many` stands in, with {count} and {lastDay}, when one action brings a person several of a kind.
  * None may carry a complaint or a note.
  */
@@ -24,6 +24,12 @@ export const NOTICE_KINDS = {
     many: "{actor} cancelled {count} of your bookings",
     opens: "session",
     mailSubject: "A booking was cancelled",
+  },
+  booking_moved: {
+    text: "{actor} moved your booking to another session: {session}, in place of {formerSession}. Tell your patient when and where to come",
+    many: "{actor} moved {count} of your bookings, the first to {session}",
+    opens: "session",
+    mailSubject: "A booking was moved",
   },
   booking_given_up: {
     text: "{actor} gave up a chair: {session}",
@@ -79,6 +85,12 @@ export const NOTICE_KINDS = {
     many: "{actor} took you off {count} waitlists",
     opens: "session",
   },
+  cancelled_for_student: {
+    text: "Session cancelled: {session}. Tell any patient who was coming, and book again in Schedule",
+    many: "{count} of your sessions were cancelled: {session} is the first, and the last is on {lastDay}. Tell any patients who were coming, and book again in Schedule",
+    opens: "session",
+    mailSubject: "A session was cancelled",
+  },
   session_cancelled: {
     text: "Session cancelled: {session}",
     many: "{count} of your sessions were cancelled: {session} is the first, and the last is on {lastDay}",
@@ -110,8 +122,14 @@ export const NOTICE_KINDS = {
     mailSubject: "A session moved",
   },
   session_restaffed: {
-    text: "Your session has a change of preceptor: {session}",
-    many: "{count} of your sessions have a change of preceptor: {session} is the first, and the last is on {lastDay}",
+    text: "Your session has a change of preceptor: {session}. Your booking stands",
+    many: "{count} of your sessions have a change of preceptor: The first is {session}. The last is on {lastDay}. Your bookings stand",
+    opens: "session",
+    mailSubject: "A change of preceptor",
+  },
+  session_taken_over: {
+    text: "{colleague} now supervises your session: {session}. Your booking stands",
+    many: "{colleague} now supervises {count} of your sessions: The first is {session}. The last is on {lastDay}. Your bookings stand",
     opens: "session",
     mailSubject: "A change of preceptor",
   },
@@ -124,6 +142,7 @@ export const NOTICE_KINDS = {
     text: "{actor} has you covering for {colleague}: {session}. Its chair requests now wait in your Queue",
     many: "{actor} has you covering {count} sessions for {colleague}: {session} is the first, and the last is on {lastDay}. Schedule shows them, and Queue their chair requests",
     opens: "session",
+    mailSubject: "You are covering for a colleague",
   },
   session_unassigned: {
     text: "{actor} took you off a session: {session}",

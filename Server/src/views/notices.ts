@@ -15,6 +15,7 @@ const PLACEHOLDERS = [
   "lastDay",
   "closed",
   "colleague",
+  "formerSession",
 ];
 
 const LINKS: Record<NoticeWording["opens"], string> = {
@@ -52,15 +53,15 @@ const PATTERN = sql.raw(
 const LINK = byKind(({ opens }) => LINKS[opens]);
 
 export function noticeJson(zone: SQL): SQL {
-  const session = sql`(
+  const session = (idColumn: string): SQL => sql`(
     select ${sql.raw(clinicNameOf("about.clinic_id"))} || to_char(about.starts_at at time zone ${zone}, ', Dy, Mon FMDD, FMHH12:MI AM')
-    from sessions about where about.id = notices.session_id)`;
+    from sessions about where about.id = ${sql.raw(idColumn)})`;
   const lastDay = sql`(
     select to_char(starts_at at time zone ${zone}, 'Dy, Mon FMDD') from sessions where id = notices.last_session_id)`;
   return jsonObject<Notice>({
     id: "notices.id",
     userId: "notices.user_id",
-    text: sql`format(${PATTERN}, ${sql.raw(nameOf("notices.actor_id"))}, ${session}, ${sql.raw(caseCodeOf("notices.case_id"))}, notices.count, ${lastDay}, ${CLOSED}, ${sql.raw(nameOf("notices.subject_id"))})`,
+    text: sql`format(${PATTERN}, ${sql.raw(nameOf("notices.actor_id"))}, ${session("notices.session_id")}, ${sql.raw(caseCodeOf("notices.case_id"))}, notices.count, ${lastDay}, ${CLOSED}, ${sql.raw(nameOf("notices.subject_id"))}, ${session("notices.subject_id")})`,
     link: LINK,
     read: "notices.read",
     createdAt: "notices.created_at",

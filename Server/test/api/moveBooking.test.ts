@@ -25,6 +25,28 @@ test("a move trades the old booking for a new request with the same case, steps 
   });
 });
 
+test("a student hears once that staff moved her booking, and nothing of her own move", async ({
+  school,
+  admin,
+  ana,
+}) => {
+  const [first, second, last] = await school.addSeries();
+  const booked = await ana.book(first);
+  const earlier = await ana.notices();
+  const { id } = await ana.moveBooking({ id: booked.id, sessionId: second.id });
+  await admin.moveBooking({ id, sessionId: last.id });
+  const text =
+    "Joan Admin moved your booking to another session: Clinic A, Wed, Mar 24, 9:00 AM, in place of Clinic A, Wed, Mar 17, 9:00 AM. Tell your patient when and where to come";
+  expect(await ana.notices()).toEqual([text, ...earlier]);
+  expect(await ana.mail()).toMatchObject([
+    {
+      subject: "A booking was moved",
+      lead: `${text}.`,
+      link: expect.stringContaining(last.id),
+    },
+  ]);
+});
+
 test("a refused move keeps the old slot", async ({
   school,
   ana,

@@ -52,7 +52,7 @@ test("nobody hears of their own action, and many of a kind become one", async ({
   for (const session of sessions) await ana.book(session);
   await admin.cancelSession({ id: sessions[0].id, scope: "series" });
   expect(await ana.notices()).toEqual([
-    "3 of your sessions were cancelled: Clinic A, Wed, Mar 10, 9:00 AM is the first, and the last is on Wed, Mar 24",
+    "3 of your sessions were cancelled: Clinic A, Wed, Mar 10, 9:00 AM is the first, and the last is on Wed, Mar 24. Tell any patients who were coming, and book again in Schedule",
     expect.stringContaining("assigned case"),
   ]);
   expect(await ana.mail()).toHaveLength(1);

@@ -38,6 +38,46 @@ test("a swap hands over the sessions in its range, with their requests, and tell
   ]);
 });
 
+test("a swap mails the one who covers, and names them to the students", async ({
+  school,
+  admin,
+  preceptor,
+  otherPreceptor,
+  ana,
+}) => {
+  for (const session of await school.addSeries()) await ana.book(session);
+  await admin.swapPreceptor({
+    fromId: preceptor.id,
+    toId: otherPreceptor.id,
+    ...DAYS,
+  });
+  expect(await otherPreceptor.mail()).toMatchObject([
+    { subject: "You are covering for a colleague" },
+  ]);
+  expect(await ana.mail()).toMatchObject([
+    {
+      lead: "Dr. Zhou now supervises 2 of your sessions: The first is Clinic A, Wed, Mar 17, 9:00 AM. The last is on Wed, Mar 24. Your bookings stand.",
+      about: expect.arrayContaining([otherPreceptor.id]),
+    },
+  ]);
+});
+
+test("where nobody new comes in, the students' notice names nobody", async ({
+  school,
+  preceptor,
+  otherPreceptor,
+  ana,
+}) => {
+  const session = await school.addSession({
+    preceptorIds: [preceptor.id, otherPreceptor.id],
+  });
+  await ana.book(session);
+  await preceptor.handOverSession({ id: session.id, toId: otherPreceptor.id });
+  expect((await ana.notices())[0]).toBe(
+    "Your session has a change of preceptor: Clinic A, Wed, Mar 10, 9:00 AM. Your booking stands",
+  );
+});
+
 test("the preview warns of a preceptor in two places", async ({
   school,
   admin,
@@ -91,5 +131,8 @@ test("a preceptor hands their own session, with its requests, to a colleague", a
     bookings: [],
   });
   expect((await otherPreceptor.getQueue()).requests.count).toBe(1);
+  expect(await otherPreceptor.mail()).toMatchObject([
+    { subject: "You are covering for a colleague" },
+  ]);
   await expect(handTo(otherPreceptor)).toBeRefused("forbidden");
 });

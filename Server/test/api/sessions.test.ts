@@ -196,6 +196,7 @@ test("a move is refused by a booking that could not follow, and names it", async
 
 test("cancelling a session cancels its bookings and tells their students", async ({
   admin,
+  preceptor,
   ana,
   session,
 }) => {
@@ -205,8 +206,14 @@ test("cancelling a session cancels its bookings and tells their students", async
     bookings: [{ status: "cancelled", cancelCause: "session_cancelled" }],
   });
   expect(await ana.mail()).toMatchObject([
-    { subject: "A session was cancelled" },
+    {
+      subject: "A session was cancelled",
+      lead: "Session cancelled: Clinic A, Wed, Mar 10, 9:00 AM. Tell any patient who was coming, and book again in Schedule.",
+    },
   ]);
+  expect((await preceptor.notices())[0]).toBe(
+    "Session cancelled: Clinic A, Wed, Mar 10, 9:00 AM",
+  );
   await expect(admin.cancelSession({ id: session.id })).toBeRefused(
     "session_cancelled",
   );

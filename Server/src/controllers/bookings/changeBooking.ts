@@ -46,6 +46,11 @@ export async function moveBooking(
       "case_transferred",
       "This case went to another student. Cancel the booking instead.",
     );
+  notify(write, [old.studentId], {
+    kind: "booking_moved",
+    sessionId: body.sessionId,
+    subjectId: old.sessionId,
+  });
   return takeChair(write, vetted, body.chairNumber);
 }
 

@@ -13,7 +13,7 @@ import { retireCallsToAct } from "../notices/notices";
 import { notify } from "../notices/storeNotices";
 import { holdSchedule, reshapeSchedule } from "../sessions/scheduleLock";
 import { preceptorsOf } from "../sessions/staffing";
-import { endBookings } from "./endBookings";
+import { endBookings, type Ending } from "./endBookings";
 
 /** A preceptor acts on the bookings of their own sessions, though they may see others of a case they supervise. */
 export async function bookingToActOn(
@@ -66,15 +66,12 @@ export async function declineBooking(
 export async function giveUpBooking(
   write: Write,
   id: string,
-  ending: { reason?: string | null; cause?: "moved" },
+  ending: Ending,
 ): Promise<Booking> {
   await reshapeSchedule(write);
   const booking = await bookingToActOn(write, id);
   refuseIf(cancelRefusal(booking, { ...write, role: write.actor.role }));
-  await endBookings(write, sql`bookings.id = ${id}`, {
-    ...ending,
-    notice: "booking_cancelled",
-  });
+  await endBookings(write, sql`bookings.id = ${id}`, ending);
   if (write.actor.role === "student" && booking.status === "approved")
     notify(write, booking.preceptorIds, {
       kind: "booking_given_up",
@@ -87,7 +84,10 @@ export async function cancelBooking(
   write: Write,
   { id, body }: Input<"cancelBooking">,
 ): Promise<string> {
-  await giveUpBooking(write, id, body);
+  await giveUpBooking(write, id, {
+    reason: body.reason,
+    notice: "booking_cancelled",
+  });
   return id;
 }
 

@@ -90,10 +90,6 @@ export async function takeChair(
   if (chairNumber) requireFreeChair(room, chairNumber);
   const free = nextFreeChair(room);
   if (free === null) throw slotUnavailable();
-  notify(write, [wish.studentId], {
-    kind: "booked_for_you",
-    sessionId: room.id,
-  });
   return seat(
     write,
     room,
@@ -110,5 +106,9 @@ export async function requestBooking(
   await holdSchedule(write);
   const vetted = await vetWish(write, body);
   requireOpenSteps(body.planStepIds, vetted.openStepIds);
+  notify(write, [vetted.wish.studentId], {
+    kind: "booked_for_you",
+    sessionId: body.sessionId,
+  });
   return takeChair(write, vetted, body.chairNumber);
 }

@@ -2,7 +2,7 @@ import type { Session } from "@chairtime/contract";
 import { sql } from "drizzle-orm";
 import type { Work } from "../../context";
 import { live, uuids } from "../../utils/sql/fragments";
-import type { NoticeDraft, NoticeKind } from "../../views/noticeKinds";
+import type { NoticeDraft } from "../../views/noticeKinds";
 import { notify } from "../notices/storeNotices";
 
 type News = Pick<NoticeDraft, "kind" | "subjectId">;
@@ -11,14 +11,14 @@ type News = Pick<NoticeDraft, "kind" | "subjectId">;
 export async function tellBooked(
   work: Work,
   sessions: readonly Pick<Session, "id">[],
-  kind: NoticeKind,
+  news: News,
 ): Promise<void> {
   if (sessions.length === 0) return;
   const rows = await work.db.rows<{ sessionId: string; studentId: string }>(sql`
     select session_id as "sessionId", student_id as "studentId" from bookings
     where session_id = any(${uuids(sessions.map(({ id }) => id))}) and ${live()} order by starts_at`);
   for (const { sessionId, studentId } of rows)
-    notify(work, [studentId], { kind, sessionId });
+    notify(work, [studentId], { ...news, sessionId });
 }
 
 /** Also tells their preceptors, and the students who wait for a chair. */

@@ -23,7 +23,13 @@ export async function cancelSessions(
       { kind: "closed_for_student", subjectId: closureId },
       { kind: "closed_for_preceptor", subjectId: closureId },
     );
-  else await tellEveryone(write, sessions, { kind: "session_cancelled" });
+  else
+    await tellEveryone(
+      write,
+      sessions,
+      { kind: "cancelled_for_student" },
+      { kind: "session_cancelled" },
+    );
   await endBookings(write, sql`bookings.session_id = any(${ids})`, {
     cause: "session_cancelled",
   });

@@ -146,9 +146,20 @@ export async function saveRevision(
   await write.db.rows(sql`
     update waitlist_places set lapsed_at = null, told_at = null
     where session_id = any(${uuids(putOff.map(({ id }) => id))}) and lapsed_at is not null`);
-  await staffSessions(write, revised);
+  const [newcomer, ...others] = await staffSessions(write, revised);
   await tellEveryone(write, moved, { kind: "session_moved" });
-  await tellBooked(write, restaffed, "session_restaffed");
+  // Notices of a kind fold into one, which can name only one preceptor.
+  const takenOver =
+    newcomer &&
+    others.length === 0 &&
+    restaffed.every(({ preceptorIds }) => preceptorIds.includes(newcomer));
+  await tellBooked(
+    write,
+    restaffed,
+    takenOver
+      ? { kind: "session_taken_over", subjectId: newcomer }
+      : { kind: "session_restaffed" },
+  );
 }
 
 async function planEdit(

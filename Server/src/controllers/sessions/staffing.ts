@@ -14,11 +14,11 @@ export async function preceptorsOf(
   ).map(({ id }) => id);
 }
 
-/** Makes each session's preceptors the given ones, and tells those who gain or lose a session. */
+/** Makes each session's preceptors the given ones, tells those who gain or lose a session, and gives those who gained one. */
 export async function staffSessions(
   work: Work,
   sessions: readonly { id: string; preceptorIds: string[] }[],
-): Promise<void> {
+): Promise<string[]> {
   const pairs = sessions.flatMap(({ id, preceptorIds }) =>
     preceptorIds.map((preceptorId) => ({ id, preceptorId })),
   );
@@ -57,4 +57,11 @@ export async function staffSessions(
             sessionId,
           },
     );
+  return [
+    ...new Set(
+      changes
+        .filter(({ gained }) => gained)
+        .map(({ preceptorId }) => preceptorId),
+    ),
+  ];
 }

@@ -101,16 +101,19 @@ const COMPOSERS: Record<
       email: string;
       kind: NoticeKind;
       actorId: string | null;
+      subjectId: string | null;
       notice: Notice;
     }>(sql`
-      select accounts.email, notices.kind, notices.actor_id as "actorId", ${noticeJson(sql`schools.timezone`)} as notice
+      select accounts.email, notices.kind, notices.actor_id as "actorId", notices.subject_id as "subjectId", ${noticeJson(sql`schools.timezone`)} as notice
       from ${MEMBER} join notices on notices.user_id = users.id where notices.id = ${id} and users.active`);
     if (!row) return undefined;
     return {
       to: row.email,
       subject: wordingOf(row.kind).mailSubject ?? "Chairtime",
       lead: `${row.notice.text}.`,
-      about: [row.notice.userId, ...(row.actorId ? [row.actorId] : [])],
+      about: [row.notice.userId, row.actorId, row.subjectId].filter(
+        (named) => named !== null,
+      ),
       action: "Open in Chairtime",
       link: `${settings.publicUrl}/app${row.notice.link}`,
     };
