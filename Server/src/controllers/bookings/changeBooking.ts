@@ -14,6 +14,7 @@ import { load } from "../../views/view";
 import { notify } from "../notices/storeNotices";
 import { reshapeSchedule } from "../sessions/scheduleLock";
 import { bookingToActOn, giveUpBooking } from "./decideBooking";
+import { hasLoggedWork } from "./loggedWork";
 import { takeChair, vetWish } from "./requestBooking";
 import { requireFreeChair, requireOpenSteps } from "./seat";
 import { recordCaseEvent } from "../cases/caseEvents";
@@ -70,13 +71,19 @@ export async function swapBookingCase(
       "Choose one of this student's cases.",
       "caseId",
     );
+  const swapped = next.id !== booking.caseId;
+  if (swapped && (await hasLoggedWork(write, booking)))
+    throw refused(
+      "work_logged",
+      "A procedure is logged for this visit, so its case cannot be swapped. If that entry is a mistake, withdraw it first.",
+      "caseId",
+    );
   requireOpenSteps(
     body.planStepIds,
     next.openSteps.map((step) => step.id),
   );
 
   // The note, the outcome and a waiting call were about the other patient. An absence is about the student.
-  const swapped = next.id !== booking.caseId;
   const note = swapped ? null : booking.note;
   await write.db
     .update(bookings)

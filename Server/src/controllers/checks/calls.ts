@@ -1,5 +1,4 @@
 import {
-  type Booking,
   callRefusal,
   type CheckCall,
   type Input,
@@ -9,10 +8,11 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import type { Write } from "../../context";
 import { bookings, checkCalls } from "../../models";
 import { found, refused, refuseIf } from "../../utils/problem";
-import { allOf, at } from "../../utils/sql/fragments";
+import { at } from "../../utils/sql/fragments";
 import { callView } from "../../views/checks";
 import { load } from "../../views/view";
 import { approveVisit, bookingToActOn } from "../bookings/decideBooking";
+import { hasLoggedWork } from "../bookings/loggedWork";
 import { recordCaseEvent } from "../cases/caseEvents";
 import { holdSchedule } from "../sessions/scheduleLock";
 
@@ -111,25 +111,6 @@ export async function withdrawCall(
   return id;
 }
 
-async function requireNoWork(
-  { db }: Write,
-  { sessionId, studentId, caseId }: Booking,
-): Promise<void> {
-  const ofVisit = allOf(
-    sql`session_id = ${sessionId} and student_id = ${studentId}`,
-    caseId && sql`case_id = ${caseId}`,
-  );
-  const work = await db.rows(
-    sql`select from procedure_entries where ${ofVisit} and not withdrawn limit 1`,
-  );
-  if (work.length > 0)
-    throw refused(
-      "work_logged",
-      "A procedure is logged for this visit, so the patient was seen. If that entry is a mistake, withdraw it first.",
-      "outcome",
-    );
-}
-
 export async function endVisit(
   write: Write,
   { id, body: { outcome } }: Input<"endVisit">,
@@ -145,7 +126,12 @@ export async function endVisit(
       "staff_only",
       "Only a preceptor or an administrator records or changes an absence.",
     );
-  if (outcome && outcome !== "seen") await requireNoWork(write, booking);
+  if (outcome && outcome !== "seen" && (await hasLoggedWork(write, booking)))
+    throw refused(
+      "work_logged",
+      "A procedure is logged for this visit, so the patient was seen. If that entry is a mistake, withdraw it first.",
+      "outcome",
+    );
   await write.db.update(bookings).set({ outcome }).where(eq(bookings.id, id));
   if (outcome) await answerCalls(write, sql`booking_id = ${id}`, "withdrawn");
   if (booking.caseId && outcome !== booking.outcome)
